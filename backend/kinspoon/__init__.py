@@ -1,0 +1,1 @@
+"""API and background workers of Kinspoon."""
