@@ -1,0 +1,1 @@
+"""Cover generation: recipe to plan to image, with no database access."""

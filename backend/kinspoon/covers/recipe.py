@@ -1,0 +1,18 @@
+"""The recipe fields that determine a cover."""
+
+from dataclasses import dataclass
+
+
+@dataclass(frozen=True)
+class CoverIngredient:
+    name: str
+    quantity: float | None = None
+    unit: str | None = None
+    note: str | None = None
+
+
+@dataclass(frozen=True)
+class CoverRecipe:
+    title: str
+    ingredients: tuple[CoverIngredient, ...] = ()
+    steps: tuple[str, ...] = ()
