@@ -1,0 +1,13 @@
+from typing import Annotated
+
+from pydantic import Field
+
+from kinspoon.schemas.base import Schema
+
+MediaKey = Annotated[str, Field(pattern=r"^[0-9a-f]{32}$")]
+
+
+class MediaReference(Schema):
+    key: MediaKey
+    media_type: str
+    """A MIME type that starts with image/, audio/ or video/."""
