@@ -1,0 +1,91 @@
+import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '@/styles/theme';
+import { IconButton } from './IconButton';
+import { SheetFrame, SLIDE_DURATION_MS } from './SheetFrame';
+import { Text } from './Text';
+
+export interface SheetStateProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+interface SheetProps extends SheetStateProps {
+  title: string;
+  overline?: string;
+  /** Fixed below the scrolling children. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Returns true while isOpen is true and until the closing animation has ended. */
+function useIsMounted(isOpen: boolean): boolean {
+  const [isMounted, setIsMounted] = useState(isOpen);
+  if (isOpen && !isMounted) setIsMounted(true);
+  useEffect(() => {
+    if (isOpen || !isMounted) return;
+    const timeout = setTimeout(() => setIsMounted(false), SLIDE_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [isOpen, isMounted]);
+  return isMounted;
+}
+
+/**
+ * A bottom sheet. Its children render in a portal, one commit after the caller does, so the state of a controlled
+ * TextInput must live in a component inside the sheet; otherwise the cursor jumps while typing.
+ */
+export function Sheet({ isOpen, onClose, title, overline, footer, children }: SheetProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const isMounted = useIsMounted(isOpen);
+  useLayoutEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+  if (!isMounted) return null;
+
+  const bottomInsetStyle = { paddingBottom: Math.max(insets.bottom, spacing.lg) };
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        {!!overline && (
+          <Text variant="overline" color="accentText" numberOfLines={1}>
+            {overline}
+          </Text>
+        )}
+        <Text role="heading" variant="title" numberOfLines={3}>
+          {title}
+        </Text>
+      </View>
+      <IconButton icon="close" accessibilityLabel="Close" onPress={onClose} />
+    </View>
+  );
+  return (
+    <Portal>
+      <SheetFrame isOpen={isOpen} onClose={onClose} accessibilityLabel={title} header={header}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={[styles.content, !footer && bottomInsetStyle]}
+        >
+          {children}
+        </ScrollView>
+        {footer && <View style={[styles.footer, bottomInsetStyle]}>{footer}</View>}
+      </SheetFrame>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  titles: { flex: 1, gap: spacing.xs },
+  content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
+});

@@ -1,0 +1,23 @@
+import { create } from 'zustand';
+
+interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
+interface ToastState {
+  toast: { id: number; message: string; action?: ToastAction } | null;
+}
+
+export const useToastStore = create<ToastState>(() => ({ toast: null }));
+
+let nextToastId = 0;
+
+export function showToast(message: string, action?: ToastAction): void {
+  useToastStore.setState({ toast: { id: nextToastId++, message, action } });
+}
+
+/** Has no effect when a newer toast has replaced the toast with toastId. */
+export function dismissToast(toastId: number): void {
+  useToastStore.setState(({ toast }) => ({ toast: toast?.id === toastId ? null : toast }));
+}
