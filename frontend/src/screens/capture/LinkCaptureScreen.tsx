@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function LinkCaptureScreen(): ReactNode {
+  return null;
+}
