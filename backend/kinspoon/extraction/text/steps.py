@@ -1,0 +1,71 @@
+"""Sentences and steps."""
+
+import re
+
+from kinspoon.extraction.draft import DraftStep
+from kinspoon.extraction.foods import ends_with_food
+from kinspoon.extraction.ingredients.units import CONTAINER_UNIT, MEASURE_UNIT
+from kinspoon.extraction.normalization import convert_to_sentence_case
+from kinspoon.extraction.text.durations import find_timer_seconds
+from kinspoon.extraction.vocabulary import build_word_pattern
+
+MIN_STEP_WORD_COUNT = 3
+
+STEP_NUMBER = re.compile(r"(?:step ?\d{1,2}\b ?[.):–—-]?|\(?\d{1,2} ?(?:\.?\)|[.:](?!\d))) ?", re.IGNORECASE)
+_INSTRUCTION_START = re.compile(
+    rf"{build_word_pattern('instruction_verbs', 'instruction_openers')}(?!-)", re.IGNORECASE
+)
+_AMBIGUOUS_VERB_USE = re.compile(
+    rf"{build_word_pattern('ambiguous_verbs')}(?::| (?:the|an?|all|both|it|them|together|well|in|on|with|until|lightly|your|two)\b)"
+    r"|(?:cream|brown|crumble) (?!of |or |for |to |and |\()",
+    re.IGNORECASE,
+)
+_SENTENCE_END = re.compile(r"[.!?][)\"]? ")
+_ABBREVIATION = re.compile(
+    rf"(?<![a-z])(?:{MEASURE_UNIT}|{CONTAINER_UNIT}|approx|deg|doz|e\.g|fl|hrs?|in|lge?|med|mins?|mod|mrs?|no|sm|sq|st|temp|[a-z])$",
+    re.IGNORECASE,
+)
+_MAX_ABBREVIATION_LENGTH = 16
+
+
+def is_instruction(text: str) -> bool:
+    """Return whether text starts like a step. "Cream the butter" does; "Cream cheese" does not."""
+    if _INSTRUCTION_START.match(text):
+        return True
+    is_food_name = ends_with_food(text.partition(",")[0]) and len(text.partition(",")[0].split()) <= 2
+    return bool(_AMBIGUOUS_VERB_USE.match(text)) and not is_food_name
+
+
+def find_sentence_spans(text: str) -> list[tuple[int, int]]:
+    """Return the start and end index of each sentence. The period in "1 tsp. salt" ends no sentence."""
+    spans = []
+    start_index = 0
+    for match in _SENTENCE_END.finditer(text):
+        following_text = text[match.end() :]
+        if _ABBREVIATION.search(text, max(0, match.start() - _MAX_ABBREVIATION_LENGTH), match.start()):
+            is_boundary = following_text[:1].isupper() and is_instruction(following_text)
+        else:
+            is_boundary = not following_text[:1].islower() or is_instruction(following_text)
+        if is_boundary:
+            spans.append((start_index, match.end() - 1))
+            start_index = match.end()
+    return [*spans, (start_index, len(text))]
+
+
+def split_paragraph(text: str) -> list[str]:
+    """Split a paragraph into steps. A remark or a very short sentence ("Mix well.") stays with the step before it."""
+    step_texts: list[str] = []
+    for start_index, end_index in find_sentence_spans(text):
+        sentence = text[start_index:end_index]
+        if STEP_NUMBER.fullmatch(sentence):
+            continue
+        starts_step = is_instruction(sentence) and len(sentence.split()) >= MIN_STEP_WORD_COUNT
+        if step_texts and not starts_step:
+            step_texts[-1] += f" {sentence}"
+        else:
+            step_texts.append(sentence)
+    return step_texts
+
+
+def build_step(text: str) -> DraftStep:
+    return DraftStep(text=convert_to_sentence_case(text), timer_seconds=find_timer_seconds(text))
