@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function ConflictPrompt(): ReactNode {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function SyncProblems(_: { recipeId?: string }): ReactNode {
+  return null;
+}

@@ -1,0 +1,1 @@
+export function useInviteLinks(_canNavigate: boolean): void {}

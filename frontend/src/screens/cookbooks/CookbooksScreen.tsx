@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function CookbooksScreen(): ReactNode {
+  return null;
+}
