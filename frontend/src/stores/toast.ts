@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { describeError } from '@/api/errors';
 
 interface ToastAction {
   label: string;
@@ -20,4 +21,8 @@ export function showToast(message: string, action?: ToastAction): void {
 /** Has no effect when a newer toast has replaced the toast with toastId. */
 export function dismissToast(toastId: number): void {
   useToastStore.setState(({ toast }) => ({ toast: toast?.id === toastId ? null : toast }));
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(describeError(error));
 }

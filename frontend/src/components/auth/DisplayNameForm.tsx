@@ -1,0 +1,49 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { describeError } from '@/api/errors';
+import { zProfileUpdate } from '@/api/generated/zod.gen';
+import { Button } from '@/components/common/Button';
+import { TextField } from '@/components/common/TextField';
+import { useUpdateDisplayName } from '@/hooks/useAccount';
+
+const nameSchema = zProfileUpdate.shape.display_name;
+const resolver = zodResolver(z.object({ displayName: z.string().trim().pipe(nameSchema) }), {
+  error: ({ code }) => (code === 'too_big' ? `Use at most ${nameSchema.maxLength} characters` : 'Enter your name'),
+});
+
+interface DisplayNameFormProps {
+  initialName?: string;
+  submitLabel: string;
+  onSaved?: () => void;
+}
+
+export function DisplayNameForm({ initialName = '', submitLabel, onSaved }: DisplayNameFormProps): ReactNode {
+  const updateDisplayName = useUpdateDisplayName();
+  const { control, handleSubmit, setError } = useForm({ resolver, defaultValues: { displayName: initialName } });
+  const { field, fieldState } = useController({ control, name: 'displayName' });
+  const submitName = handleSubmit(({ displayName }) =>
+    updateDisplayName.mutate(displayName, {
+      onSuccess: onSaved,
+      onError: (error) => setError('displayName', { message: describeError(error) }),
+    }),
+  );
+
+  return (
+    <>
+      <TextField
+        label="Your name"
+        autoFocus
+        autoComplete="given-name"
+        autoCapitalize="words"
+        enterKeyHint="done"
+        value={field.value}
+        error={fieldState.error?.message}
+        onChangeText={field.onChange}
+        onSubmitEditing={submitName}
+      />
+      <Button label={submitLabel} isLoading={updateDisplayName.isPending} onPress={submitName} />
+    </>
+  );
+}

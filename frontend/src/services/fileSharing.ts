@@ -1,0 +1,15 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+export interface FileSharing {
+  shareJsonFile(fileName: string, json: string): Promise<void>;
+}
+
+export const deviceFileSharing: FileSharing = {
+  async shareJsonFile(fileName, json) {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    file.write(json);
+    await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  },
+};
