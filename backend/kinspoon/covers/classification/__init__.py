@@ -1,0 +1,1 @@
+"""Classification of a recipe into a dish form and variant."""

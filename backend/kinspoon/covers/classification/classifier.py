@@ -1,0 +1,43 @@
+"""Selects the dish form from the title's head noun, then from the ingredients and method."""
+
+from dataclasses import dataclass
+
+from kinspoon.covers.classification.head_nouns import rank_head_nouns
+from kinspoon.covers.classification.vocabulary import Family, FormRule, load_vocabulary
+from kinspoon.covers.dish_forms import FALLBACK_DISH_FORM, get_dish_form
+from kinspoon.covers.recipe import CoverRecipe
+from kinspoon.covers.recipe_text import RecipeText, build_recipe_text
+
+METHOD_FAMILY = "method"
+
+
+@dataclass(frozen=True)
+class Classification:
+    dish_form: str
+    variant: str
+
+
+def find_form_rule(families: list[Family], text: RecipeText) -> FormRule | None:
+    """Return the first rule of families that holds and selects a dish form, following delegations."""
+    matching_rules = (rule for family in families for rule in family.rules if rule.matches_recipe(text))
+    for rule in matching_rules:
+        result = find_form_rule([load_vocabulary().families[rule.family]], text) if rule.family else rule
+        if result:
+            return result
+    return None
+
+
+def select_variant(dish_form: str, text: RecipeText) -> str:
+    rules = load_vocabulary().variant_rules.get(dish_form, ())
+    return next((rule.variant for rule in rules if rule.matches_recipe(text)), get_dish_form(dish_form).variants[0])
+
+
+def classify_recipe(recipe: CoverRecipe, dish_form: str | None = None) -> Classification:
+    """Classify recipe. A given dish_form overrides the form, and an unknown one raises ValueError."""
+    text = build_recipe_text(recipe)
+    rule = find_form_rule([*rank_head_nouns(recipe.title), load_vocabulary().families[METHOD_FAMILY]], text)
+    detected_form = rule.dish_form if rule and rule.dish_form else FALLBACK_DISH_FORM
+    selected_form = dish_form or detected_form
+    if rule and rule.variant and selected_form == detected_form:
+        return Classification(selected_form, rule.variant)
+    return Classification(selected_form, select_variant(selected_form, text))
