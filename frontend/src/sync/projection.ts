@@ -9,7 +9,8 @@ export function reuseIfEqual<Value>(previous: Value | undefined, next: Value): V
   return previous !== undefined && isEqual(previous, next) ? previous : next;
 }
 
-function buildPendingChange(edit: EditEntry, userId: string): Change {
+/** Describes the revision that edit will write once it is sent. */
+export function buildPendingChange(edit: EditEntry, userId: string): Change {
   const isFirstRevision = edit.recipe.current_revision === 0;
   const editKind = edit.restoredFromRevision ? 'restored' : 'edited';
   return {

@@ -1,5 +1,60 @@
+import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
+import type { Revision } from '@/api/generated';
+import { Header } from '@/components/common/Header';
+import { Screen, useBottomPadding } from '@/components/common/Screen';
+import { RecipeThumbnail } from '@/components/lineage/RecipeThumbnail';
+import { RevisionRow } from '@/components/lineage/RevisionRow';
+import { loadNextPage, PagingFooter } from '@/components/sync/PagingFooter';
+import { UnavailableScreen } from '@/components/sync/UnavailableScreen';
+import { formatCount } from '@/domain/formatting';
+import { useRecipe, type LocalRecipe } from '@/hooks/useRecipes';
+import { usePendingRevisions, useRevisions } from '@/hooks/useRevisions';
+import type { ScreenProps } from '@/navigation/types';
+import { spacing } from '@/styles/theme';
 
-export function HistoryScreen(): ReactNode {
-  return null;
+function History({ recipe }: { recipe: LocalRecipe }): ReactNode {
+  const paddingBottom = useBottomPadding();
+  const query = useRevisions(recipe.id);
+  const pendingRevisions = usePendingRevisions(recipe.id);
+  const pages = query.data?.pages ?? [];
+  const pendingIds = new Set(pendingRevisions.map(({ id }) => id));
+  const sentRevisions = pages.flatMap((page) => page.items).filter(({ id }) => !pendingIds.has(id));
+  const revisions = [...pendingRevisions, ...sentRevisions];
+
+  function renderRevision({ item: revision, index }: { item: Revision; index: number }) {
+    const sentStatus = index === 0 && revision.number === recipe.current_revision ? 'current' : 'past';
+    return (
+      <RevisionRow
+        recipe={recipe}
+        revision={revision}
+        status={pendingIds.has(revision.id) ? 'pending' : sentStatus}
+        isOldest={index === revisions.length - 1 && !query.hasNextPage}
+      />
+    );
+  }
+
+  const { title } = recipe.content;
+  const subtitle = pages[0] ? `${title} · ${formatCount(pages[0].total_count, 'version')}` : title;
+  return (
+    <Screen
+      background="surfaceRaised"
+      header={<Header title="History" subtitle={subtitle} trailing={<RecipeThumbnail recipe={recipe} />} hasDivider />}
+    >
+      <FlashList
+        data={revisions}
+        keyExtractor={(revision) => revision.id}
+        renderItem={renderRevision}
+        onEndReached={() => loadNextPage(query)}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListFooterComponent={<PagingFooter query={query} errorTitle="Couldn't load the history" />}
+        contentContainerStyle={{ paddingTop: spacing.md, paddingBottom }}
+      />
+    </Screen>
+  );
+}
+
+export function HistoryScreen({ route }: ScreenProps<'History'>): ReactNode {
+  const recipe = useRecipe(route.params.recipeId);
+  return recipe ? <History recipe={recipe} /> : <UnavailableScreen subject="recipe" />;
 }

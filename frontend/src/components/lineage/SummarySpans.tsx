@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { Span } from '@/components/common/Text';
+import type { TextSegment } from '@/domain/lineage/wordDiff';
+
+/** The runs of a one-line summary, for use inside a Text: a former value is struck through and a new one is bold. */
+export function SummarySpans({ segments }: { segments: TextSegment[] }): ReactNode {
+  return segments.map(({ text, change }, index) =>
+    change === 'added' ? (
+      <Span key={index} font="semibold" color="text">
+        {text}
+      </Span>
+    ) : (
+      <Span key={index} isStruck={change === 'removed'}>
+        {text}
+      </Span>
+    ),
+  );
+}

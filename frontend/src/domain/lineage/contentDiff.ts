@@ -1,0 +1,55 @@
+import type { Ingredient, RecipeContent, Step } from '@/api/generated';
+import { formatDuration } from '@/domain/formatting';
+import { formatIngredient } from '@/domain/quantities/display';
+import { diffLines, type LineDiff } from './lineDiff';
+
+/** A value is an empty string when the field is not set. */
+export interface FieldDiff {
+  label: string;
+  previous: string;
+  current: string;
+}
+
+export interface ContentDiff {
+  /** Changed fields only. */
+  fields: FieldDiff[];
+  ingredients: LineDiff<Ingredient>[];
+  steps: LineDiff<Step>[];
+}
+
+function formatMinutes(minutes: number | null): string {
+  return minutes === null ? '' : formatDuration(minutes * 60);
+}
+
+const FIELDS: { label: string; format: (content: RecipeContent) => string }[] = [
+  { label: 'Title', format: (content) => content.title },
+  { label: 'Recipe from', format: (content) => content.original_author ?? '' },
+  { label: 'Servings', format: (content) => String(content.base_servings) },
+  { label: 'Prep time', format: (content) => formatMinutes(content.prep_min) },
+  { label: 'Cook time', format: (content) => formatMinutes(content.cook_min) },
+  { label: 'Tags', format: (content) => content.tags.join(', ') },
+  { label: 'Notes', format: (content) => content.notes ?? '' },
+];
+
+export function formatTimer(step: Step): string {
+  return step.timer_seconds === null ? '' : formatDuration(step.timer_seconds);
+}
+
+/** Compares the names as they read with the same amount, so that "egg" to "eggs" is not a new name. */
+export function isRenamed(previous: Ingredient, current: Ingredient): boolean {
+  return formatIngredient({ ...current, name: previous.name }).name !== formatIngredient(current).name;
+}
+
+/** previousContent is null for a first version, in which every line and every field that is set counts as added. */
+export function diffContent(previousContent: RecipeContent | null, content: RecipeContent): ContentDiff {
+  const fields = FIELDS.map(({ label, format }) => ({
+    label,
+    previous: previousContent ? format(previousContent) : '',
+    current: format(content),
+  }));
+  return {
+    fields: fields.filter(({ previous, current }) => previous !== current),
+    ingredients: diffLines(previousContent?.ingredients ?? [], content.ingredients),
+    steps: diffLines(previousContent?.steps ?? [], content.steps),
+  };
+}
