@@ -9,6 +9,7 @@ from kinspoon.covers.recipe import CoverRecipe
 from kinspoon.covers.recipe_text import RecipeText, build_recipe_text
 
 METHOD_FAMILY = "method"
+BAKED_SWEET_FAMILY = "baked_sweet"
 
 
 @dataclass(frozen=True)
@@ -27,6 +28,14 @@ def find_form_rule(families: list[Family], text: RecipeText) -> FormRule | None:
     return None
 
 
+def rank_families(title: str) -> list[Family]:
+    families = load_vocabulary().families
+    head_nouns = rank_head_nouns(title)
+    # A baked sweet can be named after a flavor alone: "Cherry winks".
+    is_flavor_name = bool(head_nouns) and head_nouns[0].is_ingredient and head_nouns[0].is_side
+    return [*([families[BAKED_SWEET_FAMILY]] if is_flavor_name else []), *head_nouns, families[METHOD_FAMILY]]
+
+
 def select_variant(dish_form: str, text: RecipeText) -> str:
     rules = load_vocabulary().variant_rules.get(dish_form, ())
     return next((rule.variant for rule in rules if rule.matches_recipe(text)), get_dish_form(dish_form).variants[0])
@@ -35,7 +44,7 @@ def select_variant(dish_form: str, text: RecipeText) -> str:
 def classify_recipe(recipe: CoverRecipe, dish_form: str | None = None) -> Classification:
     """Classify recipe. A given dish_form overrides the form, and an unknown one raises ValueError."""
     text = build_recipe_text(recipe)
-    rule = find_form_rule([*rank_head_nouns(recipe.title), load_vocabulary().families[METHOD_FAMILY]], text)
+    rule = find_form_rule(rank_families(recipe.title), text)
     detected_form = rule.dish_form if rule and rule.dish_form else FALLBACK_DISH_FORM
     selected_form = dish_form or detected_form
     if rule and rule.variant and selected_form == detected_form:

@@ -6,23 +6,25 @@ from kinspoon.covers.classification.vocabulary import Family, load_vocabulary
 from kinspoon.covers.phrases import PhraseMatch, normalize_text
 
 SUBTITLE_SEPARATOR_PATTERN = re.compile(r"[()\[\]{}:|–—!?]|\s-\s")
-PREPOSITIONS = frozenset({"with", "w", "in", "on", "over", "for", "from", "by", "using", "without", "con", "mit"})
+ENGLISH_PREPOSITIONS = frozenset({"with", "w", "in", "on", "over", "for", "from", "by", "using", "without", "to"})
+FOREIGN_PREPOSITIONS = frozenset({"con", "mit", "de", "di", "del", "al", "alla", "au", "aux", "en", "la"})
+PREPOSITIONS = ENGLISH_PREPOSITIONS | FOREIGN_PREPOSITIONS
 
 
 def rank_phrase_matches(matches: list[PhraseMatch[Family]], words: list[str]) -> list[Family]:
     """Order the matches of one noun phrase: last name first, except that a side after "and" ranks last."""
-    main_indexes = [match.word_index for match in matches if match.value.rules and not match.value.is_side]
 
     def is_trailing_side(match: PhraseMatch[Family]) -> bool:
-        return match.value.is_side and any("and" in words[index : match.word_index] for index in main_indexes)
+        preceding = (other.value for other in matches if "and" in words[other.word_index : match.word_index])
+        return match.value.is_side and any(match.value.is_ingredient or not other.is_side for other in preceding)
 
-    return [match.value for match in sorted(reversed(matches), key=is_trailing_side)]
+    return [match.value for match in sorted(matches, key=lambda match: (is_trailing_side(match), -match.word_index))]
 
 
 def split_segment_heads(segment: str) -> tuple[list[Family], list[Family]]:
     """Return the ranked names before the first preposition that follows a name, and the names after it."""
     words = segment.split()
-    matches = load_vocabulary().name_index.find_matches(segment)
+    matches = [match for match in load_vocabulary().name_index.find_matches(segment) if match.value.rules]
     for match_index in range(1, len(matches)):
         previous = matches[match_index - 1]
         gap = words[previous.word_index + len(previous.phrase.split()) : matches[match_index].word_index]
