@@ -55,11 +55,11 @@ class ColorRamp(BaseModel):
 
 
 def parse_color(hex_color: str) -> Color:
-    return np.frombuffer(bytes.fromhex(hex_color.removeprefix("#")), np.uint8) / np.float32(255)
+    return np.array([value / 255 for value in bytes.fromhex(hex_color.removeprefix("#"))], np.float32)
 
 
 def format_color(color: NDArray[np.floating]) -> str:
-    return "#" + np.rint(np.clip(color, 0, 1) * 255).astype(np.uint8).tobytes().hex().upper()
+    return "#" + bytes(round(float(value) * 255) for value in color.clip(0, 1)).hex().upper()
 
 
 @lru_cache(maxsize=512)
@@ -74,8 +74,8 @@ def derive_color_ramp(hex_color: str) -> ColorRamp:
     """Build a matte ramp whose middle stop is hex_color, with saturated shadows and warm highlights."""
     color, tint = parse_color(hex_color), parse_color(HIGHLIGHT_TINT)
     peak = max(float(color.max()), 0.01)
-    shadows = [(color / peak) ** exponent * peak * gain for exponent, gain in SHADOW_CURVES]
-    highlights = [color + (tint - color) * weight * peak**0.6 for weight in HIGHLIGHT_WEIGHTS]
+    shadows: list[NDArray[np.floating]] = [(color / peak) ** exponent * peak * gain for exponent, gain in SHADOW_CURVES]
+    highlights: list[NDArray[np.floating]] = [color + (tint - color) * weight * peak**0.6 for weight in HIGHLIGHT_WEIGHTS]
     return ColorRamp(stops=tuple(format_color(stop) for stop in (*shadows, color, *highlights)))
 
 

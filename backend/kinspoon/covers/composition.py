@@ -1,0 +1,137 @@
+"""The Compose step: a plan and a seed determine the layout, vessel, background, cloth and props, without pixels."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+import numpy as np
+from numpy.random import Generator
+
+from kinspoon.covers.color_ramps import ColorRamp
+from kinspoon.covers.forms.registry import list_layouts
+from kinspoon.covers.layout import Layout, Vessel
+from kinspoon.covers.painting.canvas import HEIGHT, WIDTH
+from kinspoon.covers.painting.geometry import UNIT_SQUARE, Frame, create_superellipse
+from kinspoon.covers.plan import CoverPlan
+from kinspoon.covers.setting.backgrounds import Cloth, ClothPattern
+from kinspoon.covers.setting.palette import (
+    Background,
+    Finish,
+    Option,
+    compute_contrast,
+    filter_by_contrast,
+    load_palette,
+)
+from kinspoon.covers.setting.placement import (
+    create_dish_obstacles,
+    create_utensil_outline,
+    place_ingredients,
+    place_utensil,
+)
+from kinspoon.covers.setting.props import IngredientProp, UtensilProp
+from kinspoon.covers.setting.vessels import VESSEL_SPECIFICATIONS
+
+CENTRAL_SQUARE_HALF_WIDTH = HEIGHT / 2
+MAX_DISH_OFFSET = 70
+# A viewpoint at or below this y_scale is low enough to show the wall.
+WALL_MAX_Y_SCALE = 0.45
+MAX_HORIZON_Y = 400
+HORIZON_GAP = 50
+
+
+@dataclass(frozen=True)
+class Composition:
+    layout: Layout
+    vessel_frame: Frame
+    finish: Finish
+    background: Background
+    # The row where the table meets the wall, or 0 if no wall shows.
+    horizon_y: int
+    cloth: Cloth
+    utensil: UtensilProp | None
+    ingredients: tuple[IngredientProp, ...]
+    canvas_seed: int
+
+
+def compose_cover(plan: CoverPlan, seed: int) -> Composition:
+    """Compose plan. Consecutive seeds step through the layouts, backgrounds and cloth patterns."""
+    # Starting each plan at its own offset keeps similar recipes apart when they share a seed.
+    index = int(plan.compute_fingerprint()[:12], 16) + seed
+    rng = np.random.default_rng(index)
+    layout = select_option(list_layouts(plan), index)
+    background = select_option(list_backgrounds(plan), index)
+    finishes = list_finishes(plan, layout, background)
+    # The dish moves away from open_side, which leaves room there for props.
+    open_side = int(rng.choice((-1, 1)))
+    vessel_frame = place_vessel(rng, layout, -open_side)
+    horizon_y = compute_horizon_y(layout)
+    obstacles = create_dish_obstacles(layout, vessel_frame)
+    utensil = place_utensil(rng, layout, open_side, obstacles, horizon_y)
+    if utensil:
+        obstacles.append(create_utensil_outline(utensil.frame))
+    return Composition(
+        layout=layout,
+        vessel_frame=vessel_frame,
+        finish=finishes[rng.integers(len(finishes))],
+        background=background,
+        horizon_y=horizon_y,
+        cloth=Cloth(
+            frame=place_cloth(rng, layout, horizon_y),
+            pattern=select_option(list(ClothPattern), index),
+            color=background.cloths[rng.integers(len(background.cloths))],
+        ),
+        utensil=utensil,
+        ingredients=place_ingredients(rng, plan.whole_ingredients, obstacles, layout.y_scale, horizon_y),
+        canvas_seed=index,
+    )
+
+
+def select_option(options: Sequence[Option], index: int) -> Option:
+    return options[index % len(options)]
+
+
+def get_dominant_color(plan: CoverPlan) -> ColorRamp:
+    return plan.colors.frosting or plan.colors.base
+
+
+def list_backgrounds(plan: CoverPlan) -> list[Background]:
+    food_color = get_dominant_color(plan)
+    return filter_by_contrast(
+        load_palette().backgrounds,
+        lambda background: min(compute_contrast(color, food_color) for color in (background.table, background.wall)),
+    )
+
+
+def list_finishes(plan: CoverPlan, layout: Layout, background: Background) -> list[Finish]:
+    """Return the finishes of the layout's vessel that contrast with the food and, among those, with the table."""
+    finishes = load_palette().finishes[VESSEL_SPECIFICATIONS[layout.vessel].material]
+    distinct = filter_by_contrast(finishes, lambda finish: compute_contrast(finish.body, get_dominant_color(plan)))
+    return filter_by_contrast(distinct, lambda finish: compute_contrast(finish.body, background.table))
+
+
+def place_vessel(rng: Generator, layout: Layout, side: int) -> Frame:
+    """Rotate the vessel and move it towards side as far as its food stays inside the central square."""
+    specification = VESSEL_SPECIFICATIONS[layout.vessel]
+    angle = rng.uniform(*(layout.angle_range or specification.angle_range)) * int(rng.choice((-1, 1)))
+    frame = Frame(WIDTH / 2, layout.center_y, layout.radius, angle, layout.y_scale)
+    surface = frame.map_points(create_superellipse(specification.exponent, layout.aspect) * specification.surface_scale)
+    slack = CENTRAL_SQUARE_HALF_WIDTH - np.ptp(surface[:, 0]) / 2
+    is_centered = layout.vessel is Vessel.NONE
+    return frame if is_centered else frame.shift_origin(side * np.clip(slack, 0, MAX_DISH_OFFSET), 0)
+
+
+def compute_horizon_y(layout: Layout) -> int:
+    if layout.y_scale > WALL_MAX_Y_SCALE:
+        return 0
+    back_edge_y = layout.center_y - layout.radius * layout.y_scale
+    return int(np.clip(back_edge_y - HORIZON_GAP, 0, MAX_HORIZON_Y))
+
+
+def place_cloth(rng: Generator, layout: Layout, horizon_y: int) -> Frame:
+    """Return the frame of a square cloth that lies partly under the vessel and wholly below the horizon."""
+    side = int(rng.choice((-1, 1)))
+    angle = side * rng.uniform(0.2, 0.6)
+    if layout.y_scale == 1:
+        return Frame(WIDTH / 2 + side * rng.uniform(340, 430), HEIGHT / 2 + float(rng.choice((-230, 230))), 340, angle)
+    frame = Frame(WIDTH / 2 + side * rng.uniform(180, 380), rng.uniform(660, 740), 450, angle, layout.y_scale)
+    overlap = horizon_y + HORIZON_GAP - frame.map_points(UNIT_SQUARE)[:, 1].min()
+    return frame.shift_origin(0, max(overlap, 0))

@@ -1,0 +1,175 @@
+"""A stack of pancakes, waffles or French toast, or folded crepes."""
+
+from dataclasses import replace
+from math import pi
+
+import numpy as np
+
+from kinspoon.covers.color_ramps import ColorRamp
+from kinspoon.covers.forms.baked.finishes import apply_browning, draw_decorations
+from kinspoon.covers.layout import Layout, Utensil, Vessel
+from kinspoon.covers.painting.canvas import Canvas
+from kinspoon.covers.painting.fields import apply_smoothstep, shift_field
+from kinspoon.covers.painting.geometry import (
+    UNIT_SQUARE,
+    Array,
+    Frame,
+    compute_hull,
+    create_arc,
+    create_blob,
+    create_stroke,
+    create_superellipse,
+    jitter_outline,
+    rotate_points,
+    scale_outline,
+)
+from kinspoon.covers.painting.layer import Layer, create_layer
+from kinspoon.covers.painting.materials import DEEP_BROWNING
+from kinspoon.covers.painting.outlines import get_outline
+from kinspoon.covers.painting.shading import draw_edge_highlights, draw_layer, draw_wash
+from kinspoon.covers.painting.solids import (
+    compute_front_edge,
+    create_drip,
+    create_stack_frames,
+    draw_side_wall,
+    shade_faces,
+    sweep_outline,
+)
+from kinspoon.covers.painting.toppings import draw_drizzle, draw_rosette, draw_sauce_pool
+from kinspoon.covers.pieces.arrangement import scatter_pieces
+from kinspoon.covers.pieces.inclusions import embed_pieces
+from kinspoon.covers.pieces.particles import is_particle
+from kinspoon.covers.plan import CoverPlan
+from kinspoon.covers.setting.flat_vessels import compute_visible_thickness
+
+WAFFLE_CELL_COUNT = 5
+CREPE_ANGLES = (-0.62, 0.0, 0.62)
+# (angle on the rim, length as a fraction of the stack's height, half-width in pixels) of each run of syrup.
+SYRUP_RUNS = ((0.8, 0.35, 12), (1.35, 0.95, 20), (2.1, 0.55, 15))
+
+
+def list_layouts(plan: CoverPlan) -> list[Layout]:
+    if plan.variant == "crepes":
+        return [
+            Layout(draw_crepes, Vessel.PLATE, utensil=Utensil.FORK),
+            Layout(draw_crepes, Vessel.PLATE, radius=520, y_scale=0.72, center_y=480),
+        ]
+    low = Layout(draw_stack, Vessel.PLATE, radius=510, y_scale=0.42, center_y=650, food_height=560)
+    return [low, replace(low, y_scale=0.56, center_y=590, food_height=520, utensil=Utensil.FORK)]
+
+
+def draw_stack(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
+    draw_item, count, thickness = {
+        "round": (draw_pancake, 6, 60),
+        "waffle": (draw_waffle, 3, 88),
+        "french_toast": (draw_toast, 4, 74),
+    }[plan.variant]
+    step = compute_visible_thickness(frame, thickness) * 1.08
+    syrup = plan.colors.sauce or plan.colors.glaze
+    if syrup:
+        draw_sauce_pool(canvas, frame.create_child(0.02, 0.14, scale=0.9), syrup)
+    tops = create_stack_frames(canvas.rng, frame.create_child(scale=0.8), count, step, jitter=0.03)
+    for top in tops:
+        face = draw_item(canvas, top, plan, step)
+    embed_pieces(face, plan.pieces, coverage=0.08)
+    if syrup:
+        draw_syrup(
+            canvas, tops[-1].create_child(scale=1 if plan.variant == "round" else 0.85), syrup, height=count * step
+        )
+    draw_toppings(face, tops[-1], plan)
+    for u in (-0.85, 0.85):
+        region = frame.create_child(u, 0.55, scale=0.17).map_points(create_arc())
+        scatter_pieces(
+            canvas, region, [piece for piece in (*plan.garnish, *plan.sides) if not is_particle(piece)], coverage=1
+        )
+
+
+def draw_toppings(face: Layer, frame: Frame, plan: CoverPlan) -> None:
+    draw_decorations(face, frame.create_child(scale=0.66), plan, scale=1.25)
+    if plan.colors.cream:
+        draw_rosette(face.canvas, frame.create_child(v=-0.1, scale=0.27), plan.colors.cream)
+
+
+def draw_edge(canvas: Canvas, outline: Array, plan: CoverPlan, thickness: float) -> None:
+    """Draw the bulging pale side of a griddle cake below outline."""
+    rings = [outline, scale_outline(outline, 1.035) + (0, thickness * 0.45), outline + (0, thickness * 0.9)]
+    edge = create_layer(
+        canvas, jitter_outline(canvas.rng, compute_hull(*rings), amplitude=1.8), thickness * 0.5, depth=0.6
+    )
+    edge.add_pores(scale=4.5)
+    draw_layer(shade_faces(edge, compute_front_edge(outline)), plan.colors.base, tone=0.14, shadow=10, angle=0)
+    inset = edge.distance + edge.sample_texture(14, "fractal", stretch=2) * 3
+    draw_wash(edge, apply_browning(plan.colors.base, 0.8, DEEP_BROWNING), apply_smoothstep(inset, 15, 4), tone=0.5)
+    embed_pieces(edge, plan.pieces, coverage=0.04, scale=0.7)
+
+
+def draw_griddled_face(canvas: Canvas, outline: Array, batter: ColorRamp, mottling: float) -> Layer:
+    face = create_layer(canvas, [outline, outline + (0, 12)], bevel=40, depth=0.2)
+    inset = face.distance + face.sample_texture(11, "fractal", stretch=2.2) * 4
+    face.tone += 0.2 - 0.22 * apply_smoothstep(inset, 0, 22) + mottling * face.sample_texture(24, "fractal", stretch=2)
+    browned = apply_browning(apply_browning(batter, 0.9), 0.3, DEEP_BROWNING).replace_finish(gloss=0)
+    draw_layer(face, browned, ink=0, angle=0, opacity=apply_smoothstep(inset, -2, 8))
+    return face
+
+
+def draw_pancake(canvas: Canvas, frame: Frame, plan: CoverPlan, thickness: float) -> Layer:
+    outline = jitter_outline(
+        canvas.rng, frame.map_points(create_blob(canvas.rng, jitter=0.012)), amplitude=3, harmonic_count=9
+    )
+    draw_edge(canvas, outline, plan, thickness)
+    return draw_griddled_face(canvas, outline, plan.colors.base, mottling=0.04)
+
+
+def draw_toast(canvas: Canvas, frame: Frame, plan: CoverPlan, thickness: float) -> Layer:
+    outline = frame.create_child(angle=canvas.rng.normal(0.6, 0.22)).map_points(get_outline("bread_slice"))
+    draw_side_wall(canvas, outline, thickness * 0.9, apply_browning(plan.colors.base, 0.7, DEEP_BROWNING), tone=0.02)
+    draw_side_wall(canvas, outline, thickness * 0.3, plan.colors.base, tone=0.08, shadow=0)
+    return draw_griddled_face(canvas, outline, plan.colors.base, mottling=0.13)
+
+
+def draw_waffle(canvas: Canvas, frame: Frame, plan: CoverPlan, thickness: float) -> Layer:
+    frame = frame.create_child(scale=0.9, angle=canvas.rng.normal(0.7, 0.16))
+    outline = frame.map_points(create_superellipse(7))
+    draw_edge(canvas, outline, plan, thickness)
+    face = create_layer(canvas, sweep_outline(outline, 0, 14), bevel=12, depth=0.6)
+    positions = np.linspace(-0.7, 0.7, WAFFLE_CELL_COUNT)
+    pockets = face.rasterize_mask(
+        [frame.map_points(UNIT_SQUARE * 0.125 + (u, v)) for u in positions for v in positions], sigma=1.5
+    )
+    face.line_tone -= pockets * (0.42 - 0.26 * shift_field(pockets, 5, 17))
+    face.add_browning(strength=0.1, scale=60)
+    draw_layer(face, apply_browning(plan.colors.base, 0.85), tone=0.14, ink=0.2, angle=0)
+    return face
+
+
+def draw_syrup(canvas: Canvas, top: Frame, syrup: ColorRamp, height: float) -> None:
+    outlines = [top.create_child(v=0.1).map_points(create_blob(canvas.rng, jitter=0.07, harmonic_count=7) * 0.56)]
+    for angle, length, half_width in SYRUP_RUNS:
+        direction = rotate_points((1, 0), angle + canvas.rng.normal(0, 0.08))
+        origin = top.map_points(direction * 0.97)
+        knots = [top.map_points(direction * 0.4), origin - (0, 10), origin + (0, 20)]
+        outlines.append(create_stroke(knots, half_width, profile=(3, 1.9, 1.5)))
+        outlines += create_drip(canvas.rng, origin, length * height, half_width, jitter=3)
+    layer = create_layer(canvas, outlines, bevel=15, depth=0.8, merge_radius=6)
+    layer.height += layer.sample_texture(26, stretch=3) * 2
+    draw_layer(layer, syrup.replace_finish(gloss=1.4), tone=-0.08, shadow=3, ink=0.4, brush=0.02, angle=0, opacity=0.84)
+    draw_edge_highlights(layer, inset=7, opacity=0.75)
+
+
+def draw_crepes(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
+    colors = plan.colors
+    for angle in CREPE_ANGLES:
+        fan = frame.create_child(angle * 0.42, 0.72, scale=1.5 - abs(angle) * 0.35, angle=angle * 0.8 - pi / 2)
+        for radius, color_ramp in ((1.06, colors.base), (1.0, colors.filling or colors.base), (0.93, colors.base)):
+            sector = fan.map_points(np.vstack([[(0, 0)], create_arc(radius, -0.48, 0.48)]))
+            fold = create_layer(
+                canvas, jitter_outline(canvas.rng, sector, amplitude=2.5), bevel=22, depth=0.6, merge_radius=5
+            )
+            draw_layer(fold, color_ramp, tone=0.1, shadow=7, brush=0.025)
+        lace = apply_smoothstep(np.abs(fold.sample_texture(26, "fractal")), 0.7, 0.1) * apply_smoothstep(
+            fold.distance, 0, 40
+        )
+        draw_wash(fold, apply_browning(colors.base, 0.7, DEEP_BROWNING), lace * 0.6)
+    if syrup := colors.sauce or colors.glaze:
+        draw_drizzle(canvas, frame.create_child(scale=0.7, angle=1.2), syrup)
+    draw_toppings(create_layer(canvas, frame.map_points(create_arc()), bevel=0), frame.create_child(v=0.15), plan)

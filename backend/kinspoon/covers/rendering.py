@@ -1,0 +1,37 @@
+"""The Render step: paints a composed plan."""
+
+import cv2
+from PIL import Image
+
+from kinspoon.covers.composition import Composition, compose_cover
+from kinspoon.covers.painting.canvas import Canvas
+from kinspoon.covers.painting.geometry import Frame
+from kinspoon.covers.painting.paper import apply_paper_texture
+from kinspoon.covers.plan import CoverPlan
+from kinspoon.covers.setting.backgrounds import draw_background, draw_cloth
+from kinspoon.covers.setting.props import draw_ingredient_prop, draw_utensil_prop
+from kinspoon.covers.setting.vessels import draw_vessel
+
+
+def render_cover(plan: CoverPlan, seed: int) -> Image.Image:
+    """Paint plan as a 1200 x 900 RGB image. The same plan and non-negative seed give the same pixels."""
+    # The layers are too small to gain from OpenCV's thread pool, and workers already run one process a core.
+    cv2.setNumThreads(1)
+    composition = compose_cover(plan, seed)
+    canvas = Canvas(composition.canvas_seed)
+    surface = draw_setting(canvas, composition)
+    composition.layout.draw_dish(canvas, surface, plan)
+    return Image.fromarray(apply_paper_texture(canvas.pixels))
+
+
+def draw_setting(canvas: Canvas, composition: Composition) -> Frame:
+    """Draw everything except the dish and return the frame of the vessel's usable surface."""
+    layout = composition.layout
+    draw_background(canvas, composition.background, composition.horizon_y)
+    draw_cloth(canvas, composition.cloth)
+    surface = draw_vessel(canvas, composition.vessel_frame, layout.vessel, composition.finish, layout.aspect)
+    if composition.utensil:
+        draw_utensil_prop(canvas, composition.utensil)
+    for prop in composition.ingredients:
+        draw_ingredient_prop(canvas, prop)
+    return surface

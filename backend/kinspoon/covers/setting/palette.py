@@ -1,0 +1,54 @@
+"""The colors of tables, walls, cloths and vessels, and the contrast between colors."""
+
+import tomllib
+from collections.abc import Callable, Sequence
+from functools import cache
+from typing import Literal, TypeVar
+
+import cv2
+import numpy as np
+from pydantic import Field
+
+from kinspoon.covers.color_ramps import ColorRamp, ColorRampField
+from kinspoon.covers.dish_forms import DATA_DIRECTORY
+from kinspoon.covers.plan import FrozenModel
+
+VesselMaterial = Literal["ceramic", "enamel", "wood", "iron", "metal"]
+Option = TypeVar("Option")
+
+# The CIE76 difference at which two adjacent areas stay distinct in a thumbnail.
+MIN_CONTRAST = 20
+
+
+class Background(FrozenModel):
+    table: ColorRampField
+    wall: ColorRampField
+    cloths: tuple[ColorRampField, ...] = Field(min_length=1)
+
+
+class Finish(FrozenModel):
+    body: ColorRampField
+    accent: ColorRampField
+
+
+class Palette(FrozenModel):
+    backgrounds: tuple[Background, ...] = Field(min_length=2)
+    finishes: dict[VesselMaterial, tuple[Finish, ...]]
+
+
+@cache
+def load_palette() -> Palette:
+    return Palette.model_validate(tomllib.loads((DATA_DIRECTORY / "palette.toml").read_text(encoding="utf-8")))
+
+
+def compute_contrast(first: ColorRamp, second: ColorRamp) -> float:
+    """Return the CIE76 color difference between the middle tones of first and second."""
+    colors = cv2.cvtColor(np.array([[first.get_color(), second.get_color()]]), cv2.COLOR_RGB2Lab)[0]
+    return float(np.linalg.norm(colors[0] - colors[1]))
+
+
+def filter_by_contrast(options: Sequence[Option], measure_contrast: Callable[[Option], float]) -> list[Option]:
+    """Return the options whose contrast reaches MIN_CONTRAST, or the best one if none does."""
+    return [option for option in options if measure_contrast(option) >= MIN_CONTRAST] or [
+        max(options, key=measure_contrast)
+    ]

@@ -1,0 +1,111 @@
+"""Finds free table space for props. An obstacle is a convex outline in pixels."""
+
+from collections.abc import Sequence
+from math import pi, sqrt
+
+import cv2
+import numpy as np
+from numpy.random import Generator
+
+from kinspoon.covers.layout import Layout
+from kinspoon.covers.painting.canvas import HEIGHT, WIDTH
+from kinspoon.covers.painting.geometry import (
+    UNIT_SQUARE,
+    Array,
+    Frame,
+    compute_hull,
+    create_superellipse,
+    scale_outline,
+)
+from kinspoon.covers.pieces.registry import get_piece_radius
+from kinspoon.covers.plan import Piece
+from kinspoon.covers.setting.flat_vessels import compute_visible_thickness
+from kinspoon.covers.setting.props import IngredientProp, UtensilProp
+from kinspoon.covers.setting.vessels import VESSEL_SPECIFICATIONS
+
+PROP_GAP = 8
+PROP_RADIUS_RANGE = (62.0, 150.0)
+GROUP_RADIUS = 108.0
+MAX_INGREDIENT_PROP_COUNT = 3
+# Fraction of a prop's radius that must lie between its center and the canvas edge.
+MIN_VISIBLE_FRACTION = 0.85
+GRID_STEP = 24
+UTENSIL_HALF_LENGTH = 255
+UTENSIL_HALF_WIDTH = 0.17
+UTENSIL_ATTEMPT_COUNT = 60
+
+
+def create_dish_obstacles(layout: Layout, frame: Frame) -> list[Array]:
+    """Return the outlines that the vessel at frame, its handles and its food occupy."""
+    specification = VESSEL_SPECIFICATIONS[layout.vessel]
+    rim = frame.map_points(create_superellipse(specification.exponent, layout.aspect)[::4])
+    depth = compute_visible_thickness(frame, specification.depth * frame.size)
+    obstacles = [compute_hull(rim, scale_outline(rim, 0.92) + (0, depth))]
+    for side, length in zip((-1, 1), specification.handle_lengths, strict=True):
+        if length:
+            half_width = 0.15 if length > 0.3 else 0.4
+            handle = UNIT_SQUARE * (length / 2, half_width) + (side * (layout.aspect + length / 2), 0)
+            obstacles.append(frame.map_points(handle))
+    if layout.food_height:
+        surface = scale_outline(rim, specification.surface_scale)
+        rise = max(0, layout.food_height - (frame.y - surface[:, 1].min()))
+        obstacles.append(compute_hull(surface, surface - (0, rise)))
+    return obstacles
+
+
+def compute_clearances(points: Array, obstacles: list[Array]) -> Array:
+    """Return the distance from each of points to the nearest obstacle, which is negative inside one."""
+    contours = [obstacle.astype(np.float32) for obstacle in obstacles]
+    return np.array(
+        [
+            min(-cv2.pointPolygonTest(contour, point, measureDist=True) for contour in contours)
+            for point in points.tolist()
+        ]
+    )
+
+
+def create_utensil_outline(frame: Frame) -> Array:
+    return frame.map_points(UNIT_SQUARE * (1, UTENSIL_HALF_WIDTH))
+
+
+def place_utensil(
+    rng: Generator, layout: Layout, side: int, obstacles: list[Array], horizon_y: int
+) -> UtensilProp | None:
+    """Lay the layout's utensil on the left (side -1) or right (side 1), or return None if it does not fit."""
+    if layout.utensil is None:
+        return None
+    for _ in range(UTENSIL_ATTEMPT_COUNT):
+        x, y = WIDTH / 2 + side * rng.uniform(380, 530), rng.uniform(520, 740)
+        angle = pi / 2 + side * rng.uniform(0, 0.3 if layout.y_scale == 1 else 0.9)
+        frame = Frame(x, y, UTENSIL_HALF_LENGTH, angle, sqrt(layout.y_scale))
+        axis = frame.map_points(np.linspace((-1, 0), (1, 0), 12))
+        head_x, head_y = axis[0]
+        margin = UTENSIL_HALF_LENGTH * UTENSIL_HALF_WIDTH
+        is_head_visible = margin < head_x < WIDTH - margin and head_y > horizon_y + margin
+        if is_head_visible and compute_clearances(axis, obstacles).min() > margin + PROP_GAP:
+            return UtensilProp(frame, layout.utensil)
+    return None
+
+
+def place_ingredients(
+    rng: Generator, pieces: Sequence[Piece], obstacles: list[Array], y_scale: float, horizon_y: int
+) -> tuple[IngredientProp, ...]:
+    """Give each of pieces in turn a free circle on the table, as near its preferred radius as space allows."""
+    points = np.mgrid[0:WIDTH:GRID_STEP, horizon_y:HEIGHT:GRID_STEP].reshape(2, -1).T.astype(float)
+    edge_distances = np.minimum(points, (WIDTH, HEIGHT) - points).min(axis=1)
+    free_radii = np.minimum(compute_clearances(points, obstacles) - PROP_GAP, edge_distances / MIN_VISIBLE_FRACTION)
+    if horizon_y:
+        free_radii = np.minimum(free_radii, (points[:, 1] - horizon_y) / 0.6)
+    props = []
+    for piece in pieces[:MAX_INGREDIENT_PROP_COUNT]:
+        preferred_radius = np.clip(get_piece_radius(piece) * 1.15, GROUP_RADIUS, PROP_RADIUS_RANGE[1])
+        # Among the points with enough space, those nearest to an obstacle or edge score highest.
+        scores = np.minimum(free_radii, preferred_radius) - 0.1 * free_radii + rng.uniform(0, 8, len(points))
+        index = scores.argmax()
+        radius = float(min(free_radii[index], preferred_radius))
+        if radius < PROP_RADIUS_RANGE[0]:
+            break
+        x, y = points[index].tolist()
+        props.append(IngredientProp(Frame(x, y, radius, y_scale=y_scale), piece))
+        free_radii = np.minimum(free_radii, np.linalg.norm(points - (x, y), axis=1) - radius - PROP_GAP)
+    return tuple(props)
