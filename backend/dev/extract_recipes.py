@@ -5,9 +5,11 @@ import json
 from collections.abc import Callable
 from pathlib import Path
 
+from kinspoon import limits
 from kinspoon.extraction.draft import Draft
 from kinspoon.extraction.errors import ExtractionError
 from kinspoon.extraction.link import extract_from_html
+from kinspoon.extraction.speech import extract_from_recording
 from kinspoon.extraction.text import extract_from_text
 
 UNKNOWN_SITE_URL = "https://recipes.invalid/"
@@ -15,6 +17,8 @@ UNKNOWN_SITE_URL = "https://recipes.invalid/"
 EXTRACTORS: dict[str, Callable[[Path], Draft]] = {
     "link": lambda path: extract_from_html(path.read_bytes(), UNKNOWN_SITE_URL),
     "text": lambda path: extract_from_text(path.read_text(encoding="utf-8")),
+    "voice": lambda path: extract_from_recording(path, limits.MAX_VOICE_SECONDS),
+    "video": lambda path: extract_from_recording(path, limits.MAX_VIDEO_SECONDS),
 }
 
 

@@ -83,6 +83,11 @@ def classify_line(line: SourceLine) -> list[ClassifiedLine]:
     return [ClassifiedLine(replace(line, text=text), kind, has_marker)]
 
 
+def remove_inline_emphasis(text: str) -> str:
+    """Remove Markdown's bold markers, unless they enclose the whole line and so mark a heading."""
+    return text if _MARKDOWN_HEADING.fullmatch(text.strip()) and ": " not in text else text.replace("**", "")
+
+
 def remove_marker(text: str) -> tuple[str, bool]:
     """Return text without its bullet or step number, and whether it had one."""
     content = BULLET.sub("", text)

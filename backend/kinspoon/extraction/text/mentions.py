@@ -2,7 +2,7 @@
 
 import re
 
-from kinspoon.extraction.foods import contains_food, ends_with_food, ends_with_word_class
+from kinspoon.extraction.foods import contains_food, ends_with_food, ends_with_word_class, starts_with_food
 from kinspoon.extraction.ingredients.amounts import split_amount
 from kinspoon.extraction.ingredients.quantities import QUANTITY
 from kinspoon.extraction.ingredients.units import UNIT_GROUPS
@@ -51,6 +51,19 @@ def find_mentions(text: str) -> list[Span]:
         if length := _measure_mention(text[start_index : start_index + MAX_MENTION_LENGTH].rstrip()):
             spans.append((start_index, start_index + length))
     return [span for span in spans if not _BACK_REFERENCE.search(text, max(0, span[0] - MAX_MENTION_LENGTH), span[0])]
+
+
+def find_unmeasured_foods(text: str) -> list[Span]:
+    """Return the span of each food name outside the spans of find_mentions: "Fry the [red onions] in [oil]"."""
+    mention_spans = find_mentions(text)
+    spans: list[Span] = []
+    for word in _WORD_START.finditer(text):
+        if any(start <= word.start() < end for start, end in (*mention_spans, *spans[-1:])):
+            continue
+        name = _find_name(text[word.start() : word.start() + MAX_MENTION_LENGTH], allow_unknown=False)
+        if starts_with_food(name):
+            spans.append((word.start(), word.start() + len(name)))
+    return spans
 
 
 def _measure_mention(text: str) -> int:

@@ -8,11 +8,10 @@ from kinspoon.extraction.ingredients.quantities import QUANTITY, RANGE_SEPARATOR
 from kinspoon.extraction.ingredients.units import MEASURE_UNIT
 from kinspoon.extraction.text.durations import DURATION, convert_to_seconds
 from kinspoon.extraction.vocabulary import WORD_CLASSES
+from kinspoon.limits import MAX_SERVINGS, MAX_TITLE_LENGTH
 
 DEFAULT_TITLE = "Untitled recipe"
 DEFAULT_SERVINGS = 4
-MAX_SERVINGS = 99
-MAX_TITLE_LENGTH = 120
 
 _LABEL_SEPARATOR = r"[ :._–—=-]*+"
 _FIELD_START = r"(?:^|(?<=[.!|•·,;] )|(?<=[-–—] )|\()"
