@@ -1,0 +1,26 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useKeepAwake } from 'expo-keep-awake';
+import type { ReactNode } from 'react';
+import { CookingSession } from '@/components/cooking/CookingSession';
+import { MissingRecipe } from '@/components/recipe/MissingRecipe';
+import { useIsForeground } from '@/hooks/useIsForeground';
+import { useRecipe } from '@/hooks/useRecipes';
+import type { ScreenProps } from '@/navigation/types';
+
+function KeepAwake(): ReactNode {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+export function CookModeScreen({ route }: ScreenProps<'CookMode'>): ReactNode {
+  const recipe = useRecipe(route.params.recipeId);
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  if (!recipe) return <MissingRecipe />;
+  return (
+    <>
+      {isFocused && isForeground && <KeepAwake />}
+      <CookingSession key={recipe.id} recipe={recipe} />
+    </>
+  );
+}
