@@ -26,11 +26,6 @@ export interface Library {
 
 const EMPTY_FILTER: LibraryFilter = { query: '', cookbookId: null, tag: null };
 
-function compareNewestFirst(first: LocalRecipe, second: LocalRecipe): number {
-  if (first.created_at === second.created_at) return 0;
-  return first.created_at < second.created_at ? 1 : -1;
-}
-
 /** A filter on a cookbook or tag that no longer exists is ignored. */
 export function useLibrary(): Library {
   const allRecipes = useRecipes();
@@ -43,9 +38,9 @@ export function useLibrary(): Library {
     const recipes = allRecipes.filter((recipe) => !cookbookId || recipe.cookbook_id === cookbookId);
     const tags = listTags(recipes);
     const selectedTag = tags.find((tag) => filter.tag && isSameTag(tag, filter.tag));
-    const filteredRecipes = recipes
-      .filter(({ content }) => !selectedTag || content.tags.some((tag) => isSameTag(tag, selectedTag)))
-      .sort(compareNewestFirst);
+    const filteredRecipes = recipes.filter(
+      ({ content }) => !selectedTag || content.tags.some((tag) => isSameTag(tag, selectedTag)),
+    );
     return { tags, selectedTag, filteredRecipes };
   }, [allRecipes, cookbookId, filter.tag]);
   const matchingRecipes = useMemo(() => searchRecipes(filteredRecipes, filter.query), [filteredRecipes, filter.query]);

@@ -15,13 +15,13 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   RecipeDetail: { recipeId: string };
   Editor: { mode: 'new'; cookbookId?: string } | { mode: 'draft' | 'edit'; recipeId: string; cookbookId?: string };
-  Original: { recipeId: string };
+  Original: { recipeId: string; pageIndex?: number };
   LinkCapture: { cookbookId?: string; sharedText?: string };
   PasteCapture: { cookbookId?: string; sharedText?: string };
   CameraCapture: { kind: 'card' | 'scan'; cookbookId?: string };
   VoiceCapture: { cookbookId?: string; draftId?: string };
   Paywall: undefined;
-  CookMode: { recipeId: string; stepIndex?: number };
+  CookMode: { recipeId: string };
   History: { recipeId: string };
   Revision: { recipeId: string; revisionNumber: number };
   CookbookDetail: { cookbookId: string };

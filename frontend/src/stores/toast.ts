@@ -23,6 +23,6 @@ export function dismissToast(toastId: number): void {
   useToastStore.setState(({ toast }) => ({ toast: toast?.id === toastId ? null : toast }));
 }
 
-export function showErrorToast(error: unknown): void {
+export function showErrorToast(error: Error): void {
   showToast(describeError(error));
 }

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { describeError } from '@/api/errors';
 import { zProfileUpdate } from '@/api/generated/zod.gen';
 import { Button } from '@/components/common/Button';
-import { TextField } from '@/components/common/TextField';
+import { FormField } from '@/components/common/FormField';
 import { useUpdateDisplayName } from '@/hooks/useAccount';
 
 const nameSchema = zProfileUpdate.shape.display_name;
@@ -22,7 +22,6 @@ interface DisplayNameFormProps {
 export function DisplayNameForm({ initialName = '', submitLabel, onSaved }: DisplayNameFormProps): ReactNode {
   const updateDisplayName = useUpdateDisplayName();
   const { control, handleSubmit, setError } = useForm({ resolver, defaultValues: { displayName: initialName } });
-  const { field, fieldState } = useController({ control, name: 'displayName' });
   const submitName = handleSubmit(({ displayName }) =>
     updateDisplayName.mutate(displayName, {
       onSuccess: onSaved,
@@ -32,15 +31,14 @@ export function DisplayNameForm({ initialName = '', submitLabel, onSaved }: Disp
 
   return (
     <>
-      <TextField
+      <FormField
+        control={control}
+        name="displayName"
         label="Your name"
         autoFocus
         autoComplete="given-name"
         autoCapitalize="words"
         enterKeyHint="done"
-        value={field.value}
-        error={fieldState.error?.message}
-        onChangeText={field.onChange}
         onSubmitEditing={submitName}
       />
       <Button label={submitLabel} isLoading={updateDisplayName.isPending} onPress={submitName} />

@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { describeError } from '@/api/errors';
 import { zSignInCodeRequest } from '@/api/generated/zod.gen';
 import { Button } from '@/components/common/Button';
-import { TextField } from '@/components/common/TextField';
+import { FormField } from '@/components/common/FormField';
 import { useRequestCode } from '@/hooks/useSignIn';
 import { radii } from '@/styles/theme';
 
@@ -16,7 +16,6 @@ const resolver = zodResolver(emailSchema, { error: () => 'Enter an e-mail addres
 export function EmailForm({ onCodeSent }: { onCodeSent: (email: string) => void }): ReactNode {
   const requestCode = useRequestCode();
   const { control, handleSubmit, setError } = useForm({ resolver, defaultValues: { email: '' } });
-  const { field, fieldState } = useController({ control, name: 'email' });
   const submitEmail = handleSubmit(({ email }) =>
     requestCode.mutate(email, {
       onSuccess: () => onCodeSent(email),
@@ -26,7 +25,9 @@ export function EmailForm({ onCodeSent }: { onCodeSent: (email: string) => void 
 
   return (
     <>
-      <TextField
+      <FormField
+        control={control}
+        name="email"
         label="Your e-mail address"
         isLabelHidden
         placeholder="Your e-mail address"
@@ -36,9 +37,6 @@ export function EmailForm({ onCodeSent }: { onCodeSent: (email: string) => void 
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
-        value={field.value}
-        error={fieldState.error?.message}
-        onChangeText={field.onChange}
         onSubmitEditing={submitEmail}
         frameStyle={styles.field}
       />

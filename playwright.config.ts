@@ -1,0 +1,7 @@
+import { defineConfig } from '@playwright/test';
+import { createBaseConfig } from './e2e/support/baseConfig';
+
+export default defineConfig(createBaseConfig({ hasSampleData: false }), {
+  testDir: 'e2e',
+  testIgnore: 'screenshots/**',
+});
