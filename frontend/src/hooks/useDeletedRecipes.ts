@@ -1,6 +1,5 @@
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { listDeletedRecipes, type DeletedRecipe, type Recipe } from '@/api/generated';
-import { undeleteRecipe } from '@/sync/actions';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { listDeletedRecipes, type DeletedRecipe } from '@/api/generated';
 import { ACCOUNT_SCOPE } from '@/sync/dependentQueries';
 import { useSyncStore } from '@/sync/store';
 
@@ -12,8 +11,4 @@ export function useDeletedRecipes(): UseQueryResult<DeletedRecipe[]> {
     queryFn: async () => (await listDeletedRecipes()).data,
     select: (deletedRecipes) => deletedRecipes.filter(({ recipe }) => !recipesById.has(recipe.id)),
   });
-}
-
-export function useUndeleteRecipe(): UseMutationResult<void, Error, Recipe> {
-  return useMutation({ mutationFn: undeleteRecipe });
 }

@@ -1,5 +1,5 @@
 import { useShallow } from 'zustand/react/shallow';
-import type { AvatarColor, Profile } from '@/api/generated';
+import type { AvatarColor, Person, Profile } from '@/api/generated';
 import { useSyncStore } from '@/sync/store';
 
 export interface PersonDisplay {
@@ -13,6 +13,11 @@ const FORMER_MEMBER: PersonDisplay = { name: 'Former member', avatarColor: null 
 /** Returns null before the first sync. */
 export function useProfile(): Profile | null {
   return useSyncStore((state) => state.data.profile);
+}
+
+export function usePeople(userIds: string[]): Person[] {
+  const people = useSyncStore((state) => state.data.people);
+  return userIds.flatMap((userId) => people.find(({ id }) => id === userId) ?? []);
 }
 
 export function usePerson(userId: string): PersonDisplay {

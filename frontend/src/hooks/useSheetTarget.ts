@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-interface SheetTarget<Target> {
+export interface SheetTarget<Target> {
   /** Stays set after closing, so that the sheet keeps its content while it slides away. */
   target: Target | undefined;
   isOpen: boolean;

@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { describeError } from '@/api/errors';
 import { useConflictPromptStore } from '@/stores/conflictPrompt';
-import { showToast } from '@/stores/toast';
+import { showErrorToast, showToast } from '@/stores/toast';
 import { isRecipeEntry } from '@/sync/outbox';
 import {
   discardEntry,
@@ -43,21 +42,17 @@ export function useOpenConflict(): Conflict | null {
   }, [data, postponedEntryIds]);
 }
 
-function reportFailure(error: unknown): void {
-  showToast(describeError(error));
-}
-
 /** Returns the handlers that resolve a rejected entry. Each reports its outcome in a toast. */
 export function getResolutions(entryId: string): Resolutions {
   function offerUndo(undoDiscard: () => Promise<void>): void {
-    showToast('Your change was discarded', { label: 'Undo', onPress: () => void undoDiscard().catch(reportFailure) });
+    showToast('Your change was discarded', { label: 'Undo', onPress: () => void undoDiscard().catch(showErrorToast) });
   }
 
   return {
-    keepMine: () => void keepMyEdit(entryId).then(() => showToast('Your change was kept'), reportFailure),
-    retry: () => void retryEntry(entryId).catch(reportFailure),
+    keepMine: () => void keepMyEdit(entryId).then(() => showToast('Your change was kept'), showErrorToast),
+    retry: () => void retryEntry(entryId).catch(showErrorToast),
     saveToMyRecipes: () =>
-      void saveToDefaultCookbook(entryId).then(() => showToast('Saved to My recipes'), reportFailure),
-    discard: () => void discardEntry(entryId).then(offerUndo, reportFailure),
+      void saveToDefaultCookbook(entryId).then(() => showToast('Saved to My recipes'), showErrorToast),
+    discard: () => void discardEntry(entryId).then(offerUndo, showErrorToast),
   };
 }

@@ -1,5 +1,40 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import type { Cookbook } from '@/api/generated';
+import { CookbookActivity } from '@/components/cookbooks/CookbookActivity';
+import { CookbookRecipes } from '@/components/cookbooks/CookbookRecipes';
+import { MissingCookbook } from '@/components/cookbooks/MissingCookbook';
+import { Segments } from '@/components/cookbooks/Segments';
+import { useHasNewActivity, useReadPosition } from '@/hooks/useActivity';
+import { useCookbook } from '@/hooks/useCookbooks';
+import type { ScreenProps } from '@/navigation/types';
+import { markActivitySeen } from '@/stores/seenActivity';
 
-export function CookbookDetailScreen(): ReactNode {
-  return null;
+function FamilyCookbook({ cookbook }: { cookbook: Cookbook }): ReactNode {
+  const [page, setPage] = useState<'recipes' | 'activity'>('recipes');
+  const hasUnread = useHasNewActivity(cookbook);
+
+  // What happened before the first visit is not marked as new.
+  const isFirstVisit = useReadPosition(cookbook.id).lastSeenId === undefined;
+  useEffect(() => {
+    if (isFirstVisit) markActivitySeen(cookbook.id, cookbook.latest_activity?.id ?? 0);
+  }, [isFirstVisit, cookbook]);
+
+  const segments = (
+    <Segments
+      options={[
+        { value: 'recipes', label: 'Recipes' },
+        { value: 'activity', label: 'Activity', hasUnread },
+      ]}
+      selectedValue={page}
+      onSelect={setPage}
+    />
+  );
+  const Page = page === 'recipes' ? CookbookRecipes : CookbookActivity;
+  return <Page cookbook={cookbook} segments={segments} />;
+}
+
+export function CookbookDetailScreen({ route }: ScreenProps<'CookbookDetail'>): ReactNode {
+  const cookbook = useCookbook(route.params.cookbookId);
+  if (!cookbook) return <MissingCookbook />;
+  return cookbook.kind === 'family' ? <FamilyCookbook cookbook={cookbook} /> : <CookbookRecipes cookbook={cookbook} />;
 }

@@ -1,5 +1,162 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { describeError, getErrorCode } from '@/api/errors';
+import type { InvitePreview } from '@/api/generated';
+import { InitialAvatar } from '@/components/common/Avatar';
+import { OfflineBanner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { ErrorState } from '@/components/common/ErrorState';
+import { ErrorText } from '@/components/common/ErrorText';
+import { Header } from '@/components/common/Header';
+import { Pill } from '@/components/common/Pill';
+import { ScrollScreen } from '@/components/common/Screen';
+import { Skeleton } from '@/components/common/Skeleton';
+import { Span, Text } from '@/components/common/Text';
+import { INVITE_ART_SIZE, InviteArt } from '@/components/cookbooks/InviteArt';
+import { returnToCookbooks } from '@/components/cookbooks/MissingCookbook';
+import { MutationSheet } from '@/components/cookbooks/MutationSheet';
+import { formatCount } from '@/domain/formatting';
+import { useAcceptInvite, useDeclineInvite, useInvitePreview } from '@/hooks/useInvites';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { navigationRef } from '@/navigation/navigationRef';
+import type { ScreenProps } from '@/navigation/types';
+import { radii, spacing } from '@/styles/theme';
 
-export function InviteAcceptScreen(): ReactNode {
-  return null;
+/** The height of everything but the art, which shrinks so that the buttons stay in the first viewport. */
+const RESERVED_HEIGHT = 510;
+const MIN_ART_SCALE = 0.5;
+
+/** Back from the cookbook leads to the Cookbooks tab, not to the used invite. */
+function openCookbook(cookbookId: string): void {
+  returnToCookbooks();
+  navigationRef.navigate('CookbookDetail', { cookbookId });
 }
+
+function InviteSummary({ preview }: { preview: InvitePreview }): ReactNode {
+  const { height } = useWindowDimensions();
+  const artScale = Math.min(1, Math.max(MIN_ART_SCALE, (height - RESERVED_HEIGHT) / INVITE_ART_SIZE.height));
+  const { inviter, cookbook_name: cookbookName } = preview;
+  return (
+    <View style={styles.summary}>
+      <InviteArt title={cookbookName} scale={artScale} />
+      <InitialAvatar name={inviter.display_name} avatarColor={inviter.avatar_color} size={56} style={styles.avatar} />
+      <Text role="heading" variant="display" align="center">{`${inviter.display_name} invited you`}</Text>
+      <Text color="textMuted" align="center" style={styles.message}>
+        Join the{' '}
+        <Span font="semibold" color="text">
+          {cookbookName}
+        </Span>{' '}
+        cookbook to cook its recipes and add your own.
+      </Text>
+      <View style={styles.counts}>
+        <Pill label={formatCount(preview.recipe_count, 'recipe')} tone="primarySoft" icon="book" />
+        <Pill label={formatCount(preview.member_count, 'member')} tone="accentSoft" icon="people" />
+      </View>
+    </View>
+  );
+}
+
+function InviteActions({ code, joinedCookbookId }: { code: string; joinedCookbookId: string | null }): ReactNode {
+  const isOnline = useIsOnline();
+  const acceptInvite = useAcceptInvite(code);
+  const declineInvite = useDeclineInvite(code);
+  const [isDeclining, setIsDeclining] = useState(false);
+
+  if (joinedCookbookId) {
+    return (
+      <>
+        <Text variant="small" color="textMuted" align="center">
+          {"You're already a member."}
+        </Text>
+        <Button label="Open cookbook" onPress={() => openCookbook(joinedCookbookId)} />
+      </>
+    );
+  }
+  return (
+    <>
+      <OfflineBanner message="Joining needs a connection." />
+      <ErrorText message={acceptInvite.error && describeError(acceptInvite.error)} />
+      <View>
+        <Button
+          label="Join cookbook"
+          disabled={!isOnline}
+          isLoading={acceptInvite.isPending}
+          onPress={() => acceptInvite.mutate(undefined, { onSuccess: (cookbook) => openCookbook(cookbook.id) })}
+        />
+        <Button
+          label="Decline"
+          variant="text"
+          disabled={!isOnline || acceptInvite.isPending}
+          onPress={() => setIsDeclining(true)}
+        />
+      </View>
+      <MutationSheet
+        isOpen={isDeclining}
+        onClose={() => setIsDeclining(false)}
+        title="Decline this invite?"
+        message="Its code will stop working. You'd need a new invite to join later."
+        confirmLabel="Decline invite"
+        isDestructive
+        mutation={declineInvite}
+        onSuccess={returnToCookbooks}
+      />
+    </>
+  );
+}
+
+function InviteSkeleton(): ReactNode {
+  return (
+    <View accessible role="progressbar" aria-label="Loading" style={styles.summary}>
+      <Skeleton width={208} height={276} radius={radii.card} />
+      <Skeleton width="70%" height={32} style={styles.avatar} />
+      <Skeleton width="50%" height={16} />
+    </View>
+  );
+}
+
+export function InviteAcceptScreen({ route, navigation }: ScreenProps<'InviteAccept'>): ReactNode {
+  const { code } = route.params;
+  const { data: preview, error, refetch } = useInvitePreview(code);
+
+  function renderContent(): ReactNode {
+    if (getErrorCode(error) === 'invalid_invite') {
+      return (
+        <EmptyState
+          icon="mail-open-outline"
+          title="This invite is no longer valid"
+          message="Each invite is for one person and lasts 7 days. Check the code, or ask for a new one."
+        >
+          <Button label="Enter a code" variant="secondary" onPress={() => navigation.popTo('JoinCookbook')} />
+        </EmptyState>
+      );
+    }
+    if (!preview) {
+      return error ? (
+        <ErrorState title="Couldn't open this invite" error={error} onRetry={refetch} />
+      ) : (
+        <InviteSkeleton />
+      );
+    }
+    return (
+      <>
+        <InviteSummary preview={preview} />
+        <InviteActions code={code} joinedCookbookId={preview.joined_cookbook_id} />
+      </>
+    );
+  }
+
+  return (
+    <ScrollScreen header={<Header leading="close" />} contentStyle={styles.content}>
+      {renderContent()}
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.xxl },
+  summary: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, paddingBottom: spacing.md },
+  avatar: { marginTop: spacing.md, marginBottom: spacing.xs },
+  message: { maxWidth: 290 },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm, marginTop: spacing.sm },
+});

@@ -1,5 +1,57 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { Keyboard, StyleSheet } from 'react-native';
+import { z } from 'zod';
+import { OfflineBanner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
+import { Header } from '@/components/common/Header';
+import { PageIntro } from '@/components/common/PageIntro';
+import { ScrollScreen } from '@/components/common/Screen';
+import { TextField } from '@/components/common/TextField';
+import { parseInviteInput } from '@/domain/cookbooks/invites';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import type { ScreenProps } from '@/navigation/types';
+import { spacing } from '@/styles/theme';
+import { fontFamilies } from '@/styles/typography';
 
-export function JoinCookbookScreen(): ReactNode {
-  return null;
+const formSchema = z.object({
+  code: z.string().transform(parseInviteInput).pipe(z.string('An invite code has 8 letters and numbers.')),
+});
+
+export function JoinCookbookScreen({ navigation }: ScreenProps<'JoinCookbook'>): ReactNode {
+  const isOnline = useIsOnline();
+  const { control, handleSubmit } = useForm({ resolver: zodResolver(formSchema), defaultValues: { code: '' } });
+  const { field, fieldState } = useController({ control, name: 'code' });
+  const submitCode = handleSubmit(({ code }) => {
+    Keyboard.dismiss();
+    navigation.navigate('InviteAccept', { code });
+  });
+  return (
+    <ScrollScreen header={<Header leading="close" />} contentStyle={styles.content}>
+      <PageIntro icon="key-outline" title="Join a cookbook">
+        Type the code from your invite, or paste its link.
+      </PageIntro>
+      <OfflineBanner message="Joining needs a connection." />
+      <TextField
+        label="Invite code"
+        autoFocus
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="go"
+        value={field.value}
+        error={fieldState.error?.message}
+        onChangeText={field.onChange}
+        onSubmitEditing={() => void submitCode()}
+        style={styles.input}
+      />
+      <Button label="Continue" disabled={!isOnline} onPress={submitCode} />
+    </ScrollScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.xxl },
+  input: { paddingVertical: spacing.lg, fontFamily: fontFamilies.semibold, fontSize: 24, letterSpacing: 3 },
+});

@@ -6,7 +6,7 @@ import { Screen, useBottomPadding } from '@/components/common/Screen';
 import { RecipeThumbnail } from '@/components/lineage/RecipeThumbnail';
 import { RevisionRow } from '@/components/lineage/RevisionRow';
 import { loadNextPage, PagingFooter } from '@/components/sync/PagingFooter';
-import { UnavailableScreen } from '@/components/sync/UnavailableScreen';
+import { MissingRecipe } from '@/components/recipe/MissingRecipe';
 import { formatCount } from '@/domain/formatting';
 import { useRecipe, type LocalRecipe } from '@/hooks/useRecipes';
 import { usePendingRevisions, useRevisions } from '@/hooks/useRevisions';
@@ -56,5 +56,5 @@ function History({ recipe }: { recipe: LocalRecipe }): ReactNode {
 
 export function HistoryScreen({ route }: ScreenProps<'History'>): ReactNode {
   const recipe = useRecipe(route.params.recipeId);
-  return recipe ? <History recipe={recipe} /> : <UnavailableScreen subject="recipe" />;
+  return recipe ? <History recipe={recipe} /> : <MissingRecipe />;
 }

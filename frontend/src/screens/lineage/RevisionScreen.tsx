@@ -12,7 +12,7 @@ import { ReasonBubble } from '@/components/lineage/ReasonBubble';
 import { RecipeThumbnail } from '@/components/lineage/RecipeThumbnail';
 import { RestoreBar } from '@/components/lineage/RestoreBar';
 import { SummarySpans } from '@/components/lineage/SummarySpans';
-import { UnavailableScreen } from '@/components/sync/UnavailableScreen';
+import { MissingRecipe } from '@/components/recipe/MissingRecipe';
 import { formatDateTime } from '@/domain/dates';
 import { buildDiffBlocks, buildSnapshotBlocks } from '@/domain/lineage/diffBlocks';
 import { summarizeChange } from '@/domain/lineage/summary';
@@ -75,7 +75,7 @@ function RevisionPage({ recipe, revisionNumber }: { recipe: LocalRecipe; revisio
 
 export function RevisionScreen({ route }: ScreenProps<'Revision'>): ReactNode {
   const recipe = useRecipe(route.params.recipeId);
-  if (!recipe) return <UnavailableScreen subject="recipe" />;
+  if (!recipe) return <MissingRecipe />;
   return <RevisionPage recipe={recipe} revisionNumber={route.params.revisionNumber} />;
 }
 
