@@ -4,7 +4,7 @@ from pydantic import Field
 
 from kinspoon.schemas.base import Schema
 
-MediaKey = Annotated[str, Field(pattern=r"^[0-9a-f]{32}$")]
+MediaKey = Annotated[str, Field(pattern=r"^[0-9a-f]{32}\.[0-9a-z]{3,4}$")]
 
 
 class MediaReference(Schema):

@@ -1,0 +1,62 @@
+"""The child processes of a development server."""
+
+import os
+import socket
+import subprocess
+import sys
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from dev.settings import BACKEND_DIRECTORY
+from kinspoon.adapters.job_queue import QueueName
+from kinspoon.settings import Settings
+
+LOOPBACK_ADDRESS = "127.0.0.1"
+SHUTDOWN_TIMEOUT_SECONDS = 5
+CONCURRENCY_BY_QUEUE = {QueueName.FAST: 2, QueueName.MEDIA: 1}
+
+
+def find_free_port() -> int:
+    with socket.create_server((LOOPBACK_ADDRESS, 0)) as server:
+        return int(server.getsockname()[1])
+
+
+def build_api_command(port: int, host: str = LOOPBACK_ADDRESS) -> list[str]:
+    options = [f"--host={host}", f"--port={port}", "--log-level=warning", "--timeout-graceful-shutdown=1"]
+    return ["uvicorn", "--factory", "dev.main:create_app", *options]
+
+
+def build_worker_command(queue_name: QueueName, app: str = "dev.worker") -> list[str]:
+    options = [f"--queues={queue_name}", f"--concurrency={CONCURRENCY_BY_QUEUE[queue_name]}"]
+    return ["celery", f"--app={app}", "--quiet", "worker", *options, "--without-gossip", "--without-mingle"]
+
+
+def stop_processes(processes: list[subprocess.Popen[bytes]]) -> None:
+    for process in processes:
+        process.terminate()
+    for process in processes:
+        try:
+            process.wait(SHUTDOWN_TIMEOUT_SECONDS)
+        except subprocess.TimeoutExpired:
+            process.kill()
+            process.wait()
+
+
+@contextmanager
+def run_processes(settings: Settings, commands: list[list[str]]) -> Iterator[list[subprocess.Popen[bytes]]]:
+    """Run each command as a Python module until the block ends."""
+    environment = {
+        **os.environ,
+        "DATABASE_URL": settings.database_url,
+        "REDIS_URL": settings.redis_url,
+        # macOS otherwise aborts a forked worker process that uses OpenCV.
+        "OBJC_DISABLE_INITIALIZE_FORK_SAFETY": "YES",
+    }
+    processes = [
+        subprocess.Popen([sys.executable, "-m", *command], cwd=BACKEND_DIRECTORY, env=environment)
+        for command in commands
+    ]
+    try:
+        yield processes
+    finally:
+        stop_processes(processes)

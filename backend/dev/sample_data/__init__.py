@@ -1,0 +1,1 @@
+"""The sample family of the development server."""

@@ -1,0 +1,1 @@
+"""Interfaces to everything outside the database, each with its production implementation."""

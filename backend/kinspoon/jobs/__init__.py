@@ -1,0 +1,1 @@
+"""Background work. A job claims its row in one transaction, works outside any, and stores its result in another."""

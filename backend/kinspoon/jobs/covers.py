@@ -1,0 +1,103 @@
+import logging
+from dataclasses import dataclass, replace
+from io import BytesIO
+from uuid import UUID
+
+from PIL import Image
+
+from kinspoon import models
+from kinspoon.covers.encoding import encode_cover
+from kinspoon.covers.planning import plan_cover
+from kinspoon.enums import CoverState
+from kinspoon.jobs.context import WorkerContext
+from kinspoon.services import access, changes, covers, leases, media
+
+COVER_MEDIA_TYPE = "image/webp"
+
+logger = logging.getLogger(__name__)
+
+
+@dataclass(frozen=True)
+class StoredPicture:
+    image_key: str
+    thumbnail_key: str
+    blurhash: str
+    dish_form: str | None = None
+    fingerprint: str | None = None
+
+
+def run_cover_job(context: WorkerContext, job_id: UUID) -> None:
+    with context.database.begin_transaction() as session:
+        job = leases.claim_job(session, models.CoverJob, job_id=job_id)
+        if job is None:
+            return
+        recipe = session.get_one(models.Recipe, job.recipe_id, options=access.RECIPE_LOAD_OPTIONS)
+        photo = session.get(models.Media, recipe.cover.photo_key) if recipe.cover.photo_key else None
+
+    try:
+        leases.check_attempt_count(job)
+        picture = crop_photo(context, photo) if photo else paint_recipe(context, recipe)
+    except Exception:
+        logger.exception("cover job failed", extra={"job_id": job.id})
+        store_failure(context, job)
+    else:
+        store_success(context, job, picture)
+
+
+def crop_photo(context: WorkerContext, photo: models.Media) -> StoredPicture:
+    with context.media_store.open_local_path(photo.key) as path, Image.open(path) as image:
+        return save_picture(context, image, uploader_id=photo.uploader_id)
+
+
+def paint_recipe(context: WorkerContext, recipe: models.Recipe) -> StoredPicture | None:
+    """Return a new painting, or None if the current one still shows the recipe."""
+    cover = recipe.cover
+    plan = plan_cover(covers.build_cover_recipe(recipe.content), cover.chosen_dish_form)
+    fingerprint = plan.compute_fingerprint()
+    if cover.state == CoverState.READY and cover.fingerprint == fingerprint:
+        return None
+    picture = save_picture(context, context.render_cover(plan, cover.seed), uploader_id=None)
+    return replace(picture, dish_form=plan.dish_form, fingerprint=fingerprint)
+
+
+def save_picture(context: WorkerContext, image: Image.Image, *, uploader_id: UUID | None) -> StoredPicture:
+    images = encode_cover(image)
+    return StoredPicture(
+        image_key=save_file(context, images.image, uploader_id=uploader_id),
+        thumbnail_key=save_file(context, images.thumbnail, uploader_id=uploader_id),
+        blurhash=images.blurhash,
+    )
+
+
+def save_file(context: WorkerContext, data: bytes, *, uploader_id: UUID | None) -> str:
+    with context.database.begin_transaction() as session:
+        key = media.register_media(session, uploader_id=uploader_id, media_type=COVER_MEDIA_TYPE, size_bytes=len(data))
+    context.media_store.save_file(key, BytesIO(data))
+    return key
+
+
+def store_success(context: WorkerContext, claimed_job: models.CoverJob, picture: StoredPicture | None) -> None:
+    with context.database.begin_transaction() as session:
+        recipe = access.lock_recipe(session, recipe_id=claimed_job.recipe_id)
+        job = leases.finish_job(session, claimed_job=claimed_job)
+        if recipe is None or job is None or picture is None:
+            return
+        recipe.cover.state = CoverState.READY
+        recipe.cover.image_key = picture.image_key
+        recipe.cover.thumbnail_key = picture.thumbnail_key
+        recipe.cover.blurhash = picture.blurhash
+        recipe.cover.dish_form = picture.dish_form
+        recipe.cover.fingerprint = picture.fingerprint
+        changes.mark_recipe_changed(session, recipe=recipe)
+
+
+def store_failure(context: WorkerContext, claimed_job: models.CoverJob) -> None:
+    with context.database.begin_transaction() as session:
+        recipe = access.lock_recipe(session, recipe_id=claimed_job.recipe_id)
+        job = leases.finish_job(session, claimed_job=claimed_job)
+        if recipe is None or job is None:
+            return
+        # A failed run does not count as a regeneration.
+        session.delete(job)
+        recipe.cover.state = CoverState.FAILED
+        changes.mark_recipe_changed(session, recipe=recipe)
