@@ -1,5 +1,50 @@
 """The layouts of each dish form of this package, by dish form id."""
 
+from kinspoon.covers.forms.bowls import (
+    chopped_salad,
+    chunky_soup,
+    cold_drink,
+    composed_bowl,
+    curry,
+    dessert_cup,
+    dip,
+    hot_drink,
+    ice_cream,
+    leaf_salad,
+    long_pasta,
+    mash_bowl,
+    noodle_soup,
+    pouring_sauce,
+    preserve_jar,
+    rice_dish,
+    short_pasta,
+    smooth_soup,
+    snack_mix,
+    stew,
+    stir_fry,
+)
 from kinspoon.covers.layout import ListLayouts
 
-BOWL_FORMS: dict[str, ListLayouts] = {}
+BOWL_FORMS: dict[str, ListLayouts] = {
+    "chopped_salad": chopped_salad.list_layouts,
+    "chunky_soup": chunky_soup.list_layouts,
+    "cold_drink": cold_drink.list_layouts,
+    "composed_bowl": composed_bowl.list_layouts,
+    "curry": curry.list_layouts,
+    "dessert_cup": dessert_cup.list_layouts,
+    "dip": dip.list_layouts,
+    "hot_drink": hot_drink.list_layouts,
+    "ice_cream": ice_cream.list_layouts,
+    "leaf_salad": leaf_salad.list_layouts,
+    "long_pasta": long_pasta.list_layouts,
+    "mash_bowl": mash_bowl.list_layouts,
+    "noodle_soup": noodle_soup.list_layouts,
+    "pouring_sauce": pouring_sauce.list_layouts,
+    "preserve_jar": preserve_jar.list_layouts,
+    "rice_dish": rice_dish.list_layouts,
+    "short_pasta": short_pasta.list_layouts,
+    "smooth_soup": smooth_soup.list_layouts,
+    "snack_mix": snack_mix.list_layouts,
+    "stew": stew.list_layouts,
+    "stir_fry": stir_fry.list_layouts,
+}

@@ -1,0 +1,37 @@
+"""Broth or chowder with pieces floating at several depths."""
+
+from kinspoon.covers.forms.bowls.layouts import create_bowl_layouts, create_pot_layout
+from kinspoon.covers.forms.bowls.liquids import (
+    create_liquid_frame,
+    draw_fat_droplets,
+    draw_liquid,
+    draw_submerged_pieces,
+)
+from kinspoon.covers.forms.bowls.mounds import GARNISH_SCALE, clip_behind_rim, enlarge_small_pieces
+from kinspoon.covers.forms.bowls.sides import draw_sides
+from kinspoon.covers.forms.bowls.stew import draw_cream_dollop
+from kinspoon.covers.layout import Layout, Utensil
+from kinspoon.covers.painting.canvas import Canvas
+from kinspoon.covers.painting.geometry import Frame, create_arc
+from kinspoon.covers.pieces.arrangement import draw_garnish, scatter_pieces
+from kinspoon.covers.plan import CoverPlan
+
+
+def list_layouts(plan: CoverPlan) -> list[Layout]:
+    return [*create_bowl_layouts(draw_chunky_soup, Utensil.SPOON), create_pot_layout(draw_chunky_soup)]
+
+
+def draw_chunky_soup(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
+    level, broth, is_chowder = create_liquid_frame(frame), plan.colors.base, plan.variant == "chowder"
+    pieces = enlarge_small_pieces(plan.pieces, 1.2)
+    with clip_behind_rim(canvas, frame):
+        liquid = draw_liquid(canvas, level, broth, lumpiness=0.1 if is_chowder else 0.03)
+        draw_submerged_pieces(liquid, level, pieces, broth, coverage=0.45, scale=1.05)
+        if not is_chowder:
+            draw_fat_droplets(liquid, level, broth)
+        region = level.map_points(create_arc(0.76))
+        scatter_pieces(canvas, region, pieces, coverage=0.52, scale=1.15, y_scale=frame.y_scale, sauce=broth)
+    if plan.variant == "red":
+        draw_cream_dollop(canvas, level, plan)
+    draw_garnish(canvas, level.create_child(scale=0.62), plan.garnish, GARNISH_SCALE)
+    draw_sides(canvas, frame, plan.sides)

@@ -1,0 +1,89 @@
+"""A bowl of thick dip, salsa or frosting, on a plate of dippers if the recipe has them."""
+
+from dataclasses import replace
+from math import tau
+
+from kinspoon.covers.forms.bowls.layouts import create_bowl_layouts, create_low_bowl_layout, create_plate_layout
+from kinspoon.covers.forms.bowls.liquids import create_liquid_frame
+from kinspoon.covers.forms.bowls.mounds import GARNISH_SCALE, clip_behind_rim, create_top_frame
+from kinspoon.covers.forms.bowls.purees import draw_peaked_mound, draw_swirled_surface
+from kinspoon.covers.forms.bowls.sides import draw_sides
+from kinspoon.covers.forms.bowls.stew import draw_pieces_in_gravy
+from kinspoon.covers.layout import Layout, Utensil, Vessel
+from kinspoon.covers.painting.canvas import Canvas
+from kinspoon.covers.painting.fields import apply_smoothstep
+from kinspoon.covers.painting.geometry import Frame, create_ring_points, create_stroke
+from kinspoon.covers.painting.layer import create_layer
+from kinspoon.covers.painting.materials import WOOD
+from kinspoon.covers.painting.shading import draw_layer
+from kinspoon.covers.painting.toppings import draw_dusting, draw_rosette
+from kinspoon.covers.piece_shapes import PieceShape
+from kinspoon.covers.pieces.arrangement import draw_garnish
+from kinspoon.covers.pieces.inclusions import embed_pieces
+from kinspoon.covers.pieces.particles import is_particle
+from kinspoon.covers.pieces.registry import draw_piece, get_piece_radius
+from kinspoon.covers.plan import CoverPlan
+from kinspoon.covers.setting.vessels import draw_vessel, select_finish
+
+DIPPER_RING_RADIUS = 0.9
+MAX_DIPPER_RADIUS = 112
+# Radius of the bowl on a plate of dippers, in units of the plate's surface.
+INNER_BOWL_SCALE = 0.8
+SALSA_CUT = {"shape": PieceShape.DICE, "scale": 1.1}
+
+
+def list_layouts(plan: CoverPlan) -> list[Layout]:
+    if plan.variant == "frosting":
+        layout = create_low_bowl_layout(draw_frosting)
+        return [layout, replace(layout, y_scale=0.43)]
+    if plan.sides:
+        return [create_plate_layout(draw_dip_platter, utensil=None), create_low_bowl_layout(draw_dip_with_dippers)]
+    return [replace(layout, radius=410) for layout in create_bowl_layouts(draw_dip, Utensil.SPOON)]
+
+
+def draw_dip(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
+    level, colors = create_liquid_frame(frame), plan.colors
+    if plan.variant == "salsa":
+        dice = [piece if is_particle(piece) else piece.model_copy(update=SALSA_CUT) for piece in plan.pieces]
+        draw_pieces_in_gravy(canvas, frame, dice, colors.base)
+    else:
+        with clip_behind_rim(canvas, frame):
+            oil = colors.glaze if plan.variant == "oil_pool" else None
+            surface = draw_swirled_surface(canvas, level, colors.base, oil)
+            embed_pieces(surface, plan.pieces, coverage=0.09, scale=0.75)
+            if colors.dusting:
+                radius = surface.compute_polar_coordinates(level)[0] + 0.2 * surface.sample_texture(90)
+                draw_dusting(surface, colors.dusting, apply_smoothstep(radius, 0.7, 0.1) * 0.36)
+    draw_garnish(canvas, level.create_child(scale=0.55), plan.garnish, GARNISH_SCALE)
+
+
+def draw_dip_platter(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
+    sizes = [min(get_piece_radius(piece) * 1.3, MAX_DIPPER_RADIUS) for piece in plan.sides]
+    count = int(tau * DIPPER_RING_RADIUS * frame.size / (max(sizes) * 1.05))
+    for index, (x, y) in enumerate(frame.map_points(create_ring_points(count, DIPPER_RING_RADIUS))):
+        side_index = index * len(plan.sides) // count
+        draw_piece(canvas, Frame(x, y, sizes[side_index], canvas.rng.uniform(0, tau)), plan.sides[side_index])
+    finish = select_finish(canvas.rng, plan.colors.base)
+    draw_dip(canvas, draw_vessel(canvas, frame.create_child(scale=INNER_BOWL_SCALE), Vessel.BOWL, finish), plan)
+
+
+def draw_dip_with_dippers(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
+    dipper = plan.sides[0]
+    for u, v in ((0.35, -0.95), (0.68, -0.7)):
+        position = frame.create_child(u, v, angle=canvas.rng.uniform(0, tau)).reset_y_scale()
+        draw_piece(canvas, replace(position, size=min(get_piece_radius(dipper) * 1.5, 130)), dipper)
+    draw_dip(canvas, frame, plan)
+    draw_sides(canvas, frame, plan.sides)
+
+
+def draw_spatula(canvas: Canvas, frame: Frame) -> None:
+    handle = create_stroke([(0.3, -0.3), (0.92, -1.02)], half_width=0.055, profile=(2.8, 2.8, 1, 0.9, 1.1))
+    layer = create_layer(canvas, frame.reset_y_scale().map_points(handle), bevel=12, merge_radius=8)
+    draw_layer(layer, WOOD, tone=0.08, angle=-0.85)
+
+
+def draw_frosting(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
+    frosting = plan.colors.base.replace_finish(gloss=0.45, bump_slope=0.02)
+    draw_spatula(canvas, frame)
+    draw_rosette(canvas, draw_peaked_mound(canvas, frame, frosting).create_child(scale=0.9), frosting)
+    draw_garnish(canvas, create_top_frame(frame), plan.garnish, GARNISH_SCALE)

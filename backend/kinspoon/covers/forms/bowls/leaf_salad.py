@@ -1,0 +1,46 @@
+"""Loose leaves under scattered toppings and a drizzle of dressing."""
+
+from kinspoon.covers.forms.bowls.layouts import create_bowl_layouts, create_plate_layout
+from kinspoon.covers.forms.bowls.mounds import (
+    GARNISH_SCALE,
+    clip_behind_rim,
+    create_body_piece,
+    create_top_frame,
+    draw_mound,
+    enlarge_small_pieces,
+    get_piece_y_scale,
+)
+from kinspoon.covers.layout import Layout, Utensil
+from kinspoon.covers.painting.canvas import Canvas
+from kinspoon.covers.painting.geometry import Frame, scale_outline
+from kinspoon.covers.painting.toppings import draw_drizzle
+from kinspoon.covers.piece_shapes import PieceShape
+from kinspoon.covers.pieces.arrangement import draw_garnish, scatter_pieces
+from kinspoon.covers.pieces.registry import get_piece_radius
+from kinspoon.covers.plan import CoverPlan
+
+LEAF_SHAPES = frozenset({PieceShape.LEAF, PieceShape.RUFFLED_LEAF, PieceShape.LOBED_LEAF})
+LEAF_RADIUS = 100
+# A dressing darker than this luminance is a vinaigrette, which does not show on the leaves.
+MIN_CREAMY_LUMINANCE = 0.8
+
+
+def list_layouts(plan: CoverPlan) -> list[Layout]:
+    return [*create_bowl_layouts(draw_leaf_salad, Utensil.FORK), create_plate_layout(draw_leaf_salad, Utensil.FORK)]
+
+
+def draw_leaf_salad(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
+    leaves = [
+        piece.model_copy(update={"scale": piece.scale * LEAF_RADIUS / get_piece_radius(piece)})
+        for piece in plan.pieces
+        if piece.shape in LEAF_SHAPES
+    ]
+    region = draw_mound(canvas, frame, leaves or [create_body_piece(plan, PieceShape.RUFFLED_LEAF)], scale=1)
+    toppings = enlarge_small_pieces([piece for piece in plan.pieces if piece.shape not in LEAF_SHAPES])
+    coverage, y_scale = min(0.62, 0.22 + 0.1 * len(toppings)), get_piece_y_scale(frame)
+    with clip_behind_rim(canvas, frame):
+        scatter_pieces(canvas, scale_outline(region, 0.84), toppings, coverage=coverage, scale=1.2, y_scale=y_scale)
+    top, dressing = create_top_frame(frame), plan.colors.sauce
+    if dressing and dressing.luminance >= MIN_CREAMY_LUMINANCE:
+        draw_drizzle(canvas, top.create_child(angle=0.6), dressing, line_count=5, half_width=7)
+    draw_garnish(canvas, top, plan.garnish, GARNISH_SCALE)

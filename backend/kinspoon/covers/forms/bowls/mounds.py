@@ -1,0 +1,81 @@
+"""Geometry of food heaped in a vessel. frame is the vessel's usable surface."""
+
+from collections.abc import Iterator, Sequence
+from contextlib import contextmanager
+from dataclasses import replace
+from math import pi, tau
+
+import numpy as np
+
+from kinspoon.covers.color_ramps import ColorRamp
+from kinspoon.covers.forms.bowls.layouts import LOW_VIEW_Y_SCALE
+from kinspoon.covers.painting.canvas import Canvas
+from kinspoon.covers.painting.geometry import Array, Frame, compute_hull, create_arc, create_blob
+from kinspoon.covers.piece_shapes import PieceShape
+from kinspoon.covers.pieces.arrangement import heap_pieces
+from kinspoon.covers.plan import CoverPlan, Piece
+
+# Radius of a bowl's opening in units of its usable surface.
+OPENING_SCALE = 1.135
+# Height of a mound above the back of the rim, in units of the surface radius.
+MOUND_RISE = 0.24
+# Garnish is drawn larger than life so that it shows in a thumbnail.
+GARNISH_SCALE = 1.2
+
+
+def is_low_view(frame: Frame) -> bool:
+    return frame.y_scale <= LOW_VIEW_Y_SCALE
+
+
+@contextmanager
+def clip_behind_rim(canvas: Canvas, frame: Frame) -> Iterator[None]:
+    """In a low view, hide whatever is painted below the front of a bowl's rim."""
+    if not is_low_view(frame):
+        yield
+        return
+    front_rim = frame.map_points(create_arc(OPENING_SCALE, 0, pi))
+    above = frame.reset_y_scale().map_points([(-1.5, -0.2), (-1.5, -3), (1.5, -3), (1.5, -0.2)])
+    with canvas.clip_painting(np.vstack([front_rim, above])):
+        yield
+
+
+def create_mound_region(canvas: Canvas, frame: Frame) -> Array:
+    """Return the outline that holds the centers of the pieces of a full serving."""
+    if not is_low_view(frame):
+        return frame.map_points(create_blob(canvas.rng, jitter=0.012) * 0.88)
+    crown = frame.reset_y_scale().map_points(create_arc(1, pi, tau) * (1, frame.y_scale + MOUND_RISE))
+    return compute_hull(crown, frame.map_points(create_arc(1, 0, pi) * (1, 1.12)))
+
+
+def create_top_frame(frame: Frame, scale: float = 0.62) -> Frame:
+    """Return the frame of a mound's summit, where toppings go."""
+    top = frame.create_child(scale=scale)
+    return replace(top.shift_origin(0, -frame.size * MOUND_RISE * 0.8), y_scale=0.65) if is_low_view(frame) else top
+
+
+def get_piece_y_scale(frame: Frame) -> float:
+    """Pieces in a mound tilt towards the viewer, so they are foreshortened less than frame."""
+    return (1 + frame.y_scale) / 2
+
+
+def create_body_piece(plan: CoverPlan, shape: PieceShape, scale: float = 1.0) -> Piece:
+    """Return the body of the dish itself as a piece, for a form that is made of many alike parts."""
+    return Piece(ingredient=plan.dish_form, shape=shape, color=plan.colors.base, scale=scale)
+
+
+def draw_mound(
+    canvas: Canvas, frame: Frame, pieces: Sequence[Piece], scale: float, sauce: ColorRamp | None = None
+) -> Array:
+    """Heap pieces in the vessel and return the region that they fill."""
+    region = create_mound_region(canvas, frame)
+    with clip_behind_rim(canvas, frame):
+        heap_pieces(canvas, region, pieces, scale=scale, y_scale=get_piece_y_scale(frame), sauce=sauce)
+    return region
+
+
+def enlarge_small_pieces(pieces: Sequence[Piece], factor: float = 1.35) -> list[Piece]:
+    """Scale dice by factor, so that a dish made of them stays readable in a thumbnail."""
+    return [
+        piece.model_copy(update={"scale": piece.scale * factor}) if piece.shape is PieceShape.DICE else piece
+        for piece in pieces
+    ]

@@ -1,0 +1,70 @@
+"""Toppings that are arranged in separate groups, as on a rice bowl or a bowl of ramen."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+from itertools import cycle
+
+import numpy as np
+
+from kinspoon.covers.forms.bowls.mounds import enlarge_small_pieces
+from kinspoon.covers.forms.bowls.sides import find_piece
+from kinspoon.covers.painting.canvas import Canvas
+from kinspoon.covers.painting.geometry import Array, Frame, create_blob, scale_outline
+from kinspoon.covers.piece_shapes import PieceShape
+from kinspoon.covers.pieces.arrangement import draw_garnish, draw_pieces_at, scatter_pieces
+from kinspoon.covers.pieces.particles import is_particle
+from kinspoon.covers.pieces.registry import draw_piece, get_piece_radius
+from kinspoon.covers.plan import Piece
+
+FANNED_SHAPES = frozenset(
+    {
+        PieceShape.SLICE,
+        PieceShape.WEDGE,
+        PieceShape.SLAB,
+        PieceShape.TOMATO_SLICE,
+        PieceShape.CUCUMBER_SLICE,
+        PieceShape.BANANA_SLICE,
+        PieceShape.SAUSAGE_SLICE,
+        PieceShape.SPEAR,
+        PieceShape.POD,
+        PieceShape.BACON,
+    }
+)
+FAN_PIECE_COUNT = 5
+HERB_SHAPES = frozenset({PieceShape.LEAF_CLUSTER, PieceShape.SPRIG, PieceShape.FROND, PieceShape.LOBED_LEAF})
+CLUSTER_POSITIONS = ((-0.42, -0.05), (0.44, 0.05), (-0.18, 0.35), (0.18, 0.42))
+CLUSTER_RADIUS_RANGE = (28, 60)
+
+
+def draw_topping_group(canvas: Canvas, frame: Frame, piece: Piece) -> None:
+    """Fill the unit disc of frame with piece: slices fan out along v, and other cuts form a pile."""
+    if piece.shape is PieceShape.EGG_HALF:
+        for v in (-0.45, 0.45):
+            draw_piece(canvas, replace(frame.create_child(v=v), size=get_piece_radius(piece) * 1.3), piece)
+    elif piece.shape in FANNED_SHAPES and piece.scale == 1:
+        size = min(get_piece_radius(piece) * 1.5, frame.size)
+        for v in np.linspace(-0.62, 0.62, FAN_PIECE_COUNT):
+            draw_piece(canvas, replace(frame.create_child(-0.3 * v * v, v, angle=v * 0.5), size=size), piece)
+    else:
+        region = frame.map_points(create_blob(canvas.rng) * (0.95 if is_particle(piece) else 0.72))
+        for tier, coverage in ((region, 1.5), (scale_outline(region, 0.6), 0.9)):
+            scatter_pieces(canvas, tier, enlarge_small_pieces([piece]), coverage=coverage, scale=1.1)
+
+
+def draw_topping_groups(canvas: Canvas, frame: Frame, pieces: Sequence[Piece], angles: Array, radius: float) -> None:
+    """Draw a group of the unit radius for each of pieces, against the edge of frame at the matching angle."""
+    # Piles of particles go first, so that larger pieces overlap them.
+    for piece, angle in sorted(zip(pieces, angles, strict=True), key=lambda pair: not is_particle(pair[0])):
+        group = frame.create_child(angle=angle).create_child(u=0.95 - radius, scale=radius)
+        draw_topping_group(canvas, group, piece)
+
+
+def draw_topping_cluster(canvas: Canvas, frame: Frame, pieces: Sequence[Piece]) -> None:
+    """Crown the small surface of a glass or a scoop: herbs at the back, a few fruits, then sprinkled particles."""
+    solids = [piece for piece in pieces if not is_particle(piece) and piece.shape not in HERB_SHAPES]
+    if herb := find_piece(pieces, HERB_SHAPES):
+        draw_pieces_at(canvas, frame.map_points([(0.25, -0.5)]), herb, scale=0.9)
+    for center, piece in zip(frame.map_points(CLUSTER_POSITIONS), cycle(solids), strict=False):
+        scale = float(np.clip(get_piece_radius(piece) * 1.35, *CLUSTER_RADIUS_RANGE)) / get_piece_radius(piece)
+        draw_pieces_at(canvas, center[None] - (0, 14), piece, scale=scale, y_scale=0.7)
+    draw_garnish(canvas, frame.create_child(scale=0.7), [piece for piece in pieces if is_particle(piece)], 1.1)
