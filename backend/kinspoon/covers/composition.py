@@ -32,6 +32,7 @@ from kinspoon.covers.setting.vessels import VESSEL_SPECIFICATIONS
 
 CENTRAL_SQUARE_HALF_WIDTH = HEIGHT / 2
 MAX_DISH_OFFSET = 70
+MAX_PAIRED_DISH_OFFSET = 190
 # A viewpoint at or below this y_scale is low enough to show the wall.
 WALL_MAX_Y_SCALE = 0.45
 MAX_HORIZON_Y = 400
@@ -39,10 +40,16 @@ HORIZON_GAP = 50
 
 
 @dataclass(frozen=True)
-class Composition:
+class PlacedDish:
     layout: Layout
     vessel_frame: Frame
     finish: Finish
+
+
+@dataclass(frozen=True)
+class Composition:
+    # From back to front; the last one is the main dish.
+    dishes: tuple[PlacedDish, ...]
     background: Background
     # The row where the table meets the wall, or 0 if no wall shows.
     horizon_y: int
@@ -59,19 +66,16 @@ def compose_cover(plan: CoverPlan, seed: int) -> Composition:
     rng = np.random.default_rng(index)
     layout = select_option(list_layouts(plan), index)
     background = select_option(list_backgrounds(plan), index)
-    finishes = list_finishes(plan, layout, background)
     # The dish moves away from open_side, which leaves room there for props.
     open_side = int(rng.choice((-1, 1)))
-    vessel_frame = place_vessel(rng, layout, -open_side)
+    dishes = place_dishes(rng, plan, layout, background, -open_side)
     horizon_y = compute_horizon_y(layout)
-    obstacles = create_dish_obstacles(layout, vessel_frame)
+    obstacles = [outline for dish in dishes for outline in create_dish_obstacles(dish.layout, dish.vessel_frame)]
     utensil = place_utensil(rng, layout, open_side, obstacles, horizon_y)
     if utensil:
         obstacles.append(create_utensil_outline(utensil.frame))
     return Composition(
-        layout=layout,
-        vessel_frame=vessel_frame,
-        finish=finishes[rng.integers(len(finishes))],
+        dishes=dishes,
         background=background,
         horizon_y=horizon_y,
         cloth=Cloth(
@@ -108,15 +112,31 @@ def list_finishes(plan: CoverPlan, layout: Layout, background: Background) -> li
     return filter_by_contrast(distinct, lambda finish: compute_contrast(finish.body, background.table))
 
 
-def place_vessel(rng: Generator, layout: Layout, side: int) -> Frame:
-    """Rotate the vessel and move it towards side as far as its food stays inside the central square."""
+def place_dishes(
+    rng: Generator, plan: CoverPlan, layout: Layout, background: Background, side: int
+) -> tuple[PlacedDish, ...]:
+    """Place layout towards the left (side -1) or right (side 1), and its backdrop towards the other side."""
+
+    def place_dish(part: Layout, max_offset: float) -> PlacedDish:
+        finishes = list_finishes(plan, part, background)
+        return PlacedDish(part, place_vessel(rng, part, max_offset), finishes[rng.integers(len(finishes))])
+
+    if layout.backdrop is None:
+        return (place_dish(layout, side * MAX_DISH_OFFSET),)
+    return place_dish(layout.backdrop, -side * MAX_PAIRED_DISH_OFFSET), place_dish(
+        layout, side * MAX_PAIRED_DISH_OFFSET
+    )
+
+
+def place_vessel(rng: Generator, layout: Layout, max_offset: float) -> Frame:
+    """Rotate the vessel and move it by up to the signed max_offset while its food stays in the central square."""
     specification = VESSEL_SPECIFICATIONS[layout.vessel]
     angle = rng.uniform(*(layout.angle_range or specification.angle_range)) * int(rng.choice((-1, 1)))
     frame = Frame(WIDTH / 2, layout.center_y, layout.radius, angle, layout.y_scale)
     surface = frame.map_points(create_superellipse(specification.exponent, layout.aspect) * specification.surface_scale)
-    slack = CENTRAL_SQUARE_HALF_WIDTH - np.ptp(surface[:, 0]) / 2
+    slack = max(0, CENTRAL_SQUARE_HALF_WIDTH - np.ptp(surface[:, 0]) / 2)
     is_centered = layout.vessel is Vessel.NONE
-    return frame if is_centered else frame.shift_origin(side * np.clip(slack, 0, MAX_DISH_OFFSET), 0)
+    return frame if is_centered else frame.shift_origin(np.clip(max_offset, -slack, slack), 0)
 
 
 def compute_horizon_y(layout: Layout) -> int:

@@ -53,6 +53,8 @@ class Layout:
     # Bounds of the vessel's rotation to either side, in radians; None selects the vessel's default.
     angle_range: tuple[float, float] | None = None
     utensil: Utensil | None = None
+    # The whole dish, drawn behind and to one side of a layout that shows one serving of it.
+    backdrop: "Layout | None" = None
 
 
 ListLayouts = Callable[[CoverPlan], Sequence[Layout]]

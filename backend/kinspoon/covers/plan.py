@@ -86,6 +86,10 @@ class CoverPlan(FrozenModel):
         pieces = (*self.pieces, *self.garnish, *self.sides, *self.whole_ingredients)
         return list(dict.fromkeys(piece.ingredient for piece in pieces))
 
+    def create_body_piece(self, shape: PieceShape, scale: float = 1.0) -> Piece:
+        """Return the dish's own body cut as shape, for a form that is a heap of it, such as gnocchi."""
+        return Piece(ingredient=self.dish_form, shape=shape, color=self.colors.base, scale=scale)
+
     def compute_fingerprint(self) -> str:
         """Return a SHA-256 hex digest that changes exactly when the plan does."""
         return sha256(self.model_dump_json().encode()).hexdigest()

@@ -5,7 +5,6 @@ from PIL import Image
 
 from kinspoon.covers.composition import Composition, compose_cover
 from kinspoon.covers.painting.canvas import Canvas
-from kinspoon.covers.painting.geometry import Frame
 from kinspoon.covers.painting.paper import apply_paper_texture
 from kinspoon.covers.plan import CoverPlan
 from kinspoon.covers.setting.backgrounds import draw_background, draw_cloth
@@ -19,19 +18,17 @@ def render_cover(plan: CoverPlan, seed: int) -> Image.Image:
     cv2.setNumThreads(1)
     composition = compose_cover(plan, seed)
     canvas = Canvas(composition.canvas_seed)
-    surface = draw_setting(canvas, composition)
-    composition.layout.draw_dish(canvas, surface, plan)
+    draw_setting(canvas, composition)
+    for dish in composition.dishes:
+        surface = draw_vessel(canvas, dish.vessel_frame, dish.layout.vessel, dish.finish, dish.layout.aspect)
+        dish.layout.draw_dish(canvas, surface, plan)
     return Image.fromarray(apply_paper_texture(canvas.pixels))
 
 
-def draw_setting(canvas: Canvas, composition: Composition) -> Frame:
-    """Draw everything except the dish and return the frame of the vessel's usable surface."""
-    layout = composition.layout
+def draw_setting(canvas: Canvas, composition: Composition) -> None:
     draw_background(canvas, composition.background, composition.horizon_y)
     draw_cloth(canvas, composition.cloth)
-    surface = draw_vessel(canvas, composition.vessel_frame, layout.vessel, composition.finish, layout.aspect)
     if composition.utensil:
         draw_utensil_prop(canvas, composition.utensil)
     for prop in composition.ingredients:
         draw_ingredient_prop(canvas, prop)
-    return surface

@@ -13,7 +13,7 @@ from kinspoon.covers.color_ramps import ColorRamp, ColorRampField
 from kinspoon.covers.dish_forms import DATA_DIRECTORY
 from kinspoon.covers.plan import FrozenModel
 
-VesselMaterial = Literal["ceramic", "enamel", "wood", "iron", "metal"]
+VesselMaterial = Literal["ceramic", "enamel", "wood", "iron", "metal", "paper"]
 Option = TypeVar("Option")
 
 # The CIE76 difference at which two adjacent areas stay distinct in a thumbnail.

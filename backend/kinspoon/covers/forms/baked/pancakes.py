@@ -26,7 +26,7 @@ from kinspoon.covers.painting.geometry import (
 from kinspoon.covers.painting.layer import Layer, create_layer
 from kinspoon.covers.painting.materials import DEEP_BROWNING
 from kinspoon.covers.painting.outlines import get_outline
-from kinspoon.covers.painting.shading import draw_edge_highlights, draw_layer, draw_wash
+from kinspoon.covers.painting.shading import draw_edge_highlights, draw_layer, draw_shape, draw_wash
 from kinspoon.covers.painting.solids import (
     compute_front_edge,
     create_drip,
@@ -43,7 +43,7 @@ from kinspoon.covers.plan import CoverPlan
 from kinspoon.covers.setting.flat_vessels import compute_visible_thickness
 
 WAFFLE_CELL_COUNT = 5
-CREPE_ANGLES = (-0.62, 0.0, 0.62)
+CREPE_ANGLES = (-0.62, 0.62, 0.0)
 # (angle on the rim, length as a fraction of the stack's height, half-width in pixels) of each run of syrup.
 SYRUP_RUNS = ((0.8, 0.35, 12), (1.35, 0.95, 20), (2.1, 0.55, 15))
 
@@ -65,7 +65,7 @@ def draw_stack(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         "french_toast": (draw_toast, 4, 74),
     }[plan.variant]
     step = compute_visible_thickness(frame, thickness) * 1.08
-    syrup = plan.colors.sauce or plan.colors.glaze
+    syrup = plan.colors.sauce
     if syrup:
         draw_sauce_pool(canvas, frame.create_child(0.02, 0.14, scale=0.9), syrup)
     tops = create_stack_frames(canvas.rng, frame.create_child(scale=0.8), count, step, jitter=0.03)
@@ -88,6 +88,10 @@ def draw_toppings(face: Layer, frame: Frame, plan: CoverPlan) -> None:
     draw_decorations(face, frame.create_child(scale=0.66), plan, scale=1.25)
     if plan.colors.cream:
         draw_rosette(face.canvas, frame.create_child(v=-0.1, scale=0.27), plan.colors.cream)
+    elif plan.colors.glaze and plan.variant != "crepes":
+        pat = frame.shift_origin(0, -34).create_child(scale=0.2, angle=0.6).map_points(create_superellipse(7))
+        draw_side_wall(face.canvas, pat, 30, plan.colors.glaze, tone=-0.04, shadow=6)
+        draw_shape(face.canvas, pat, plan.colors.glaze, bevel=6, tone=0.18, ink=0.1)
 
 
 def draw_edge(canvas: Canvas, outline: Array, plan: CoverPlan, thickness: float) -> None:
@@ -159,9 +163,11 @@ def draw_syrup(canvas: Canvas, top: Frame, syrup: ColorRamp, height: float) -> N
 def draw_crepes(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     colors = plan.colors
     for angle in CREPE_ANGLES:
-        fan = frame.create_child(angle * 0.42, 0.72, scale=1.5 - abs(angle) * 0.35, angle=angle * 0.8 - pi / 2)
+        fan = frame.create_child(
+            angle * 0.5, 0.8 - abs(angle) * 0.15, scale=1.5 - abs(angle) * 0.3, angle=angle * 0.3 - pi / 2
+        )
         for radius, color_ramp in ((1.06, colors.base), (1.0, colors.filling or colors.base), (0.93, colors.base)):
-            sector = fan.map_points(np.vstack([[(0, 0)], create_arc(radius, -0.48, 0.48)]))
+            sector = fan.map_points(np.vstack([[(0, 0)], create_arc(radius, -0.42, 0.42)]))
             fold = create_layer(
                 canvas, jitter_outline(canvas.rng, sector, amplitude=2.5), bevel=22, depth=0.6, merge_radius=5
             )
@@ -170,6 +176,6 @@ def draw_crepes(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
             fold.distance, 0, 40
         )
         draw_wash(fold, apply_browning(colors.base, 0.7, DEEP_BROWNING), lace * 0.6)
-    if syrup := colors.sauce or colors.glaze:
+    if syrup := colors.sauce:
         draw_drizzle(canvas, frame.create_child(scale=0.7, angle=1.2), syrup)
     draw_toppings(create_layer(canvas, frame.map_points(create_arc()), bevel=0), frame.create_child(v=0.15), plan)

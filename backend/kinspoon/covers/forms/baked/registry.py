@@ -1,9 +1,52 @@
 """The layouts of each baked dish form, by dish form id."""
 
-from kinspoon.covers.forms.baked import drop_cookies, pancakes
+from kinspoon.covers.forms.baked import (
+    bars,
+    bread_rolls,
+    casserole,
+    cheesecake,
+    cobbler,
+    confection_balls,
+    covered_pie,
+    cutout_cookies,
+    doughnuts,
+    drop_cookies,
+    lasagna,
+    layer_cake,
+    loaf,
+    muffins,
+    open_pie,
+    pancakes,
+    ring_cake,
+    roulade,
+    scones,
+    sheet_cake,
+    single_layer_cake,
+    spiral_buns,
+)
 from kinspoon.covers.layout import ListLayouts
 
 BAKED_FORMS: dict[str, ListLayouts] = {
+    "bars": bars.list_layouts,
+    "bread_rolls": bread_rolls.list_layouts,
+    "casserole": casserole.list_layouts,
+    "cheesecake": cheesecake.list_layouts,
+    "cobbler": cobbler.list_layouts,
+    "confection_balls": confection_balls.list_layouts,
+    "covered_pie": covered_pie.list_layouts,
+    "cutout_cookies": cutout_cookies.list_layouts,
+    "doughnuts": doughnuts.list_layouts,
     "drop_cookies": drop_cookies.list_layouts,
+    "lasagna": lasagna.list_layouts,
+    "layer_cake": layer_cake.list_layouts,
+    "loaf": loaf.list_layouts,
+    "muffins": muffins.list_layouts,
+    "open_pie": open_pie.list_layouts,
     "pancakes": pancakes.list_layouts,
+    "ring_cake": ring_cake.list_layouts,
+    "roulade": roulade.list_layouts,
+    "scones": scones.list_layouts,
+    "sheet_cake": sheet_cake.list_layouts,
+    "single_layer_cake": single_layer_cake.list_layouts,
+    "spiral_buns": spiral_buns.list_layouts,
 }

@@ -1,0 +1,70 @@
+"""A stack of dense cut squares or fingers."""
+
+from collections.abc import Sequence
+from functools import partial
+
+from kinspoon.covers.forms.baked.arrangements import draw_crumbs
+from kinspoon.covers.forms.baked.finishes import draw_decorations
+from kinspoon.covers.forms.baked.strata import Stratum, Texture, create_strata, draw_block
+from kinspoon.covers.layout import Layout, Vessel
+from kinspoon.covers.painting.canvas import Canvas
+from kinspoon.covers.painting.geometry import Frame
+from kinspoon.covers.painting.toppings import draw_drizzle
+from kinspoon.covers.plan import CoverPlan
+
+# (u, v, number of stacked bars) on the vessel, from back to front.
+TOWER_STACKS = ((0.56, -0.3, 1), (-0.42, 0.12, 3), (0.46, 0.56, 1))
+TERRACE_STACKS = ((-0.48, -0.2, 2), (0.48, -0.2, 3), (-0.04, 0.62, 1))
+# Height of one bar in units of its half-width.
+HEIGHTS = {"brownie": 0.8, "layered": 0.84, "crumb_top": 0.8, "cereal": 0.74, "fudge": 0.9, "toffee": 0.34}
+
+
+def list_layouts(plan: CoverPlan) -> list[Layout]:
+    draw_tower, draw_terrace = (partial(draw_stacks, stacks=stacks) for stacks in (TOWER_STACKS, TERRACE_STACKS))
+    return [
+        Layout(draw_tower, Vessel.PLATE, radius=550, y_scale=0.52, center_y=570, food_height=480),
+        Layout(draw_terrace, Vessel.ROUND_BOARD, radius=500, y_scale=0.44, center_y=620, food_height=540),
+        Layout(
+            draw_tower,
+            Vessel.TRAY,
+            radius=480,
+            aspect=1.02,
+            y_scale=0.5,
+            center_y=580,
+            food_height=470,
+            angle_range=(0.04, 0.09),
+        ),
+    ]
+
+
+def list_strata(plan: CoverPlan) -> list[Stratum]:
+    colors, pieces = plan.colors, plan.pieces
+    icing = create_strata(colors.frosting, Texture.CREAM, thickness=0.4) or create_strata(
+        colors.glaze, Texture.GLOSSY, thickness=0.3
+    )
+    base = Stratum(colors.crust or colors.base, Texture.CRUMB, thickness=0.7, pieces=() if colors.filling else pieces)
+    filling = create_strata(colors.filling, Texture.GLOSSY if pieces else Texture.SMOOTH, thickness=1, pieces=pieces)
+    match plan.variant:
+        case "brownie":
+            return [*icing, Stratum(colors.base, Texture.BROWNIE, pieces=pieces)]
+        case "layered":
+            return [*icing, *filling, base]
+        case "crumb_top":
+            return [Stratum(colors.crumb or colors.base, Texture.GRANULAR, thickness=0.4), *filling, base]
+        case "cereal":
+            return [Stratum(colors.base, Texture.GRANULAR, pieces=pieces)]
+    return [*icing, Stratum(colors.base, Texture.SMOOTH, pieces=pieces)]
+
+
+def draw_stacks(canvas: Canvas, frame: Frame, plan: CoverPlan, stacks: Sequence[tuple[float, float, int]]) -> None:
+    rng, strata = canvas.rng, list_strata(plan)
+    frame, side = frame.reset_angle(), int(rng.choice((-1, 1)))
+    draw_crumbs(canvas, frame.create_child(-side * 0.45, 0.72, scale=0.2), strata[-1].color)
+    for u, v, count in stacks:
+        base = frame.create_child(u * side, v, scale=0.38, angle=rng.uniform(0.45, 1.1))
+        for _ in range(count * 2 if plan.variant == "toffee" else count):
+            layer, top = draw_block(canvas, base, HEIGHTS[plan.variant] * base.size, strata)
+            base = top.create_child(rng.normal(0, 0.07), scale=0.97, angle=rng.normal(0, 0.2))
+        if plan.colors.glaze and strata[0].texture is Texture.GRANULAR:
+            draw_drizzle(canvas, top, plan.colors.glaze, line_count=6, half_width=5)
+        draw_decorations(layer, top.create_child(scale=0.85), plan)

@@ -1,0 +1,36 @@
+"""A tall round cake, cut to show its layers."""
+
+from kinspoon.covers.color_ramps import ColorRamp
+from kinspoon.covers.forms.baked.round_cakes import RoundCake, list_round_cake_layouts
+from kinspoon.covers.forms.baked.strata import Stratum, Texture, create_strata
+from kinspoon.covers.layout import Layout
+from kinspoon.covers.painting.materials import GOLDEN_BROWNING, IVORY
+from kinspoon.covers.plan import CoverPlan
+from kinspoon.covers.setting.palette import compute_contrast
+
+DEFAULT_LAYER_COUNT = 3
+# A filling closer than this to the sponge's color is lightened, so that the layers stay visible.
+MIN_FILLING_CONTRAST = 22
+
+
+def list_layouts(plan: CoverPlan) -> list[Layout]:
+    colors = plan.colors
+    frosting = colors.frosting or colors.cream
+    cake = RoundCake(
+        strata=list_strata(plan, frosting),
+        height=0.92,
+        coating=None if plan.variant == "bare_sides" else frosting,
+        drip=(colors.glaze or frosting) if plan.variant == "drip" else None,
+        piping=(colors.cream or frosting) if plan.variant in ("piped", "drip") else None,
+    )
+    return list_round_cake_layouts(cake)
+
+
+def list_strata(plan: CoverPlan, frosting: ColorRamp | None) -> list[Stratum]:
+    sponge = Stratum(plan.colors.base, Texture.CRUMB, pieces=plan.pieces)
+    filling = plan.colors.filling or frosting
+    if filling and compute_contrast(filling, sponge.color) < MIN_FILLING_CONTRAST:
+        filling = filling.mix_with(GOLDEN_BROWNING if filling.luminance < 0.4 else IVORY, 0.3)
+    repeated = [*create_strata(filling, Texture.CREAM, thickness=0.42), sponge]
+    layer_count = plan.layer_count or DEFAULT_LAYER_COUNT
+    return [*create_strata(frosting, Texture.CREAM, thickness=0.32), sponge, *repeated * (layer_count - 1)]

@@ -1,0 +1,97 @@
+"""The visible filling of an open pie."""
+
+from itertools import cycle
+from math import pi, sqrt, tau
+
+import numpy as np
+
+from kinspoon.covers.color_ramps import ColorRamp
+from kinspoon.covers.forms.baked.finishes import draw_streusel
+from kinspoon.covers.forms.baked.pie_shells import FILLING_RADIUS, get_pastry_color
+from kinspoon.covers.painting.canvas import Canvas
+from kinspoon.covers.painting.fields import apply_smoothstep
+from kinspoon.covers.painting.geometry import Array, Frame, create_arc, create_blob, scale_outline
+from kinspoon.covers.painting.layer import Layer, create_layer
+from kinspoon.covers.painting.sampling import sample_spaced_disc
+from kinspoon.covers.painting.shading import draw_layer
+from kinspoon.covers.painting.toppings import draw_melted_cheese, draw_sear
+from kinspoon.covers.piece_shapes import PieceShape
+from kinspoon.covers.pieces.arrangement import scatter_pieces
+from kinspoon.covers.pieces.inclusions import embed_pieces
+from kinspoon.covers.pieces.particles import is_particle
+from kinspoon.covers.pieces.registry import draw_piece, get_piece_radius, load_piece_metrics
+from kinspoon.covers.plan import CoverPlan
+
+PATTERN_RADIUS = 0.8
+MAX_PATTERN_PIECE_RADIUS = 78
+
+
+def draw_filling(canvas: Canvas, frame: Frame, plan: CoverPlan) -> Layer:
+    """Draw the filling of the pie whose crust has the unit radius of frame."""
+    colors, is_savory = plan.colors, plan.variant in ("quiche", "frittata")
+    outline = frame.map_points(create_blob(canvas.rng, jitter=0.005, harmonic_count=20) * FILLING_RADIUS)
+    if plan.variant == "empty_shell":
+        return draw_docked_base(canvas, frame, outline, get_pastry_color(plan))
+    layer = create_layer(canvas, outline, bevel=22, depth=0.35)
+    radius, _ = layer.compute_polar_coordinates(frame)
+    layer.tone += 0.08 - 0.2 * apply_smoothstep(radius, 0.55, FILLING_RADIUS)
+    layer.line_tone += 0.025 * layer.sample_concentric_texture(frame, scale=22, name="brush")
+    draw_layer(layer, colors.base, ink=0.3, brush=0.015)
+    if is_savory:
+        draw_sear(layer, strength=0.35)
+        if colors.cheese:
+            draw_melted_cheese(canvas, outline, colors.cheese, coverage=0.45)
+        scatter_pieces(
+            canvas,
+            scale_outline(outline, 0.82),
+            plan.pieces,
+            coverage=0.5,
+            scale=0.85,
+            y_scale=frame.y_scale,
+            sauce=colors.base,
+        )
+    elif plan.variant in ("nuts", "fruit", "galette", "tartlets"):
+        arrange_pieces_in_rings(canvas, frame.create_child(scale=PATTERN_RADIUS), plan)
+    else:
+        embed_pieces(layer, plan.pieces, coverage=0.1)
+    if colors.crumb:
+        draw_streusel(canvas, frame.map_points(create_blob(canvas.rng, jitter=0.08) * 0.5), colors.crumb)
+    return layer
+
+
+def draw_docked_base(canvas: Canvas, frame: Frame, outline: Array, pastry: ColorRamp) -> Layer:
+    layer = create_layer(canvas, outline, bevel=frame.size * 0.22, depth=-0.9)
+    hole = create_arc(0.011, count=8)
+    holes = [
+        hole + center + (tine * 0.04, 0)
+        for center in sample_spaced_disc(canvas.rng, 14) * 0.52
+        for tine in range(-2, 2)
+    ]
+    layer.add_grooves(frame.map_outlines(holes), sigma=2, depth=6, tone=-0.4)
+    layer.add_browning(strength=0.12, scale=70)
+    draw_layer(layer, pastry, tone=0.22, gloss=0)
+    return layer
+
+
+def arrange_pieces_in_rings(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
+    """Cover the unit disc of frame with concentric rings of the plan's large pieces, and scatter its particles."""
+    large = [piece for piece in plan.pieces if not is_particle(piece)]
+    outer_radius = frame.size
+    for piece in cycle(large):
+        size = float(np.clip(get_piece_radius(piece) * 1.25, 26, MAX_PATTERN_PIECE_RADIUS)) * min(
+            1, sqrt(frame.size / 330)
+        )
+        if outer_radius < size * 0.5:
+            break
+        radius = max(outer_radius - size * 0.85, 0)
+        half_width = size * load_piece_metrics()[piece.shape].fill
+        # The long axis of these shapes is v, and it must point at the center.
+        turn = pi / 2 if piece.shape in (PieceShape.WALNUT, PieceShape.ALMOND, PieceShape.STRAWBERRY_HALF) else 0.5
+        for angle in np.linspace(0, tau, max(1, round(pi * radius / half_width * 1.1)), endpoint=False):
+            spoke = frame.create_child(angle=angle).create_child(
+                u=radius / frame.size, scale=size / frame.size, angle=turn
+            )
+            draw_piece(canvas, spoke, piece, sauce=plan.colors.base if piece.shape is PieceShape.WEDGE else None)
+        outer_radius -= size * 1.65
+    particles = [piece for piece in plan.pieces if is_particle(piece)]
+    scatter_pieces(canvas, frame.map_points(create_arc()), particles, coverage=0.1 if large else 1, scale=1.2)

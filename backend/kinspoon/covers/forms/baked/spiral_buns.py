@@ -1,0 +1,99 @@
+"""Buns with a visible spiral, clustered in their pan or baked as one large coil."""
+
+from dataclasses import replace
+from functools import partial
+
+import numpy as np
+
+from kinspoon.covers.forms.baked.arrangements import (
+    PAN_CENTERS,
+    create_cluster_centers,
+    create_pan_backdrop,
+    create_pan_layout,
+    create_serving_layout,
+    draw_batch,
+)
+from kinspoon.covers.forms.baked.finishes import apply_browning, draw_decorations
+from kinspoon.covers.layout import Layout, Vessel
+from kinspoon.covers.painting.canvas import Canvas
+from kinspoon.covers.painting.fields import apply_smoothstep, blur_field
+from kinspoon.covers.painting.geometry import Array, Frame, create_blob, scale_outline
+from kinspoon.covers.painting.layer import Layer, create_layer
+from kinspoon.covers.painting.materials import DEEP_BROWNING
+from kinspoon.covers.painting.shading import draw_layer, draw_wash
+from kinspoon.covers.painting.solids import draw_side_wall
+from kinspoon.covers.pieces.arrangement import scatter_pieces
+from kinspoon.covers.plan import CoverPlan
+from kinspoon.covers.setting.flat_vessels import compute_visible_thickness
+
+TURN_COUNT = 2.7
+LARGE_COIL_TURN_COUNT = 5.2
+
+
+def list_layouts(plan: CoverPlan) -> list[Layout]:
+    if plan.variant == "large_coil":
+        draw_coil = partial(draw_bun, turn_count=LARGE_COIL_TURN_COUNT)
+        return [
+            Layout(draw_coil, Vessel.SKILLET),
+            Layout(draw_coil, Vessel.PLATE, radius=520, y_scale=0.66, center_y=520, food_height=380),
+        ]
+    draw_buns = partial(draw_batch, draw_item=partial(draw_bun, wall_height=0))
+    draw_in_pan = partial(draw_buns, centers=PAN_CENTERS, scale=0.49)
+    return [
+        create_pan_layout(draw_in_pan, y_scale=1),
+        Layout(
+            partial(draw_buns, centers=create_cluster_centers(radius=0.66), scale=0.38), Vessel.ROUND_DISH, radius=435
+        ),
+        create_serving_layout(draw_served_bun, create_pan_backdrop(draw_in_pan)),
+    ]
+
+
+def draw_served_bun(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
+    draw_bun(canvas, replace(frame.create_child(scale=0.86), y_scale=0.62), plan, wall_height=170)
+
+
+def draw_bun(
+    canvas: Canvas, frame: Frame, plan: CoverPlan, turn_count: float = TURN_COUNT, wall_height: float = 130
+) -> None:
+    """Draw a bun that stands on the unit disc of frame; wall_height is its true height in pixels."""
+    colors = plan.colors
+    dough = apply_browning(colors.base, 0.75).replace_finish(gloss=0.2, bump_slope=0.05, bump_scale=16)
+    height = compute_visible_thickness(frame, wall_height)
+    frame = frame.shift_origin(0, -height)
+    outline = frame.map_points(create_blob(canvas.rng, jitter=0.018))
+    if height:
+        draw_side_wall(canvas, outline, height, dough, tone=0.1, shadow=16)
+    layer = create_layer(canvas, outline, bevel=26, depth=0.7)
+    # 0 along the crest of the coil and 1 in the seam between its turns.
+    seam = np.abs(layer.compute_spiral_phase(frame, turn_count) - 0.5) * 2
+    layer.height += blur_field(np.sqrt(1 - seam**2), sigma=2) * frame.size / turn_count * 0.22
+    layer.tone += 0.2 * seam
+    draw_layer(layer, dough, tone=0.02, shadow=0 if height else 10)
+    filling = colors.filling or apply_browning(colors.base, 1, DEEP_BROWNING)
+    draw_wash(layer, filling, apply_smoothstep(seam + 0.06 * layer.sample_texture(12, "fractal"), 0.62, 0.8), tone=0.36)
+    draw_icing(layer, frame, seam, plan)
+    is_sticky = plan.variant == "sticky_nut"
+    scatter_pieces(
+        canvas,
+        scale_outline(outline, 0.7),
+        plan.pieces,
+        coverage=0.5 if is_sticky else 0.14,
+        scale=0.85,
+        y_scale=frame.y_scale,
+    )
+    draw_decorations(layer, frame.create_child(scale=0.7), plan, scale=0.85)
+
+
+def draw_icing(layer: Layer, frame: Frame, seam: Array, plan: CoverPlan) -> None:
+    icing = plan.colors.frosting or plan.colors.glaze
+    if icing is None:
+        return
+    if plan.variant == "sticky_nut":
+        draw_layer(layer, icing.replace_finish(gloss=1.3), ink=0, opacity=0.55)
+        return
+    radius, _ = layer.compute_polar_coordinates(frame)
+    thickness = 0.24 * layer.sample_texture(frame.size * 0.4) + 0.62 - seam * 0.7 - 0.55 * radius**3
+    coat = layer.create_sublayer(
+        layer.mask * apply_smoothstep(blur_field(thickness, sigma=3), 0.1, 0.14), bevel=10, depth=0.7
+    )
+    draw_layer(coat, icing.replace_finish(gloss=0.6), tone=0.08, ink=0.12, brush=0.02, opacity=0.92)
