@@ -15,8 +15,9 @@ LUMINANCE_WEIGHTS = (0.299, 0.587, 0.114)
 HIGHLIGHT_TINT = "#FFF9E8"
 # (exponent, gain) of the two stops below a color; the exponent saturates it and shifts its hue.
 SHADOW_CURVES = ((2.6, 0.52), (1.6, 0.82))
-# Fraction of HIGHLIGHT_TINT in the two stops above a white color; darker colors receive less.
-HIGHLIGHT_WEIGHTS = (0.4, 0.85)
+# (brightness exponent, fraction of HIGHLIGHT_TINT) of the two stops above a color. Brightening first, and tinting
+# dark colors less, keeps browns and greens from turning gray.
+HIGHLIGHT_CURVES = ((0.68, 0.34), (0.4, 0.78))
 
 HexColor = Annotated[str, Field(pattern=r"^#[0-9A-Fa-f]{6}$")]
 Color = NDArray[np.float32]
@@ -44,6 +45,11 @@ class ColorRamp(BaseModel):
 
     def replace_finish(self, *, gloss: float, bump_slope: float = 0.0, bump_scale: float = 12.0) -> Self:
         return self.model_copy(update={"gloss": gloss, "bump_slope": bump_slope, "bump_scale": bump_scale})
+
+    def shift_tone(self, offset: float) -> Self:
+        """Return this ramp lightened by offset along its own hues, or darkened if offset is negative."""
+        stops = tuple(format_color(self.get_color(tone + offset)) for tone in STOP_TONES)
+        return self.model_copy(update={"stops": stops})
 
     def mix_with(self, other: "ColorRamp", weight: float) -> Self:
         """Move every stop towards other by weight, from 0 to 1, and keep this ramp's finish."""
@@ -75,7 +81,7 @@ def derive_color_ramp(hex_color: str) -> ColorRamp:
     color, tint = parse_color(hex_color), parse_color(HIGHLIGHT_TINT)
     peak = max(float(color.max()), 0.01)
     shadows: list[NDArray[np.floating]] = [(color / peak) ** exponent * peak * gain for exponent, gain in SHADOW_CURVES]
-    highlights: list[NDArray[np.floating]] = [color + (tint - color) * weight * peak**0.6 for weight in HIGHLIGHT_WEIGHTS]
+    highlights: list[NDArray[np.floating]] = [(color / peak) ** 0.85 * peak**exponent * (1 - weight * peak) + tint * weight * peak for exponent, weight in HIGHLIGHT_CURVES]
     return ColorRamp(stops=tuple(format_color(stop) for stop in (*shadows, color, *highlights)))
 
 

@@ -37,6 +37,8 @@ MAX_PAIRED_DISH_OFFSET = 190
 WALL_MAX_Y_SCALE = 0.45
 MAX_HORIZON_Y = 400
 HORIZON_GAP = 50
+# Enough backgrounds for a new seed to change the picture, whatever the color of the food.
+MIN_BACKGROUND_COUNT = 4
 
 
 @dataclass(frozen=True)
@@ -61,11 +63,14 @@ class Composition:
 
 def compose_cover(plan: CoverPlan, seed: int) -> Composition:
     """Compose plan. Consecutive seeds step through the layouts, backgrounds and cloth patterns."""
-    # Starting each plan at its own offset keeps similar recipes apart when they share a seed.
-    index = int(plan.compute_fingerprint()[:12], 16) + seed
-    rng = np.random.default_rng(index)
-    layout = select_option(list_layouts(plan), index)
-    background = select_option(list_backgrounds(plan), index)
+    plan_hash = int(plan.compute_fingerprint(), 16)
+    # Each plan starts each list at its own offset, which keeps similar recipes apart when they share a seed.
+    layout_index, background_index, pattern_index = (
+        int(offset) + seed for offset in np.random.default_rng(plan_hash).integers(2**16, size=3)
+    )
+    rng = np.random.default_rng([plan_hash, seed])
+    layout = select_option(list_layouts(plan), layout_index)
+    background = select_option(list_backgrounds(plan), background_index)
     # The dish moves away from open_side, which leaves room there for props.
     open_side = int(rng.choice((-1, 1)))
     dishes = place_dishes(rng, plan, layout, background, -open_side)
@@ -80,12 +85,12 @@ def compose_cover(plan: CoverPlan, seed: int) -> Composition:
         horizon_y=horizon_y,
         cloth=Cloth(
             frame=place_cloth(rng, layout, horizon_y),
-            pattern=select_option(list(ClothPattern), index),
+            pattern=select_option(list(ClothPattern), pattern_index),
             color=background.cloths[rng.integers(len(background.cloths))],
         ),
         utensil=utensil,
         ingredients=place_ingredients(rng, plan.whole_ingredients, obstacles, layout.y_scale, horizon_y),
-        canvas_seed=index,
+        canvas_seed=plan_hash + seed,
     )
 
 
@@ -93,22 +98,24 @@ def select_option(options: Sequence[Option], index: int) -> Option:
     return options[index % len(options)]
 
 
-def get_dominant_color(plan: CoverPlan) -> ColorRamp:
-    return plan.colors.frosting or plan.colors.base
+def compute_food_contrast(plan: CoverPlan, color: ColorRamp) -> float:
+    """Return the least contrast between color and the colors on the outside of the dish."""
+    outer_colors = (plan.colors.frosting or plan.colors.base, plan.colors.crust)
+    return min(compute_contrast(color, outer_color) for outer_color in outer_colors if outer_color)
 
 
 def list_backgrounds(plan: CoverPlan) -> list[Background]:
-    food_color = get_dominant_color(plan)
     return filter_by_contrast(
         load_palette().backgrounds,
-        lambda background: min(compute_contrast(color, food_color) for color in (background.table, background.wall)),
+        lambda background: min(compute_food_contrast(plan, color) for color in (background.table, background.wall)),
+        min_count=MIN_BACKGROUND_COUNT,
     )
 
 
 def list_finishes(plan: CoverPlan, layout: Layout, background: Background) -> list[Finish]:
     """Return the finishes of the layout's vessel that contrast with the food and, among those, with the table."""
     finishes = load_palette().finishes[VESSEL_SPECIFICATIONS[layout.vessel].material]
-    distinct = filter_by_contrast(finishes, lambda finish: compute_contrast(finish.body, get_dominant_color(plan)))
+    distinct = filter_by_contrast(finishes, lambda finish: compute_food_contrast(plan, finish.body))
     return filter_by_contrast(distinct, lambda finish: compute_contrast(finish.body, background.table))
 
 

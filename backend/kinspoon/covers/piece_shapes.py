@@ -14,7 +14,7 @@ class PieceShape(StrEnum):
     STRIP = auto()  # Sliced pepper, stir-fry beef
     STICK = auto()  # French fry, carrot baton
     WEDGE = auto()  # Apple, peach, avocado, potato
-    RING = auto()  # Onion, squid, jalapeño, pineapple
+    RING = auto()  # Onion, squid, jalapeño
     HALF = auto()  # New potato, sprout, apricot
     BALL = auto()  # Meatball, mozzarella, cherry tomato
     SLAB = auto()  # Sliced ham or cheese, sashimi
@@ -56,6 +56,7 @@ class PieceShape(StrEnum):
     TOMATO_SLICE = auto()
     CUCUMBER_SLICE = auto()  # Also zucchini and pickle
     BANANA_SLICE = auto()  # Also kiwi and fig
+    PINEAPPLE_RING = auto()
     CITRUS_WHEEL = auto()
     CITRUS_WEDGE = auto()
 

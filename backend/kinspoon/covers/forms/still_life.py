@@ -30,6 +30,7 @@ from kinspoon.covers.setting.vessels import select_finish
 
 # Position in units of the frame and radius in pixels of each ingredient in front of the dish, most prominent first.
 FOREGROUND_SLOTS = ((-0.6, 0.72, 125), (0.62, 0.76, 115), (0.02, 1.0, 100))
+POT_RADIUS = 335
 POT_HEIGHT = 0.78
 
 
@@ -42,7 +43,7 @@ def draw_still_life(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     frame = frame.reset_angle()
     wall_color = derive_color_ramp(format_color(canvas.pixels[HEIGHT // 3, WIDTH // 2] / 255))
     finish = select_finish(canvas.rng, wall_color, "enamel")
-    base = frame.create_child(v=-0.08, scale=0.84)
+    base = replace(frame.create_child(v=-0.04), size=POT_RADIUS)
     rim = base.shift_origin(0, -base.size * POT_HEIGHT)
     draw_pot_body(canvas, base, rim, finish)
     draw_lid(canvas, rim, finish)

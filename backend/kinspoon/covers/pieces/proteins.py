@@ -1,9 +1,10 @@
 """Seafood, bacon and eggs."""
 
-from math import tau
+from math import pi, tau
 
 import numpy as np
 
+from kinspoon.covers.color_ramps import get_color_ramp
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep
 from kinspoon.covers.painting.geometry import (
@@ -23,6 +24,7 @@ from kinspoon.covers.painting.solids import draw_side_wall
 from kinspoon.covers.pieces.cuts import draw_piece_body
 from kinspoon.covers.plan import Piece
 
+YOLK = get_color_ramp("#F7B21E")
 SHRIMP_PROFILE = (0.8, 1, 1, 0.92, 0.78, 0.58, 0.36)
 SHRIMP_JOINT_INDICES = (8, 17, 26, 34, 42, 49, 55)
 SHRIMP_FIN_ANGLES = (2.7, 3.45)
@@ -80,6 +82,19 @@ def draw_bacon(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
     draw_piece_body(layer, frame, piece.color, gloss=0.7)
     fat = [create_ribbon(path + (0, v), 0.036, canvas.rng.uniform(0.3, 1.4, 9)) for v in (-0.08, 0.09)]
     draw_marks(canvas, frame.map_outlines(fat), piece.color.mix_with(IVORY, 0.7), opacity=0.8, clip=layer)
+    return layer
+
+
+def draw_whole_egg(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
+    """Draw an egg behind a cracked one; the yolk tells it from a potato or a stone."""
+    shell, outline = piece.color.replace_finish(gloss=0.3), get_outline("whole_egg")
+    whole = frame.create_child(-0.34, -0.22, scale=0.7, angle=-0.4)
+    layer = draw_shape(canvas, whole.map_points(outline), shell, tone=0.06, shadow=12, brush=0.012)
+    cracked = frame.create_child(0.36, 0.2, scale=0.72, angle=0.15)
+    draw_shape(canvas, cracked.map_points(create_arc(0.76, 0, pi) * (1, 1.2)), shell, shadow=10, brush=0.012)
+    opening = create_arc(0.76 + 0.05 * (-1) ** np.arange(25), count=25) * (1, 0.64)
+    draw_shape(canvas, cracked.map_points(opening), IVORY, bevel=12, depth=-0.5, tone=0.05, brush=0.012)
+    draw_shape(canvas, cracked.map_points(create_arc() * (0.46, 0.36)), YOLK, depth=0.7, shadow=2, ink=0.3, gloss=1.0)
     return layer
 
 

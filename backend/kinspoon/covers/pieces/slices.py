@@ -83,6 +83,14 @@ def draw_banana_slice(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
     return layer
 
 
+def draw_pineapple_ring(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
+    outline = create_blob(canvas.rng, jitter=0.012, harmonic_count=12)
+    layer = create_layer(canvas, frame.map_points(outline), bevel=9, depth=0.8, holes=frame.map_points(outline * 0.34))
+    fibers = create_segments(22, tau, radii=(0.4, 0.94), gap=0.11, tension=0.2)
+    layer.add_grooves(frame.map_outlines(fibers), sigma=1.5, depth=2, tone=-0.12)
+    return draw_piece_body(layer, frame, piece.color)
+
+
 def draw_citrus_section(canvas: Canvas, frame: Frame, piece: Piece, sweep: float) -> Layer:
     outline = create_arc(1, 0, sweep, count=60)
     rind = create_layer(canvas, sweep_outline(frame.map_points(outline), 2, frame.size * 0.09), bevel=6)

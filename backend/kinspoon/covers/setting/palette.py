@@ -17,7 +17,7 @@ VesselMaterial = Literal["ceramic", "enamel", "wood", "iron", "metal", "paper"]
 Option = TypeVar("Option")
 
 # The CIE76 difference at which two adjacent areas stay distinct in a thumbnail.
-MIN_CONTRAST = 20
+MIN_CONTRAST = 24
 
 
 class Background(FrozenModel):
@@ -47,8 +47,10 @@ def compute_contrast(first: ColorRamp, second: ColorRamp) -> float:
     return float(np.linalg.norm(colors[0] - colors[1]))
 
 
-def filter_by_contrast(options: Sequence[Option], measure_contrast: Callable[[Option], float]) -> list[Option]:
-    """Return the options whose contrast reaches MIN_CONTRAST, or the best one if none does."""
-    return [option for option in options if measure_contrast(option) >= MIN_CONTRAST] or [
-        max(options, key=measure_contrast)
-    ]
+def filter_by_contrast(
+    options: Sequence[Option], measure_contrast: Callable[[Option], float], min_count: int = 1
+) -> list[Option]:
+    """Return, in order, the options whose contrast reaches MIN_CONTRAST, or the best min_count if fewer do."""
+    contrasts = [measure_contrast(option) for option in options]
+    threshold = min(MIN_CONTRAST, sorted(contrasts)[-min_count])
+    return [option for option, contrast in zip(options, contrasts, strict=True) if contrast >= threshold]

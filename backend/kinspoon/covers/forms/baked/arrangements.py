@@ -7,18 +7,21 @@ import numpy as np
 from numpy.typing import ArrayLike
 
 from kinspoon.covers.color_ramps import ColorRamp
+from kinspoon.covers.forms.baked.finishes import apply_browning
 from kinspoon.covers.layout import DrawDish, Layout, Utensil, Vessel
 from kinspoon.covers.painting.canvas import HEIGHT, Canvas
 from kinspoon.covers.painting.geometry import (
     Array,
     Frame,
+    compute_hull,
+    create_arc,
     create_dabs,
     create_ring_points,
     create_superellipse,
     resample_path,
 )
 from kinspoon.covers.painting.sampling import sample_disc
-from kinspoon.covers.painting.shading import draw_shape
+from kinspoon.covers.painting.shading import draw_marks, draw_shape
 from kinspoon.covers.plan import CoverPlan
 from kinspoon.covers.setting.deep_vessels import BAKING_DISH_EXPONENT
 
@@ -39,6 +42,15 @@ def draw_batch(
         draw_item(canvas, frame.create_child(u, v, scale * rng.uniform(0.96, 1.03), rng.uniform(0, tau)), plan)
 
 
+def draw_packed_batch(
+    canvas: Canvas, frame: Frame, plan: CoverPlan, *, draw_item: DrawDish, centers: ArrayLike, scale: float
+) -> None:
+    """Draw a batch that has risen together in its pan, with shaded dough in the gaps."""
+    gaps = compute_hull(*(create_arc(scale * 0.8, count=20) + center for center in np.asarray(centers)))
+    draw_marks(canvas, frame.map_points(gaps), apply_browning(plan.colors.base, 1), tone=0.25, opacity=1.1)
+    draw_batch(canvas, frame, plan, draw_item=draw_item, centers=centers, scale=scale)
+
+
 def create_cluster_centers(radius: float) -> Array:
     """Return the centers of a ring of items and, last, of one item in its middle."""
     return np.vstack([create_ring_points(RING_ITEM_COUNT, radius, start=0.3), [(0, 0)]])
@@ -46,7 +58,7 @@ def create_cluster_centers(radius: float) -> Array:
 
 def list_overhead_batch_layouts(draw_item: DrawDish, may_overlap: bool = True) -> list[Layout]:
     draw = partial(draw_batch, draw_item=draw_item)
-    ring = create_cluster_centers(radius=0.7 if may_overlap else 0.75)
+    ring = create_cluster_centers(radius=0.76)
     return [
         Layout(
             partial(draw, centers=QUINCUNX_CENTERS, scale=0.5 if may_overlap else 0.43),
@@ -54,7 +66,7 @@ def list_overhead_batch_layouts(draw_item: DrawDish, may_overlap: bool = True) -
             radius=395,
             aspect=1.16,
         ),
-        Layout(partial(draw, centers=ring, scale=0.44 if may_overlap else 0.375), Vessel.PLATE, radius=455),
+        Layout(partial(draw, centers=ring, scale=0.395 if may_overlap else 0.375), Vessel.PLATE, radius=455),
         Layout(partial(draw, centers=STAGGERED_CENTERS, scale=0.39), Vessel.TRAY, radius=425, aspect=1.16),
     ]
 

@@ -1,18 +1,24 @@
 """A filling under a topping in a deep dish with one scoop removed, as cobblers and casseroles share."""
 
 from collections.abc import Callable
+from dataclasses import replace
 from functools import partial
-from math import ceil, cos, pi, sin, tau
+from math import ceil, cos, pi, tau
 
 import numpy as np
 
 from kinspoon.covers.color_ramps import ColorRamp
-from kinspoon.covers.forms.baked.arrangements import create_pan_layout, create_pan_opening
+from kinspoon.covers.forms.baked.arrangements import (
+    create_pan_backdrop,
+    create_pan_layout,
+    create_pan_opening,
+    create_serving_layout,
+)
 from kinspoon.covers.forms.baked.finishes import draw_decorations, draw_streusel
 from kinspoon.covers.forms.baked.pie_shells import draw_chunky_filling
 from kinspoon.covers.layout import Layout, Utensil, Vessel
 from kinspoon.covers.painting.canvas import Canvas
-from kinspoon.covers.painting.fields import apply_smoothstep
+from kinspoon.covers.painting.fields import apply_smoothstep, blur_field
 from kinspoon.covers.painting.geometry import (
     UNIT_SQUARE,
     Array,
@@ -20,16 +26,19 @@ from kinspoon.covers.painting.geometry import (
     compute_area,
     compute_hull,
     create_arc,
+    create_blob,
     create_superellipse,
     interpolate_spline,
     jitter_outline,
     scale_outline,
 )
 from kinspoon.covers.painting.layer import Layer, create_layer
+from kinspoon.covers.painting.materials import GOLDEN_BROWNING
 from kinspoon.covers.painting.sampling import sample_spaced_region, sort_back_to_front
 from kinspoon.covers.painting.shading import draw_layer, draw_shape
 from kinspoon.covers.painting.shadows import draw_occlusion
-from kinspoon.covers.painting.toppings import draw_sear
+from kinspoon.covers.painting.toppings import draw_sauce_pool
+from kinspoon.covers.pieces.arrangement import scatter_pieces
 from kinspoon.covers.plan import CoverPlan
 from kinspoon.covers.setting.props import UtensilProp, draw_utensil_prop
 
@@ -57,7 +66,25 @@ def list_baked_dish_layouts(filling: ColorRamp, draw_topping: DrawTopping) -> li
         ),
         create_pan_layout(draw_in_pan, y_scale=0.76),
         Layout(partial(draw, opening=create_arc(1.04, count=240)), Vessel.POT, radius=425),
+        create_serving_layout(
+            partial(draw_spooned_serving, filling=filling, draw_topping=draw_topping), create_pan_backdrop(draw_in_pan)
+        ),
     ]
+
+
+def draw_spooned_serving(
+    canvas: Canvas, frame: Frame, plan: CoverPlan, *, filling: ColorRamp, draw_topping: DrawTopping
+) -> None:
+    draw_sauce_pool(canvas, frame.create_child(v=0.08, scale=0.92), filling)
+    top = replace(frame.shift_origin(0, -frame.size * 0.42).create_child(scale=0.7), y_scale=0.6)
+    region = top.map_points(create_blob(canvas.rng, jitter=0.05, harmonic_count=8))
+    mound = jitter_outline(
+        canvas.rng, compute_hull(scale_outline(region, 0.9), frame.map_points(create_arc(0.78))), amplitude=5
+    )
+    draw_shape(canvas, mound, filling.replace_finish(gloss=0.7, bump_slope=0.25, bump_scale=30), depth=0.5, shadow=6)
+    scatter_pieces(canvas, scale_outline(mound, 0.92), plan.pieces, coverage=1.1, sauce=filling)
+    draw_topping(canvas, top, region, plan)
+    draw_decorations(create_layer(canvas, region, bevel=0), top.create_child(scale=0.8), plan)
 
 
 def draw_baked_dish(
@@ -73,29 +100,29 @@ def draw_baked_dish(
     topping = create_layer(canvas, region, bevel=0)
     draw_topping(canvas, frame, region, plan)
     draw_decorations(topping, frame.create_child(-0.2 * cos(scoop_angle), -0.15, scale=0.75), plan)
-    spoon = frame.create_child(1.22 * cos(scoop_angle), 1.12 * sin(scoop_angle), scale=0.8, angle=scoop_angle)
+    # The handle leaves by the middle of the front rim, where no prop fits.
+    spoon = frame.create_child(0.62 * cos(scoop_angle), 1.1, scale=0.75, angle=pi / 2 + 0.5 * cos(scoop_angle))
     draw_utensil_prop(canvas, UtensilProp(spoon, Utensil.SPOON))
 
 
 def draw_bread_cubes(canvas: Canvas, region: Array, bread: ColorRamp) -> None:
     """Heap toasted cubes over the pixel outline region."""
-    radius = 46
+    radius = 52
     for x, y in sort_back_to_front(
-        sample_spaced_region(canvas.rng, scale_outline(region, 0.94), ceil(compute_area(region) / (2.3 * radius**2)))
+        sample_spaced_region(canvas.rng, scale_outline(region, 0.94), ceil(compute_area(region) / (2.9 * radius**2)))
     ):
         cube = Frame(x, y, radius * canvas.rng.uniform(0.8, 1.1), canvas.rng.uniform(0, tau))
         top = cube.map_points(interpolate_spline(canvas.rng.normal(UNIT_SQUARE * 0.78, 0.08), tension=0.18))
         layer = create_layer(canvas, compute_hull(top, top + (6, 20)), bevel=8, depth=0.7)
         face = layer.rasterize_mask(top, sigma=1.5)
-        layer.line_tone += 0.18 * face - 0.1
+        layer.line_tone += canvas.rng.uniform(-0.3, 0.22) * face - 0.5 * face * (1 - blur_field(face, sigma=5))
         layer.add_pores(scale=5)
-        draw_layer(layer, bread, tone=canvas.rng.normal(0.04, 0.05), shadow=7, ink=0.4)
-        draw_sear(layer, strength=canvas.rng.uniform(0.15, 0.65))
+        draw_layer(layer, bread.mix_with(GOLDEN_BROWNING, bread.luminance), tone=0.18, shadow=8, ink=0.5)
 
 
 def draw_crumb_topping(canvas: Canvas, region: Array, color_ramp: ColorRamp, radius: float) -> Layer:
     layer = draw_shape(canvas, scale_outline(region, 0.97), color_ramp, bevel=10, tone=-0.1, shadow=9, ink=0.2)
     draw_streusel(canvas, scale_outline(region, 0.97), color_ramp, radius)
     toasted = apply_smoothstep(layer.sample_texture(90, "fractal"), -0.2, 1.4)
-    draw_occlusion(layer, toasted * 0.35)
+    layer.multiply_color(GOLDEN_BROWNING.get_color(0.7), layer.mask * toasted * 0.7)
     return layer

@@ -10,11 +10,12 @@ from kinspoon.covers.layout import Layout, Vessel
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.geometry import Frame
 from kinspoon.covers.painting.toppings import draw_drizzle
+from kinspoon.covers.pieces.inclusions import THIN_SHAPES
 from kinspoon.covers.plan import CoverPlan
 
 # (u, v, number of stacked bars) on the vessel, from back to front.
 TOWER_STACKS = ((0.56, -0.3, 1), (-0.42, 0.12, 3), (0.46, 0.56, 1))
-TERRACE_STACKS = ((-0.48, -0.2, 2), (0.48, -0.2, 3), (-0.04, 0.62, 1))
+TERRACE_STACKS = ((0.44, -0.16, 3), (-0.5, 0.36, 2))
 # Height of one bar in units of its half-width.
 HEIGHTS = {"brownie": 0.8, "layered": 0.84, "crumb_top": 0.8, "cereal": 0.74, "fudge": 0.9, "toffee": 0.34}
 
@@ -42,8 +43,14 @@ def list_strata(plan: CoverPlan) -> list[Stratum]:
     icing = create_strata(colors.frosting, Texture.CREAM, thickness=0.4) or create_strata(
         colors.glaze, Texture.GLOSSY, thickness=0.3
     )
-    base = Stratum(colors.crust or colors.base, Texture.CRUMB, thickness=0.7, pieces=() if colors.filling else pieces)
-    filling = create_strata(colors.filling, Texture.GLOSSY if pieces else Texture.SMOOTH, thickness=1, pieces=pieces)
+    chunks = tuple(piece for piece in pieces if colors.filling and piece.shape not in THIN_SHAPES)
+    base = Stratum(
+        colors.crust or colors.base,
+        Texture.CRUMB,
+        thickness=0.7,
+        pieces=tuple(piece for piece in pieces if piece not in chunks),
+    )
+    filling = create_strata(colors.filling, Texture.GLOSSY if chunks else Texture.SMOOTH, thickness=1, pieces=chunks)
     match plan.variant:
         case "brownie":
             return [*icing, Stratum(colors.base, Texture.BROWNIE, pieces=pieces)]

@@ -2,13 +2,29 @@
 
 from dataclasses import replace
 from functools import partial
+from math import pi, tau
 
-from kinspoon.covers.forms.baked.arrangements import PAN_CENTERS, create_cluster_centers, create_pan_layout, draw_batch
+import numpy as np
+
+from kinspoon.covers.forms.baked.arrangements import (
+    PAN_CENTERS,
+    create_cluster_centers,
+    create_pan_layout,
+    draw_batch,
+    draw_packed_batch,
+)
 from kinspoon.covers.forms.baked.finishes import apply_browning, draw_decorations
 from kinspoon.covers.layout import DrawDish, Layout, Vessel
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep
-from kinspoon.covers.painting.geometry import Frame, create_arc, create_stroke, create_superellipse, jitter_outline
+from kinspoon.covers.painting.geometry import (
+    Frame,
+    create_arc,
+    create_stroke,
+    create_superellipse,
+    jitter_outline,
+    rotate_points,
+)
 from kinspoon.covers.painting.layer import Layer, create_layer
 from kinspoon.covers.painting.materials import IVORY
 from kinspoon.covers.painting.outlines import get_outline
@@ -21,7 +37,7 @@ from kinspoon.covers.plan import CoverPlan
 
 # (u, v, elevation in units of the frame) of each roll of a pile, from back to front.
 PILE_POSITIONS = ((-0.36, -0.42, 0), (0.4, -0.42, 0), (-0.6, 0.3, 0), (0.6, 0.3, 0), (0, -0.05, 0.36), (0, 0.62, 0))
-CRESCENT_CENTERS = ((-0.48, -0.46), (0.5, -0.42), (-0.46, 0.5), (0.48, 0.52))
+CRESCENT_CENTERS = ((-0.44, -0.4), (0.5, 0.06), (-0.32, 0.6))
 # (angle from the middle, half-length) of each band of a crescent, from the tips inwards.
 CRESCENT_BANDS = ((1.25, 0.17), (0.9, 0.3), (0.48, 0.43), (0, 0.54))
 
@@ -31,7 +47,7 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
         draw_dish: DrawDish = (
             draw_long_rolls
             if plan.variant == "long"
-            else partial(draw_batch, draw_item=draw_crescent, centers=CRESCENT_CENTERS, scale=0.56)
+            else partial(draw_batch, draw_item=draw_crescent, centers=CRESCENT_CENTERS, scale=0.74)
         )
         return [
             Layout(draw_dish, Vessel.TRAY, radius=425, aspect=1.12),
@@ -40,9 +56,9 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
     pile = Layout(draw_pile, Vessel.ROUND_BOARD, radius=480, y_scale=0.5, center_y=580, food_height=400)
     if plan.variant == "steamed":
         return [pile, replace(pile, vessel=Vessel.PLATE, radius=530, y_scale=0.44, center_y=610)]
-    draw_in_pan = partial(draw_batch, draw_item=draw_pan_roll)
+    draw_in_pan = partial(draw_packed_batch, draw_item=draw_pan_roll)
     return [
-        create_pan_layout(partial(draw_in_pan, centers=PAN_CENTERS, scale=0.48), y_scale=1),
+        create_pan_layout(partial(draw_in_pan, centers=PAN_CENTERS, scale=0.5), y_scale=1),
         pile,
         Layout(
             partial(draw_in_pan, centers=create_cluster_centers(radius=0.66), scale=0.37), Vessel.ROUND_DISH, radius=435
@@ -54,6 +70,9 @@ def draw_roll_crust(layer: Layer, crown: Frame, plan: CoverPlan) -> None:
     """Shade a roll that is browned around the unit disc of crown and pale at its sides, and add its topping."""
     canvas, colors = layer.canvas, plan.colors
     if plan.variant == "steamed":
+        pleat = create_stroke([(0.05, 0), (0.5, 0.16), (1.0, 0.55)], half_width=0.025)
+        pleats = [rotate_points(pleat, angle) for angle in np.linspace(0, tau, 9, endpoint=False)]
+        layer.add_grooves(crown.shift_origin(0, -20).map_outlines(pleats), sigma=4, depth=16, tone=-0.1)
         draw_layer(layer, colors.base.mix_with(IVORY, 0.4).replace_finish(gloss=0.2), tone=0.1, shadow=14, brush=0.02)
     else:
         radius, _ = layer.compute_polar_coordinates(crown)
@@ -62,7 +81,7 @@ def draw_roll_crust(layer: Layer, crown: Frame, plan: CoverPlan) -> None:
         )
         layer.tone += 0.36 * paleness
         crust = colors.crust or apply_browning(colors.base, 1)
-        draw_layer(layer, crust.replace_finish(gloss=0.4), tone=0.0, shadow=13, brush=0.025)
+        draw_layer(layer, crust.replace_finish(gloss=0.4), tone=-0.04, shadow=13, brush=0.025)
     embed_pieces(layer, plan.pieces, coverage=0.06, scale=0.8)
     if plan.variant == "crossed":
         arm = create_stroke([(-1.4, 0.12), (0, -0.08), (1.4, 0.12)], half_width=0.12, profile=(0.7, 1, 1, 0.7))
@@ -105,6 +124,7 @@ def draw_long_rolls(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
 
 def draw_crescent(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     crust = (plan.colors.crust or apply_browning(plan.colors.base, 1)).replace_finish(gloss=0.5)
+    frame = replace(frame, angle=canvas.rng.normal(-pi / 2, 0.3))
     for offset, half_length in CRESCENT_BANDS:
         for angle in sorted({-offset, offset}):
             band = frame.create_child(u=-0.55, angle=angle).create_child(u=0.78)

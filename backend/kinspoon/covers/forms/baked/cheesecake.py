@@ -11,7 +11,7 @@ from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep
 from kinspoon.covers.painting.geometry import Frame, compute_hull, create_arc
 from kinspoon.covers.painting.layer import create_layer
-from kinspoon.covers.painting.materials import CHAR, DEEP_BROWNING
+from kinspoon.covers.painting.materials import DEEP_BROWNING
 from kinspoon.covers.painting.shading import draw_layer, draw_wash
 from kinspoon.covers.painting.shadows import cast_shadow
 from kinspoon.covers.painting.solids import compute_drop, compute_front_edge
@@ -34,9 +34,9 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
 
 def list_strata(plan: CoverPlan) -> list[Stratum]:
     colors = plan.colors
-    body = Stratum(colors.base, Texture.SMOOTH, pieces=plan.pieces)
+    body = Stratum(colors.base, Texture.BAKED_CUSTARD, pieces=plan.pieces)
     if plan.variant == "burnt":
-        burnt = colors.base.mix_with(DEEP_BROWNING, 1).mix_with(CHAR, 0.35)
+        burnt = colors.base.mix_with(DEEP_BROWNING, 1).shift_tone(-0.26)
         return [
             Stratum(burnt, Texture.CRUMB, thickness=0.08),
             body,
@@ -60,7 +60,7 @@ def draw_minis(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         layer = draw_top_surface(canvas, top.map_points(create_arc()), top, replace(cake.strata[0], pieces=()))
         if plan.colors.cream:
             draw_rosette(canvas, top.create_child(scale=0.45), plan.colors.cream)
-        draw_decorations(layer, top.create_child(scale=0.55), plan, scale=1.2)
+        draw_decorations(layer, top.create_child(scale=0.3), plan, scale=1.6)
 
 
 def draw_flan(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:

@@ -4,15 +4,14 @@ from math import pi, sqrt
 
 from kinspoon.covers.color_ramps import ColorRamp
 from kinspoon.covers.forms.baked.baked_dishes import draw_bread_cubes, draw_crumb_topping, list_baked_dish_layouts
-from kinspoon.covers.forms.baked.finishes import apply_browning, compute_crack_field
+from kinspoon.covers.forms.baked.finishes import apply_browning, compute_coat_tone, compute_crack_field
 from kinspoon.covers.layout import Layout
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep
 from kinspoon.covers.painting.geometry import Array, Frame, compute_area, create_blob, scale_outline
 from kinspoon.covers.painting.layer import Layer, create_layer
 from kinspoon.covers.painting.sampling import sample_spaced_region, sort_back_to_front
-from kinspoon.covers.painting.shading import draw_layer
-from kinspoon.covers.painting.toppings import draw_rosette
+from kinspoon.covers.painting.shading import draw_layer, draw_shape
 from kinspoon.covers.pieces.arrangement import scatter_pieces
 from kinspoon.covers.pieces.inclusions import embed_pieces
 from kinspoon.covers.plan import CoverPlan
@@ -30,9 +29,9 @@ def draw_sweet_topping(canvas: Canvas, frame: Frame, region: Array, plan: CoverP
         case "crumble":
             layer = draw_crumb_topping(canvas, region, colors.crumb or colors.base, radius=17)
             draw_bubbling_juice(layer, colors.filling or colors.base)
-            embed_pieces(layer, plan.pieces, coverage=0.06, scale=1.2)
+            embed_pieces(layer, plan.pieces, coverage=0.03, scale=1.2)
         case "biscuit_top":
-            draw_biscuits(canvas, frame, region, apply_browning(colors.base, 0.5))
+            draw_biscuits(canvas, frame, region, apply_browning(colors.base, 0.85))
         case "bread_cubes":
             draw_bread_cubes(canvas, region, colors.base)
             scatter_pieces(canvas, scale_outline(region, 0.9), plan.pieces, coverage=0.08)
@@ -40,9 +39,14 @@ def draw_sweet_topping(canvas: Canvas, frame: Frame, region: Array, plan: CoverP
             layer = create_layer(canvas, region, bevel=50, depth=0.6, merge_radius=8)
             layer.height += layer.sample_texture(80) * 6
             layer.line_tone -= 0.28 * compute_crack_field(layer, frame, cell_count=10, width=0.016)
-            draw_layer(layer, apply_browning(colors.base, 0.6), tone=0.13, shadow=12)
+            draw_layer(layer, apply_browning(colors.base, 0.7), tone=0.1 + compute_coat_tone(colors.base), shadow=12)
     if colors.cream:
-        draw_rosette(canvas, frame.create_child(v=-0.2, scale=0.3), colors.cream)
+        scoop = Frame(frame.x, frame.y - 50, frame.size * 0.34).map_points(
+            create_blob(canvas.rng, jitter=0.025, harmonic_count=14)
+        )
+        draw_shape(
+            canvas, scoop, colors.cream.replace_finish(gloss=0.1, bump_slope=0.2, bump_scale=18), tone=0.06, shadow=12
+        )
 
 
 def draw_bubbling_juice(layer: Layer, juice: ColorRamp) -> None:

@@ -91,7 +91,8 @@ def draw_confection(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         if plan.colors.crumb:
             draw_streusel(canvas, scale_outline(outline, 0.96), plan.colors.crumb, radius=8)
         embed_pieces(layer, plan.pieces, coverage=0.22, scale=0.75)
-        scatter_pieces(canvas, scale_outline(outline, 0.92), coating, coverage=0.7, scale=0.7)
+        for piece in coating[:2]:
+            scatter_pieces(canvas, scale_outline(outline, 0.92), [piece], coverage=0.85, scale=0.7)
         radius, _ = layer.compute_polar_coordinates(frame.shift_origin(-frame.size * 0.3, -frame.size * 0.35))
         draw_occlusion(layer, apply_smoothstep(radius, 0.8, 1.5) * 0.5)
         return

@@ -30,7 +30,7 @@ from kinspoon.covers.painting.geometry import (
 from kinspoon.covers.painting.layer import create_layer
 from kinspoon.covers.painting.outlines import get_outline
 from kinspoon.covers.painting.shading import draw_layer
-from kinspoon.covers.painting.shadows import draw_occlusion
+from kinspoon.covers.painting.shadows import cast_shadow, draw_occlusion
 from kinspoon.covers.painting.toppings import draw_sauce_pool
 from kinspoon.covers.pieces.arrangement import scatter_pieces
 from kinspoon.covers.plan import CoverPlan
@@ -59,6 +59,7 @@ def draw_cut_covered_pie(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         spill = frame.create_child(0.1, 0.68, scale=0.36)
         draw_sauce_pool(canvas, spill, filling)
         scatter_pieces(canvas, spill.map_points(create_arc(0.85)), plan.pieces, coverage=0.9, scale=0.8, sauce=filling)
+        cast_shadow(create_layer(canvas, frame.map_points(create_remainder(radius=1.1)), bevel=0), length=22)
     with canvas.clip_painting(frame.map_points(create_remainder(radius=1.3))):
         draw_covered_pie(canvas, frame, plan)
 

@@ -12,7 +12,7 @@ from kinspoon.covers.painting.fields import apply_smoothstep
 from kinspoon.covers.painting.geometry import Frame, create_arc, create_blob, scale_outline
 from kinspoon.covers.painting.layer import create_layer
 from kinspoon.covers.painting.materials import DEEP_BROWNING, IVORY
-from kinspoon.covers.painting.shading import draw_layer, draw_shape
+from kinspoon.covers.painting.shading import draw_layer, draw_marks, draw_shape
 from kinspoon.covers.painting.solids import compute_drop, compute_front_edge, sweep_outline
 from kinspoon.covers.painting.toppings import draw_dusting
 from kinspoon.covers.pieces.arrangement import draw_pieces_at
@@ -44,6 +44,8 @@ def draw_doughnut(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     thickness = compute_visible_thickness(frame, frame.size * 0.42)
     hole = [] if plan.variant == "filled" else [frame.map_points(create_blob(rng) * HOLE_RADIUS * (1, frame.y_scale))]
     layer = create_layer(canvas, sweep_outline(outline, 0, thickness), depth=0.8, holes=hole)
+    if thickness and hole:
+        draw_marks(canvas, scale_outline(hole[0], 1.2), apply_browning(colors.base, 1), tone=0.16, opacity=1.1)
     equator = compute_drop(layer, compute_front_edge(outline)) - thickness * 0.2
     layer.tone += 0.26 * apply_smoothstep(np.abs(equator), 20, 4)
     fried = apply_browning(apply_browning(colors.base, 1), 0.25, DEEP_BROWNING).replace_finish(

@@ -9,6 +9,7 @@ from kinspoon.covers.color_ramps import ColorRamp
 from kinspoon.covers.forms.baked.arrangements import draw_crumbs, list_overhead_batch_layouts
 from kinspoon.covers.forms.baked.finishes import (
     apply_browning,
+    compute_coat_tone,
     compute_crack_field,
     draw_decorations,
     draw_frosting,
@@ -101,9 +102,13 @@ def draw_dough(canvas: Canvas, frame: Frame, plan: CoverPlan) -> Layer:
         add_fork_marks(layer, frame)
     else:
         add_cracks(layer, frame)
-    draw_layer(layer, dough, shadow=13)
+    if plan.variant == "chips" and not plan.pieces:
+        crackle = compute_crack_field(layer, frame, cell_count=14, width=0.03) * apply_smoothstep(radius, 0.9, 0.6)
+        layer.line_tone += 0.16 * shift_field(crackle, 3, 4) - 0.34 * crackle
+    cast_shadow(create_layer(canvas, scale_outline(silhouette[-1], 1.02), bevel=0), length=13)
+    draw_layer(layer, dough, tone=compute_coat_tone(dough), ink=0.8)
     draw_wash(layer, apply_browning(dough, 0.8), apply_smoothstep(radius, 0.65, 1.05) * 0.4, tone=0.46)
-    embed_pieces(layer, plan.pieces, coverage=0.2, scale=frame.size / 145)
+    embed_pieces(layer, plan.pieces, coverage=0.18 if plan.variant == "chips" else 0.07, scale=frame.size / 145)
     return layer
 
 
@@ -147,7 +152,7 @@ def draw_thumbprint(canvas: Canvas, frame: Frame, filling: ColorRamp) -> None:
 
 def draw_peaked_cookie(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     """Draw a coconut macaroon if the plan has shreds, and a piped meringue otherwise."""
-    shreds = [piece for piece in plan.pieces if piece.shape is PieceShape.SHRED]
+    shreds = [piece for piece in (*plan.pieces, *plan.garnish) if piece.shape is PieceShape.SHRED]
     if shreds:
         outline = frame.map_points(create_blob(canvas.rng, jitter=0.03) * 0.9)
         layer = draw_shape(canvas, outline, apply_browning(plan.colors.base, 0.6), depth=0.9, tone=0.08, shadow=18)

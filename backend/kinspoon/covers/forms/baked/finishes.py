@@ -14,7 +14,6 @@ from kinspoon.covers.painting.geometry import (
     Frame,
     Outlines,
     compute_area,
-    compute_hull,
     create_arc,
     create_ribbon,
 )
@@ -31,6 +30,7 @@ from kinspoon.covers.plan import CoverPlan
 BROWNING_MIN_LUMINANCE = 0.3
 BROWNING_FULL_LUMINANCE = 0.6
 STREUSEL_COVERAGE = 1.25
+AREA_PER_SWOOP = 17_000
 
 
 def apply_browning(color_ramp: ColorRamp, weight: float, browning: ColorRamp = GOLDEN_BROWNING) -> ColorRamp:
@@ -53,27 +53,47 @@ def compute_crack_field(layer: Layer, frame: Frame, cell_count: int, width: floa
     return apply_smoothstep(gap, width, width - 0.025)
 
 
-def draw_frosting(canvas: Canvas, outlines: Outlines, frame: Frame, color_ramp: ColorRamp) -> Layer:
-    """Fill outlines with a thick coat whose knife swoops lie in the plane of frame."""
+def compute_coat_tone(color_ramp: ColorRamp) -> float:
+    """Return the tone offset for a coat; a near-white ramp shows relief only below its middle tone."""
+    return float(np.interp(color_ramp.luminance, (0.3, 0.95), (0.1, -0.02)))
+
+
+def draw_frosting(canvas: Canvas, outline: Array, frame: Frame, color_ramp: ColorRamp) -> Layer:
+    """Fill outline with a thick coat whose knife swoops lie in the plane of frame."""
     rng = canvas.rng
-    layer = create_layer(canvas, outlines, bevel=18, depth=0.8, merge_radius=4)
-    region = compute_hull(*outlines) if isinstance(outlines, list) else outlines
-    swoop = create_ribbon(create_arc(1, -1.2, 1.2, count=24) - (0.7, 0), half_width=0.26)
-    centers = sample_spaced_region(rng, region, ceil(compute_area(region) / frame.y_scale / 11_000))
+    layer = create_layer(canvas, outline, bevel=18, depth=0.8, merge_radius=4)
+    swoop = create_ribbon(create_arc(1, -1.5, 1.5, count=30) - (0.55, 0), half_width=0.3)
+    centers = sample_spaced_region(rng, outline, ceil(compute_area(outline) / frame.y_scale / AREA_PER_SWOOP))
     swoops = [
-        Frame(x, y, rng.uniform(55, 85), rng.uniform(0, tau), frame.y_scale).map_points(swoop) for x, y in centers
+        Frame(x, y, rng.uniform(70, 100), rng.uniform(0, tau), frame.y_scale).map_points(swoop) for x, y in centers
     ]
-    layer.add_grooves(swoops, sigma=5, depth=7, tone=-0.03)
-    layer.add_grooves([outline - (6, 9) for outline in swoops], sigma=3, depth=-3, tone=0.03)
-    draw_layer(layer, color_ramp.replace_finish(gloss=0.12), tone=0.05, shadow=4, ink=0.4, brush=0.025, angle=0)
+    layer.add_grooves(swoops, sigma=5, depth=9, tone=-0.08)
+    layer.add_grooves([crest - (8, 14) for crest in swoops], sigma=3, depth=-3, tone=0.07)
+    draw_layer(
+        layer,
+        color_ramp.replace_finish(gloss=0.12),
+        tone=compute_coat_tone(color_ramp),
+        shadow=3,
+        ink=0.4,
+        brush=0.02,
+        angle=0,
+    )
     return layer
 
 
 def draw_glaze(canvas: Canvas, outlines: Outlines, color_ramp: ColorRamp, holes: Outlines | None = None) -> Layer:
     """Fill outlines, which may include drips, with a thin glossy coat."""
     layer = create_layer(canvas, outlines, bevel=12, depth=0.8, holes=holes, merge_radius=4)
-    layer.height += layer.sample_texture(46, stretch=2) * 2
-    draw_layer(layer, color_ramp.replace_finish(gloss=0.5), tone=0.03, shadow=3, ink=0.35, brush=0.02, angle=0)
+    layer.height += layer.sample_texture(46, stretch=2) * 3
+    draw_layer(
+        layer,
+        color_ramp.replace_finish(gloss=0.5),
+        tone=compute_coat_tone(color_ramp) - 0.02,
+        shadow=3,
+        ink=0.35,
+        brush=0.02,
+        angle=0,
+    )
     draw_edge_highlights(layer, inset=7, opacity=0.6)
     return layer
 
@@ -92,12 +112,12 @@ def create_drips(rng: Generator, edge: Array, max_length: float, spacing: float 
 def draw_streusel(canvas: Canvas, region: Array, color_ramp: ColorRamp, radius: float = 14) -> None:
     count = ceil(compute_area(region) * STREUSEL_COVERAGE / (pi * radius**2 * 1.25))
     lumps = color_ramp.replace_finish(gloss=0, bump_slope=0.2, bump_scale=7)
-    draw_granules(canvas, sample_spaced_region(canvas.rng, region, count), radius, lumps, tone=0.03)
+    draw_granules(canvas, sample_spaced_region(canvas.rng, region, count), radius, lumps, tone=0.08)
 
 
 def draw_decorations(layer: Layer, frame: Frame, plan: CoverPlan, scale: float = 1.0) -> None:
     """Add the plan's dusting to the drawn layer and its garnish to the unit disc of frame."""
     if plan.colors.dusting:
         radius, _ = layer.compute_polar_coordinates(frame)
-        draw_dusting(layer, plan.colors.dusting, density=0.55 * apply_smoothstep(radius, 1.7, 0.6))
+        draw_dusting(layer, plan.colors.dusting, density=0.55 * apply_smoothstep(radius, 2.4, 0.8))
     draw_garnish(layer.canvas, frame, plan.garnish, scale)

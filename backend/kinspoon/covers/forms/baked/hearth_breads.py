@@ -3,12 +3,12 @@
 import numpy as np
 
 from kinspoon.covers.color_ramps import ColorRamp
-from kinspoon.covers.forms.baked.finishes import apply_browning
+from kinspoon.covers.forms.baked.finishes import apply_browning, compute_coat_tone
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep
 from kinspoon.covers.painting.geometry import Array, Frame, create_blob, create_stroke, jitter_outline
 from kinspoon.covers.painting.layer import Layer, create_layer
-from kinspoon.covers.painting.materials import CHAR, DEEP_BROWNING
+from kinspoon.covers.painting.materials import DEEP_BROWNING
 from kinspoon.covers.painting.outlines import get_outline
 from kinspoon.covers.painting.shading import draw_layer, draw_wash
 from kinspoon.covers.painting.solids import draw_side_wall
@@ -24,10 +24,10 @@ BRAID_LOBE_COUNT = 11
 
 def get_crust_color(plan: CoverPlan) -> ColorRamp:
     if plan.variant == "meatloaf":
-        return plan.colors.base.mix_with(CHAR, 0.25)
+        return plan.colors.base.shift_tone(-0.14)
     crust = apply_browning(apply_browning(plan.colors.base, 1), 0.6, DEEP_BROWNING)
     if compute_contrast(crust, plan.colors.base) < MIN_CONTRAST:
-        crust = crust.mix_with(CHAR, 0.22)
+        crust = crust.mix_with(DEEP_BROWNING, 0.3).shift_tone(-0.1)
     return crust.replace_finish(gloss=0.2, bump_slope=0.1, bump_scale=13)
 
 
@@ -41,9 +41,10 @@ def draw_crumb_face(canvas: Canvas, outline: Array, plan: CoverPlan) -> Layer:
     face.add_pores()
     if plan.variant == "free_form":
         face.add_pores(scale=15, strength=0.3)
-    draw_layer(face, plan.colors.base, tone=0.15, gloss=0)
+    draw_layer(face, plan.colors.base, tone=compute_coat_tone(plan.colors.base) * 2 + 0.1, gloss=0)
     draw_wash(face, get_crust_color(plan), apply_smoothstep(inset, 14, 6), tone=0.42)
-    embed_pieces(face, plan.pieces, coverage=0.13, scale=0.8)
+    scale = 0.5 if plan.variant == "meatloaf" else 1
+    embed_pieces(face, plan.pieces, coverage=0.1 * scale, scale=0.8 * scale)
     return face
 
 
@@ -78,9 +79,11 @@ def draw_braided_loaf(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     crust = get_crust_color(plan).replace_finish(gloss=0.7)
     for index, position in enumerate(np.linspace(-1, 1, BRAID_LOBE_COUNT)):
         side, taper = (-1) ** index, 1 - 0.42 * position**2
-        lobe = frame.create_child(position * 1.3, side * 0.27 * taper, scale=0.6 * taper, angle=-side * 0.72)
+        lobe = frame.create_child(
+            position * 1.42, side * 0.36 * taper * (1 - position**6), scale=0.74 * taper, angle=-side * 0.68
+        )
         layer = create_layer(canvas, lobe.map_points(create_blob(canvas.rng, jitter=0.02) * (1, 0.6)), depth=0.75)
-        layer.tone += 0.42 * apply_smoothstep(layer.distance + layer.sample_texture(14, "fractal") * 3, 44, 4)
+        layer.tone += 0.36 * apply_smoothstep(layer.distance + layer.sample_texture(14, "fractal") * 3, 40, 4) - 0.04
         draw_layer(layer, crust, shadow=11, ink=0.4, angle=lobe.angle, brush=0.03)
         embed_pieces(layer, plan.pieces, coverage=0.05)
         draw_garnish(canvas, lobe.create_child(scale=0.5), [piece for piece in plan.garnish if is_particle(piece)])

@@ -28,7 +28,7 @@ from kinspoon.covers.painting.layer import create_layer
 from kinspoon.covers.painting.shading import draw_layer, draw_shape
 from kinspoon.covers.painting.shadows import cast_shadow
 from kinspoon.covers.painting.solids import compute_front_edge, extrude_edge, shade_faces
-from kinspoon.covers.painting.toppings import draw_melted_cheese, draw_sauce_pool
+from kinspoon.covers.painting.toppings import draw_melted_cheese, draw_sauce_pool, draw_sear
 from kinspoon.covers.pieces.arrangement import draw_garnish, scatter_pieces
 from kinspoon.covers.pieces.inclusions import embed_pieces
 from kinspoon.covers.pieces.registry import get_piece_radius
@@ -120,4 +120,5 @@ def draw_baked_top(canvas: Canvas, outline: Array, plan: CoverPlan, drips: list[
     if topping := colors.cheese or colors.filling:
         draw_melted_cheese(canvas, [outline, *drips], topping, coverage=0.72)
     else:
+        draw_sear(layer, strength=0.5)
         embed_pieces(layer, plan.pieces)

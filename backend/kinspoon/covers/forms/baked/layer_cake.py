@@ -4,7 +4,6 @@ from kinspoon.covers.color_ramps import ColorRamp
 from kinspoon.covers.forms.baked.round_cakes import RoundCake, list_round_cake_layouts
 from kinspoon.covers.forms.baked.strata import Stratum, Texture, create_strata
 from kinspoon.covers.layout import Layout
-from kinspoon.covers.painting.materials import GOLDEN_BROWNING, IVORY
 from kinspoon.covers.plan import CoverPlan
 from kinspoon.covers.setting.palette import compute_contrast
 
@@ -30,7 +29,7 @@ def list_strata(plan: CoverPlan, frosting: ColorRamp | None) -> list[Stratum]:
     sponge = Stratum(plan.colors.base, Texture.CRUMB, pieces=plan.pieces)
     filling = plan.colors.filling or frosting
     if filling and compute_contrast(filling, sponge.color) < MIN_FILLING_CONTRAST:
-        filling = filling.mix_with(GOLDEN_BROWNING if filling.luminance < 0.4 else IVORY, 0.3)
+        filling = filling.shift_tone(0.34)
     repeated = [*create_strata(filling, Texture.CREAM, thickness=0.42), sponge]
     layer_count = plan.layer_count or DEFAULT_LAYER_COUNT
     return [*create_strata(frosting, Texture.CREAM, thickness=0.32), sponge, *repeated * (layer_count - 1)]

@@ -35,8 +35,8 @@ from kinspoon.covers.plan import CoverPlan
 from kinspoon.covers.setting.vessels import select_finish
 
 # (u, v, scale) of each muffin on its vessel, from back to front.
-TRIANGLE_POSITIONS = ((-0.57, -0.05, 0.47), (0.57, -0.08, 0.47), (0, 0.56, 0.58))
-DIAGONAL_POSITIONS = ((0.12, -0.55, 0.44), (0.62, 0.18, 0.46), (-0.4, 0.45, 0.62))
+TRIANGLE_POSITIONS = ((-0.58, -0.36, 0.49), (0.58, -0.4, 0.49), (0, 0.6, 0.6))
+DIAGONAL_POSITIONS = ((0.16, -0.68, 0.47), (0.62, 0.26, 0.48), (-0.42, 0.48, 0.65))
 PLEAT_COUNT = 14
 # (half-width, v) of each coil of a frosting swirl, from the bottom.
 SWIRL_COILS = ((0.9, -1.16), (0.7, -1.45), (0.46, -1.71))
@@ -106,8 +106,8 @@ def draw_domed_top(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     dome.add_pores(scale=4)
     draw_layer(
         dome,
-        apply_browning(colors.base, 0.75).replace_finish(gloss=0, bump_slope=0.1, bump_scale=20),
-        tone=0.18,
+        apply_browning(colors.base, 0.9).replace_finish(gloss=0, bump_slope=0.1, bump_scale=20),
+        tone=0.15,
         shadow=9,
         ink=0.8,
     )

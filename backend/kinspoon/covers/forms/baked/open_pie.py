@@ -26,7 +26,7 @@ from kinspoon.covers.forms.baked.strata import Stratum, Texture, create_strata
 from kinspoon.covers.layout import Layout, Vessel
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep
-from kinspoon.covers.painting.geometry import Array, Frame, create_arc, interpolate_spline
+from kinspoon.covers.painting.geometry import Array, Frame, create_arc, interpolate_spline, scale_outline
 from kinspoon.covers.painting.layer import Layer, create_layer
 from kinspoon.covers.painting.materials import DEEP_BROWNING, GOLDEN_BROWNING, IVORY
 from kinspoon.covers.painting.outlines import get_outline
@@ -34,13 +34,16 @@ from kinspoon.covers.painting.sampling import sort_back_to_front
 from kinspoon.covers.painting.shading import draw_layer, draw_shape, draw_wash
 from kinspoon.covers.painting.shadows import cast_shadow
 from kinspoon.covers.painting.toppings import draw_rosette
+from kinspoon.covers.pieces.arrangement import draw_pieces_at
 from kinspoon.covers.plan import CoverPlan
 
 TARTLET_CENTERS = ((-0.5, -0.5), (0.5, -0.5), (-0.5, 0.5), (0.5, 0.5))
 GALETTE_FOLD_COUNT = 9
 # Depth of the filling and height of a cream or meringue top, in units of the pie's radius.
 FILLING_DEPTH = 0.3
-TOPPING_HEIGHT = 0.24
+TOPPING_HEIGHT = 0.36
+# (count, unit radius) of each ring of peaks on the top.
+PEAK_RINGS = {"meringue": ((13, 0.84), (8, 0.54), (3, 0.24)), "cream": ((13, 0.84),)}
 
 
 def list_layouts(plan: CoverPlan) -> list[Layout]:
@@ -71,7 +74,7 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
 
 
 def list_strata(plan: CoverPlan) -> list[Stratum]:
-    texture = Texture.GLOSSY if plan.variant == "nuts" else Texture.SMOOTH
+    texture = {"nuts": Texture.GLOSSY, "quiche": Texture.BAKED_CUSTARD}.get(plan.variant, Texture.SMOOTH)
     crust = None if plan.variant == "frittata" else plan.colors.crust
     return [
         Stratum(plan.colors.base, texture, pieces=plan.pieces),
@@ -116,11 +119,12 @@ def draw_cut_pie(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         layer = draw_filled_shell(canvas, pie, plan)
     top = pie.create_child(scale=0.84)
     if topping := get_tall_topping(plan):
-        layer, top = draw_cut_cake(
-            canvas, top, RoundCake([Stratum(topping, Texture.CREAM)], TOPPING_HEIGHT, coating=topping)
-        )
-        rings = [create_rim_points(count, radius) for count, radius in ((13, 0.84), (8, 0.54), (3, 0.24))]
+        mound = RoundCake([Stratum(topping, Texture.CREAM), list_strata(plan)[0]], TOPPING_HEIGHT)
+        layer, top = draw_cut_cake(canvas, top, mound)
+        rings = [create_rim_points(count, radius) for count, radius in PEAK_RINGS[plan.variant]]
         draw_peaks(canvas, top.map_points(np.vstack(rings)), top.size * 0.21, topping, plan.variant == "meringue")
+    if plan.variant == "cream" and plan.pieces:
+        draw_pieces_at(canvas, top.map_points(create_rim_points(7, radius=0.42)), plan.pieces[0], y_scale=top.y_scale)
     decorate_cut_top(layer, top, plan, piping=None if topping else plan.colors.cream)
 
 
@@ -146,8 +150,9 @@ def draw_pie_slice(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         tip.map_points(create_arc(count=24) * (0.062, 0.1) + center) - (0, 6)
         for center in create_arc(0.98, *SLICE_SECTOR, count=7)
     ]
-    for crimp in crimps:
-        draw_shape(canvas, crimp, pastry, depth=0.7, tone=0.08, shadow=4, ink=0.35)
+    rim = create_layer(canvas, crimps, depth=0.7, merge_radius=5)
+    rim.height += rim.rasterize_mask([scale_outline(crimp, 0.5) for crimp in crimps], sigma=6) * 12
+    draw_layer(rim, pastry, tone=0.06, shadow=4, ink=0.45)
     if topping:
         centers = tip.map_points([(0.24, 0), (0.47, -0.08), (0.5, 0.12), (0.72, -0.2), (0.76, 0), (0.74, 0.22)])
         draw_peaks(canvas, centers, tip.size * 0.14, topping, plan.variant == "meringue")

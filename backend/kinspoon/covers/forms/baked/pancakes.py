@@ -171,11 +171,11 @@ def draw_crepes(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
             fold = create_layer(
                 canvas, jitter_outline(canvas.rng, sector, amplitude=2.5), bevel=22, depth=0.6, merge_radius=5
             )
-            draw_layer(fold, color_ramp, tone=0.1, shadow=7, brush=0.025)
-        lace = apply_smoothstep(np.abs(fold.sample_texture(26, "fractal")), 0.7, 0.1) * apply_smoothstep(
+            draw_layer(fold, apply_browning(color_ramp, 0.4), tone=0.08, shadow=10, brush=0.025)
+        lace = apply_smoothstep(np.abs(fold.sample_texture(44, "fractal")), 0.7, 0.1) * apply_smoothstep(
             fold.distance, 0, 40
         )
-        draw_wash(fold, apply_browning(colors.base, 0.7, DEEP_BROWNING), lace * 0.6)
+        draw_wash(fold, apply_browning(colors.base, 1, DEEP_BROWNING), lace * 0.6, tone=0.64)
     if syrup := colors.sauce:
         draw_drizzle(canvas, frame.create_child(scale=0.7, angle=1.2), syrup)
-    draw_toppings(create_layer(canvas, frame.map_points(create_arc()), bevel=0), frame.create_child(v=0.15), plan)
+    draw_toppings(fold, frame.create_child(v=0.3, scale=0.8), plan)

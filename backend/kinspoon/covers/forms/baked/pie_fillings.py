@@ -12,9 +12,10 @@ from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep
 from kinspoon.covers.painting.geometry import Array, Frame, create_arc, create_blob, scale_outline
 from kinspoon.covers.painting.layer import Layer, create_layer
+from kinspoon.covers.painting.materials import GOLDEN_BROWNING
 from kinspoon.covers.painting.sampling import sample_spaced_disc
-from kinspoon.covers.painting.shading import draw_layer
-from kinspoon.covers.painting.toppings import draw_melted_cheese, draw_sear
+from kinspoon.covers.painting.shading import draw_layer, draw_wash
+from kinspoon.covers.painting.toppings import draw_melted_cheese
 from kinspoon.covers.piece_shapes import PieceShape
 from kinspoon.covers.pieces.arrangement import scatter_pieces
 from kinspoon.covers.pieces.inclusions import embed_pieces
@@ -38,7 +39,12 @@ def draw_filling(canvas: Canvas, frame: Frame, plan: CoverPlan) -> Layer:
     layer.line_tone += 0.025 * layer.sample_concentric_texture(frame, scale=22, name="brush")
     draw_layer(layer, colors.base, ink=0.3, brush=0.015)
     if is_savory:
-        draw_sear(layer, strength=0.35)
+        draw_wash(
+            layer,
+            GOLDEN_BROWNING,
+            apply_smoothstep(radius + 0.22 * layer.sample_texture(40, "fractal"), 0.5, 1.1) * 0.85,
+            tone=0.45,
+        )
         if colors.cheese:
             draw_melted_cheese(canvas, outline, colors.cheese, coverage=0.45)
         scatter_pieces(
@@ -46,9 +52,8 @@ def draw_filling(canvas: Canvas, frame: Frame, plan: CoverPlan) -> Layer:
             scale_outline(outline, 0.82),
             plan.pieces,
             coverage=0.5,
-            scale=0.85,
+            scale=0.95,
             y_scale=frame.y_scale,
-            sauce=colors.base,
         )
     elif plan.variant in ("nuts", "fruit", "galette", "tartlets"):
         arrange_pieces_in_rings(canvas, frame.create_child(scale=PATTERN_RADIUS), plan)

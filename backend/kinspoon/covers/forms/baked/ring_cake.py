@@ -39,7 +39,7 @@ PROFILE_STEP_COUNT = 44
 # Towards the light, in (right, towards the viewer, up) coordinates.
 LIGHT = np.array([-0.55, 0.4, 0.73])
 # (unit radius, unit elevation, count) of each ring of dough balls, from the bottom.
-PULL_APART_RINGS = ((0.82, 0.14, 14), (0.74, 0.38, 13), (0.6, 0.6, 10))
+PULL_APART_RINGS = ((0.82, 0.14, 14), (0.78, 0.38, 14), (0.68, 0.62, 12))
 
 
 def list_layouts(plan: CoverPlan) -> list[Layout]:
@@ -57,7 +57,7 @@ def create_ring_mesh(is_fluted: bool) -> Array:
         get_outline("fluted_ring_profile" if is_fluted else "tube_ring_profile"), PROFILE_STEP_COUNT
     ).T
     angles = np.linspace(0, tau, ANGLE_STEP_COUNT + 1)[:, None]
-    bulge = (np.abs(np.sin(angles * FLUTE_COUNT / 2)) - 0.7) * (0.085 if is_fluted else 0.004)
+    bulge = (np.abs(np.sin(angles * FLUTE_COUNT / 2)) - 0.7) * (0.1 if is_fluted else 0.004)
     radii = radius + bulge * (radius - 0.4) * 1.7
     return np.stack([radii * np.cos(angles), radii * np.sin(angles), elevation * (1 + bulge)], axis=2)
 
@@ -76,8 +76,8 @@ def rasterize_mesh(layer: Layer, points: Array, depths: Array, values: Array) ->
 def compute_vertex_tones(mesh: Array) -> Array:
     normals = np.cross(np.gradient(mesh, axis=1), np.gradient(mesh, axis=0))
     diffuse = normals @ LIGHT / np.linalg.norm(normals, axis=2)
-    hole_shade = apply_smoothstep(np.linspace(0, 1, PROFILE_STEP_COUNT), 0.32, 0.08)
-    tones: Array = 0.36 * (diffuse - 0.5) - 0.3 * hole_shade
+    hole_shade = apply_smoothstep(np.linspace(0, 1, PROFILE_STEP_COUNT), 0.3, 0.18)
+    tones: Array = 0.46 * (diffuse - 0.58) - 0.3 * hole_shade
     return tones
 
 
@@ -107,11 +107,11 @@ def draw_molded_ring(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     cast_shadow(create_layer(canvas, frame.map_points(create_arc(0.97)), bevel=0), length=18)
     if plan.variant == "gelatin":
         draw_layer(layer, colors.base.replace_finish(gloss=1), brush=0.015)
-        draw_wash(layer, IVORY, apply_smoothstep(tones, 0.155, 0.175) * 0.7, tone=0.9)
+        draw_wash(layer, IVORY, apply_smoothstep(tones, 0.165, 0.185) * 0.7, tone=0.9)
     else:
         layer.add_pores(scale=4, strength=0.1)
         draw_layer(layer, apply_browning(colors.base, 0.9).replace_finish(gloss=0, bump_slope=0.08), angle=pi / 2)
-    embed_pieces(layer, plan.pieces, coverage=0.06, scale=0.85)
+    embed_pieces(layer, plan.pieces, coverage=0.04, scale=0.85)
     if icing := colors.glaze or colors.frosting:
         glaze = layer.create_sublayer(
             layer.mask * apply_smoothstep(blur_field(glaze_margins, sigma=4), -0.002, 0.002), bevel=10, depth=0.7
@@ -140,6 +140,13 @@ def draw_pull_apart_ring(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     if glaze:
         draw_sauce_pool(canvas, frame.create_child(v=0.06), glaze)
     for radius, elevation, count in PULL_APART_RINGS:
+        if elevation > PULL_APART_RINGS[0][1]:
+            cast_shadow(
+                create_layer(
+                    canvas, frame.shift_origin(0, -elevation * frame.size * 0.8).map_points(create_arc(0.6)), bevel=0
+                ),
+                length=10,
+            )
         tier = frame.shift_origin(0, -elevation * frame.size * 0.9)
         for x, y in sort_back_to_front(
             tier.map_points(rng.normal(create_ring_points(count, radius, rng.uniform(0, 1)), 0.02))
@@ -147,7 +154,7 @@ def draw_pull_apart_ring(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
             outline = Frame(x, y, frame.size * rng.uniform(0.18, 0.21), y_scale=0.88).map_points(
                 create_blob(rng, jitter=0.04)
             )
-            ball = draw_shape(canvas, outline, dough, depth=0.8, tone=rng.normal(0.05, 0.04), shadow=9)
+            ball = draw_shape(canvas, outline, dough, depth=0.8, tone=rng.normal(0.12, 0.06), shadow=9)
             if glaze:
-                draw_coating(ball, glaze, amount=0.6)
+                draw_coating(ball, glaze.shift_tone(-0.15))
     garnish_crest(canvas, tier, plan)

@@ -9,7 +9,13 @@ import numpy as np
 
 from kinspoon.covers.color_ramps import ColorRamp
 from kinspoon.covers.forms.baked.arrangements import create_serving_layout, draw_crumbs
-from kinspoon.covers.forms.baked.finishes import apply_browning, create_drips, draw_decorations, draw_glaze
+from kinspoon.covers.forms.baked.finishes import (
+    apply_browning,
+    compute_coat_tone,
+    create_drips,
+    draw_decorations,
+    draw_glaze,
+)
 from kinspoon.covers.forms.baked.strata import Stratum, Texture, draw_cut_face, draw_top_surface
 from kinspoon.covers.layout import Layout, Vessel
 from kinspoon.covers.painting.canvas import Canvas
@@ -83,7 +89,7 @@ def draw_cake_wall(canvas: Canvas, top: Frame, angles: tuple[float, float], heig
     edge = top.map_points(create_arc(1, *angles, count=80))
     if cake.coating is None:
         baked = [
-            replace(stratum, color=apply_browning(stratum.color, 0.6)) if stratum.texture is Texture.CRUMB else stratum
+            replace(stratum, color=apply_browning(stratum.color, 0.9)) if stratum.texture is Texture.CRUMB else stratum
             for stratum in cake.strata
         ]
         draw_cut_face(canvas, edge, height, baked)
@@ -100,7 +106,14 @@ def draw_cake_wall(canvas: Canvas, top: Frame, angles: tuple[float, float], heig
     ]
     wall.add_grooves(knife_marks, sigma=3.5, depth=5, tone=0.04)
     wall.tone -= 0.1 * wall.compute_coordinates(top)[0]
-    draw_layer(wall, cake.coating.replace_finish(gloss=0), angle=0, ink=0.45)
+    draw_layer(
+        wall,
+        cake.coating.replace_finish(gloss=0),
+        tone=compute_coat_tone(cake.coating) - 0.06,
+        angle=0,
+        ink=0.45,
+        brush=0.03,
+    )
     return edge
 
 

@@ -22,7 +22,7 @@ from kinspoon.covers.painting.geometry import (
 )
 from kinspoon.covers.painting.layer import Layer, create_layer
 from kinspoon.covers.painting.shading import draw_layer, draw_shape, draw_wash
-from kinspoon.covers.painting.solids import compute_drop, compute_front_edge, shade_faces, sweep_outline
+from kinspoon.covers.painting.solids import compute_drop, compute_front_edge, create_drip, shade_faces, sweep_outline
 from kinspoon.covers.painting.toppings import draw_drizzle, draw_sauce_pool
 from kinspoon.covers.pieces.arrangement import draw_pieces_at, scatter_pieces
 from kinspoon.covers.pieces.inclusions import embed_pieces
@@ -77,13 +77,16 @@ def draw_rounds(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     height = frame.size * 0.34
     for u, v, level in PILE_POSITIONS:
         base = frame.create_child(u, v, scale=0.44).shift_origin(0, -level * height)
-        layer = draw_scone(canvas, base.map_points(create_arc()), height, plan)
+        layer = draw_scone(
+            canvas, base.map_points(create_arc()), height, plan.model_copy(update={"pieces": ()}) if gravy else plan
+        )
         top = base.shift_origin(0, -height)
         if gravy:
-            pool = top.create_child(v=0.15).map_points(create_blob(canvas.rng) * 0.85)
-            layer = draw_glaze(
-                canvas, [pool, *create_drips(canvas.rng, compute_front_edge(pool)[20:-20], height, spacing=40)], gravy
+            pool = top.create_child(v=0.15).map_points(create_blob(canvas.rng) * 0.66)
+            run = create_drip(
+                canvas.rng, top.map_points((canvas.rng.normal(0, 0.2), 0.8)), height * 0.7, half_width=44, jitter=5
             )
+            layer = draw_glaze(canvas, [pool, *run], gravy)
             scatter_pieces(canvas, pool, plan.pieces, coverage=0.25, sauce=gravy)
         draw_decorations(layer, top.create_child(scale=0.7), plan)
 
@@ -97,7 +100,7 @@ def draw_wedges(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         layer = draw_scone(canvas, base.map_points(wedge), height, plan)
         top = base.shift_origin(0, -height).create_child(u=0.7, scale=0.28)
         if plan.colors.glaze:
-            draw_drizzle(canvas, top, plan.colors.glaze, line_count=5)
+            draw_drizzle(canvas, top, plan.colors.glaze, line_count=5, half_width=4)
         draw_decorations(layer, top, plan, scale=0.8)
 
 

@@ -28,7 +28,7 @@ from kinspoon.covers.painting.layer import Layer
 from kinspoon.covers.painting.materials import DEEP_BROWNING
 from kinspoon.covers.painting.shadows import draw_occlusion
 from kinspoon.covers.painting.solids import sweep_outline
-from kinspoon.covers.painting.toppings import draw_drizzle, draw_rosette
+from kinspoon.covers.painting.toppings import draw_drizzle, draw_dusting, draw_rosette
 from kinspoon.covers.plan import CoverPlan
 
 
@@ -62,6 +62,8 @@ def list_strata(plan: CoverPlan) -> list[Stratum]:
 
 
 def draw_topping(layer: Layer, top: Frame, plan: CoverPlan, scale: float) -> None:
+    if plan.colors.dusting and plan.variant == "cream_layers":
+        draw_dusting(layer, plan.colors.dusting, density=0.85)
     if plan.colors.glaze:
         draw_drizzle(layer.canvas, top, plan.colors.glaze, half_width=5 * scale)
     draw_decorations(layer, top.create_child(scale=0.85), plan, scale)

@@ -11,17 +11,16 @@ from kinspoon.covers.forms.baked.arrangements import (
     create_pan_backdrop,
     create_pan_layout,
     create_serving_layout,
-    draw_batch,
+    draw_packed_batch,
 )
 from kinspoon.covers.forms.baked.finishes import apply_browning, draw_decorations
 from kinspoon.covers.layout import Layout, Vessel
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep, blur_field
-from kinspoon.covers.painting.geometry import Array, Frame, create_blob, scale_outline
+from kinspoon.covers.painting.geometry import Array, Frame, compute_hull, create_blob, scale_outline
 from kinspoon.covers.painting.layer import Layer, create_layer
-from kinspoon.covers.painting.materials import DEEP_BROWNING
+from kinspoon.covers.painting.materials import DEEP_BROWNING, IVORY
 from kinspoon.covers.painting.shading import draw_layer, draw_wash
-from kinspoon.covers.painting.solids import draw_side_wall
 from kinspoon.covers.pieces.arrangement import scatter_pieces
 from kinspoon.covers.plan import CoverPlan
 from kinspoon.covers.setting.flat_vessels import compute_visible_thickness
@@ -37,7 +36,7 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
             Layout(draw_coil, Vessel.SKILLET),
             Layout(draw_coil, Vessel.PLATE, radius=520, y_scale=0.66, center_y=520, food_height=380),
         ]
-    draw_buns = partial(draw_batch, draw_item=partial(draw_bun, wall_height=0))
+    draw_buns = partial(draw_packed_batch, draw_item=partial(draw_bun, wall_height=0))
     draw_in_pan = partial(draw_buns, centers=PAN_CENTERS, scale=0.49)
     return [
         create_pan_layout(draw_in_pan, y_scale=1),
@@ -57,12 +56,16 @@ def draw_bun(
 ) -> None:
     """Draw a bun that stands on the unit disc of frame; wall_height is its true height in pixels."""
     colors = plan.colors
-    dough = apply_browning(colors.base, 0.75).replace_finish(gloss=0.2, bump_slope=0.05, bump_scale=16)
+    dough = apply_browning(colors.base, 0.92).replace_finish(gloss=0.2, bump_slope=0.05, bump_scale=16)
     height = compute_visible_thickness(frame, wall_height)
     frame = frame.shift_origin(0, -height)
     outline = frame.map_points(create_blob(canvas.rng, jitter=0.018))
     if height:
-        draw_side_wall(canvas, outline, height, dough, tone=0.1, shadow=16)
+        bulge = compute_hull(outline, scale_outline(outline, 1.09) + (0, height / 2), outline + (0, height))
+        wall = create_layer(canvas, bulge, bevel=height / 2, depth=0.6, merge_radius=14)
+        wall.add_browning(strength=0.16, scale=60)
+        wall.add_pores(scale=5, strength=0.1)
+        draw_layer(wall, dough, tone=0.16, shadow=16, angle=0)
     layer = create_layer(canvas, outline, bevel=26, depth=0.7)
     # 0 along the crest of the coil and 1 in the seam between its turns.
     seam = np.abs(layer.compute_spiral_phase(frame, turn_count) - 0.5) * 2
@@ -92,8 +95,15 @@ def draw_icing(layer: Layer, frame: Frame, seam: Array, plan: CoverPlan) -> None
         draw_layer(layer, icing.replace_finish(gloss=1.3), ink=0, opacity=0.55)
         return
     radius, _ = layer.compute_polar_coordinates(frame)
-    thickness = 0.24 * layer.sample_texture(frame.size * 0.4) + 0.62 - seam * 0.7 - 0.55 * radius**3
+    thickness = 0.2 * layer.sample_texture(frame.size * 0.4) + 0.5 - seam * 0.6 - 0.6 * radius**2
     coat = layer.create_sublayer(
         layer.mask * apply_smoothstep(blur_field(thickness, sigma=3), 0.1, 0.14), bevel=10, depth=0.7
     )
-    draw_layer(coat, icing.replace_finish(gloss=0.6), tone=0.08, ink=0.12, brush=0.02, opacity=0.92)
+    draw_layer(
+        coat,
+        icing.replace_finish(gloss=0.6).mix_with(IVORY, icing.luminance * 0.6),
+        shadow=2,
+        ink=0.12,
+        brush=0.02,
+        opacity=0.95,
+    )

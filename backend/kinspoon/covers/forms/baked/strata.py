@@ -10,6 +10,7 @@ import numpy as np
 from kinspoon.covers.color_ramps import ColorRamp
 from kinspoon.covers.forms.baked.finishes import (
     apply_browning,
+    compute_coat_tone,
     compute_crack_field,
     draw_frosting,
     draw_glaze,
@@ -26,23 +27,24 @@ from kinspoon.covers.painting.geometry import (
     scale_outline,
 )
 from kinspoon.covers.painting.layer import Layer, create_layer
-from kinspoon.covers.painting.materials import DEEP_BROWNING
-from kinspoon.covers.painting.shading import draw_layer
-from kinspoon.covers.painting.shadows import cast_shadow
-from kinspoon.covers.painting.solids import compute_front_edge, shade_faces, sweep_outline
+from kinspoon.covers.painting.shading import draw_layer, draw_wash
+from kinspoon.covers.painting.shadows import cast_shadow, draw_occlusion
+from kinspoon.covers.painting.solids import compute_drop, compute_front_edge, shade_faces, sweep_outline
 from kinspoon.covers.pieces.arrangement import scatter_pieces
 from kinspoon.covers.pieces.inclusions import embed_pieces
 from kinspoon.covers.plan import Piece
 
-CEREAL_CLUSTER_RADIUS = 11
+CEREAL_CLUSTER_RADIUS = 9
 
 
 class Texture(Enum):
     CRUMB = auto()
     # Dense, with a cracked top.
     BROWNIE = auto()
-    # Custard, cheesecake and fudge.
+    # Fudge and chilled fillings.
     SMOOTH = auto()
+    # Smooth, and browned towards the rim.
+    BAKED_CUSTARD = auto()
     CREAM = auto()
     # Jam, fruit filling and poured chocolate.
     GLOSSY = auto()
@@ -77,7 +79,10 @@ def draw_cut_face(canvas: Canvas, edge: Array, height: float, strata: Sequence[S
     for stratum, (upper, lower) in reversed(list(zip(strata, pairwise(boundaries), strict=True))):
         outline = jitter_outline(rng, np.vstack([upper - (0, 4), lower[::-1]]), amplitude=1.1, harmonic_count=60)
         layer = create_layer(canvas, outline, bevel=7, depth=0.6)
-        draw_section(shade_faces(layer, edge, strength=0.075), outline, stratum)
+        draw_section(shade_faces(layer, edge, strength=0.06), outline, stratum)
+    face = shade_faces(create_layer(canvas, np.vstack([edge, boundaries[-1][::-1]]), bevel=0), edge, strength=0.11)
+    contact_shade = apply_smoothstep(compute_drop(face, edge), height - 34, height + 6)
+    draw_occlusion(face, 0.12 - face.tone + 0.3 * contact_shade)
 
 
 def draw_section(layer: Layer, outline: Array, stratum: Stratum) -> None:
@@ -86,9 +91,13 @@ def draw_section(layer: Layer, outline: Array, stratum: Stratum) -> None:
             layer.add_pores()
             layer.tone -= 0.1 * apply_smoothstep(layer.distance, 22, 0)
             draw_layer(
-                layer, stratum.color.replace_finish(gloss=0, bump_slope=0.18, bump_scale=7), tone=0.05, ink=0.3, angle=0
+                layer,
+                stratum.color.replace_finish(gloss=0, bump_slope=0.18, bump_scale=7),
+                tone=0.06 + compute_coat_tone(stratum.color) / 2,
+                ink=0.3,
+                angle=0,
             )
-        case Texture.SMOOTH:
+        case Texture.SMOOTH | Texture.BAKED_CUSTARD:
             draw_layer(layer, stratum.color.replace_finish(gloss=0), tone=0.02, ink=0.25, brush=0.022, angle=1.3)
         case Texture.CREAM:
             draw_layer(layer, stratum.color.replace_finish(gloss=0), tone=0.08, shadow=2, ink=0.2, angle=0)
@@ -102,10 +111,8 @@ def draw_section(layer: Layer, outline: Array, stratum: Stratum) -> None:
             )
         case Texture.GRANULAR:
             draw_layer(layer, stratum.color, tone=-0.12, ink=0.2)
-            draw_streusel(
-                layer.canvas, outline, apply_browning(stratum.color, 0.3, DEEP_BROWNING), CEREAL_CLUSTER_RADIUS
-            )
-    embed_pieces(layer, stratum.pieces, coverage=0.3 if stratum.texture is Texture.GLOSSY else 0.12, scale=0.85)
+            draw_streusel(layer.canvas, outline, apply_browning(stratum.color, 0.7), CEREAL_CLUSTER_RADIUS)
+    embed_pieces(layer, stratum.pieces, coverage=0.3 if stratum.texture is Texture.GLOSSY else 0.09, scale=0.85)
 
 
 def draw_top_surface(canvas: Canvas, outline: Array, frame: Frame, stratum: Stratum) -> Layer:
@@ -116,24 +123,30 @@ def draw_top_surface(canvas: Canvas, outline: Array, frame: Frame, stratum: Stra
     if stratum.texture is Texture.GLOSSY:
         layer = draw_glaze(canvas, outline, stratum.color)
         with canvas.clip_painting(sweep_outline(outline, 0, -16)):
-            scatter_pieces(canvas, scale_outline(outline, 0.86), stratum.pieces, coverage=0.8, y_scale=frame.y_scale)
+            scatter_pieces(canvas, scale_outline(outline, 0.86), stratum.pieces, coverage=1.0, y_scale=frame.y_scale)
         return layer
     layer = create_layer(canvas, outline, bevel=9, depth=0.7)
     color = stratum.color
     if stratum.texture is Texture.BROWNIE:
+        color = color.shift_tone(0.24 * (1 - color.luminance)).replace_finish(gloss=0.3)
         cracks = compute_crack_field(layer, frame, cell_count=20, width=0.022)
-        layer.line_tone += 0.16 * shift_field(cracks, 0, 3) * (1 - cracks) - 0.36 * cracks
-        layer.tone += 0.1 + 0.1 * apply_smoothstep(layer.sample_texture(46, "fractal", stretch=2), 0, 1)
-    elif stratum.texture is Texture.SMOOTH:
+        layer.line_tone += 0.16 * shift_field(cracks, 0, 3) * (1 - cracks) - 0.5 * cracks
+        layer.tone += 0.04 + 0.12 * apply_smoothstep(layer.sample_texture(46, "fractal", stretch=2), 0, 1)
+    elif stratum.texture in (Texture.SMOOTH, Texture.BAKED_CUSTARD):
         color = color.replace_finish(gloss=0.3)
-        layer.tone += 0.06
+        layer.tone += 0.08
     else:
         color = apply_browning(color, 0.8).replace_finish(gloss=0, bump_slope=0.12, bump_scale=16)
-        layer.tone += 0.08 - 0.16 * apply_smoothstep(layer.distance, 36, 0)
+        layer.tone += compute_coat_tone(color) + 0.04 - 0.16 * apply_smoothstep(layer.distance, 36, 0)
         layer.add_browning(strength=0.1, scale=60)
     draw_layer(layer, color, tone=0.04, ink=0.35, brush=0.028, angle=0)
+    if stratum.texture is Texture.BAKED_CUSTARD:
+        browning = apply_smoothstep(
+            layer.compute_polar_coordinates(frame)[0] + 0.1 * layer.sample_texture(50, "fractal"), 0.2, 1.1
+        )
+        draw_wash(layer, apply_browning(color, 1), browning * 0.75)
     if stratum.texture is Texture.GRANULAR:
-        draw_streusel(canvas, outline, stratum.color)
+        draw_streusel(canvas, scale_outline(outline, 0.96), stratum.color, radius=12)
     embed_pieces(layer, stratum.pieces, coverage=0.09, scale=0.85)
     return layer
 
@@ -142,6 +155,6 @@ def draw_block(canvas: Canvas, base: Frame, height: float, strata: Sequence[Stra
     """Draw a cut portion of height pixels on the unit square of base; return its top's layer and frame."""
     top = base.shift_origin(0, -height)
     corners = top.map_points(UNIT_SQUARE + canvas.rng.normal(0, 0.02, (4, 2)))
-    cast_shadow(create_layer(canvas, corners + (0, height), bevel=0), length=13, strength=0.85)
+    cast_shadow(create_layer(canvas, corners + (0, height), bevel=0), length=14)
     draw_cut_face(canvas, compute_front_edge(corners), height, strata)
     return draw_top_surface(canvas, corners, top, strata[0]), top
