@@ -1,0 +1,4 @@
+export const RECORDING_AUDIO_MODE = { allowsRecording: true, playsInSilentMode: true };
+
+/** Restored after a recording: iOS would otherwise play through the earpiece, and timers must ring in silent mode. */
+export const PLAYBACK_AUDIO_MODE = { allowsRecording: false, playsInSilentMode: true };

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { OFFLINE_MESSAGE } from '@/api/errors';
+import { TintedTile, type TileTone } from '@/components/capture/TintedTile';
+import { Icon, type IconName } from '@/components/common/Icon';
+import { Text } from '@/components/common/Text';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { radii, spacing, useTheme } from '@/styles/theme';
+
+const PICTURE_HEIGHT = 148;
+const MIN_PICTURE_WIDTH = 136;
+const MIN_ACTIONS_WIDTH = 140;
+
+/** The picture beside its actions. With large text the actions wrap below the picture. */
+export function CoverLayout({ picture, children }: { picture: ReactNode; children: ReactNode }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.layout}>
+      <View style={styles.picture}>{picture}</View>
+      <View style={[styles.actions, { flexBasis: MIN_ACTIONS_WIDTH * fontScale }]}>{children}</View>
+    </View>
+  );
+}
+
+interface CoverActionProps {
+  tone: TileTone;
+  icon: IconName;
+  label: string;
+  detail?: string;
+  isLoading?: boolean;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+/** Every action needs the server, so it is disabled offline and says so. */
+export function CoverAction({ tone, icon, label, detail, isLoading, disabled, onPress }: CoverActionProps): ReactNode {
+  const { colors } = useTheme();
+  const isOnline = useIsOnline();
+  const caption = isOnline ? detail : OFFLINE_MESSAGE;
+  const color = tone === 'primary' ? 'primary' : 'accentText';
+  return (
+    <TintedTile
+      tone={tone}
+      accessibilityLabel={caption ? `${label}, ${caption}` : label}
+      aria-busy={isLoading}
+      disabled={disabled || isLoading || !isOnline}
+      onPress={onPress}
+      style={styles.action}
+    >
+      {isLoading ? <ActivityIndicator color={colors[color]} /> : <Icon name={icon} size={22} color={color} />}
+      <View style={styles.labels}>
+        <Text variant="small" font="semibold" color={color}>
+          {label}
+        </Text>
+        {!!caption && (
+          <Text variant="caption" color="textMuted">
+            {caption}
+          </Text>
+        )}
+      </View>
+    </TintedTile>
+  );
+}
+
+const styles = StyleSheet.create({
+  layout: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginBottom: spacing.xs },
+  picture: {
+    flexGrow: 4,
+    flexBasis: MIN_PICTURE_WIDTH,
+    minHeight: PICTURE_HEIGHT,
+    justifyContent: 'flex-end',
+    borderRadius: radii.card,
+    overflow: 'hidden',
+  },
+  actions: { flexGrow: 1, flexShrink: 1, gap: spacing.sm },
+  action: {
+    flexGrow: 1,
+    minHeight: (PICTURE_HEIGHT - spacing.sm) / 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    paddingLeft: spacing.md,
+    borderRadius: radii.field,
+  },
+  labels: { flex: 1 },
+});
