@@ -9,10 +9,10 @@ import { zCookbookCreation } from '@/api/generated/zod.gen';
 import { OfflineBanner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { ErrorText } from '@/components/common/ErrorText';
+import { FormField } from '@/components/common/FormField';
 import { ListRow } from '@/components/common/ListRow';
 import { SelectionMark } from '@/components/common/SelectionMark';
 import { Sheet, type SheetStateProps } from '@/components/common/Sheet';
-import { TextField } from '@/components/common/TextField';
 import { useSaveCookbook } from '@/hooks/useCookbookMutations';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { createStyles, radii, spacing } from '@/styles/theme';
@@ -65,21 +65,19 @@ function CookbookForm({ cookbook, onSaved }: CookbookFormProps): ReactNode {
     resolver: zodResolver(formSchema),
     defaultValues: { name: cookbook?.name ?? '', kind: cookbook?.kind ?? 'family' },
   });
-  const { field: nameField, fieldState: nameState } = useController({ control, name: 'name' });
   const { field: kindField } = useController({ control, name: 'kind' });
   const submitForm = handleSubmit((values) => saveCookbook.mutate(values, { onSuccess: onSaved }));
   return (
     <>
       <OfflineBanner message="This needs a connection." />
-      <TextField
+      <FormField
+        control={control}
+        name="name"
         label="Cookbook name"
         placeholder="Sunday Dinners"
         autoCapitalize="words"
         returnKeyType="done"
         maxLength={nameSchema.maxLength ?? undefined}
-        value={nameField.value}
-        error={nameState.error?.message}
-        onChangeText={nameField.onChange}
       />
       {!cookbook && <KindPicker value={kindField.value} onChange={kindField.onChange} />}
       <ErrorText message={saveCookbook.error && describeError(saveCookbook.error)} />

@@ -1,6 +1,6 @@
 import type { Ingredient, RecipeContent, Step } from '@/api/generated';
+import { inflectFoodName } from '@/domain/foods/inflection';
 import { formatDuration } from '@/domain/formatting';
-import { formatIngredient } from '@/domain/quantities/display';
 import { diffLines, type LineDiff } from './lineDiff';
 
 /** A value is an empty string when the field is not set. */
@@ -35,9 +35,9 @@ export function formatTimer(step: Step): string {
   return step.timer_seconds === null ? '' : formatDuration(step.timer_seconds);
 }
 
-/** Compares the names as they read with the same amount, so that "egg" to "eggs" is not a new name. */
+/** Compares the names in the singular, so that "egg" to "eggs" is not a new name. */
 export function isRenamed(previous: Ingredient, current: Ingredient): boolean {
-  return formatIngredient({ ...current, name: previous.name }).name !== formatIngredient(current).name;
+  return inflectFoodName(previous.name, 1) !== inflectFoodName(current.name, 1);
 }
 
 /** previousContent is null for a first version, in which every line and every field that is set counts as added. */

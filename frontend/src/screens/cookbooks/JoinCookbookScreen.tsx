@@ -1,14 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { OfflineBanner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
+import { FormField } from '@/components/common/FormField';
 import { Header } from '@/components/common/Header';
 import { PageIntro } from '@/components/common/PageIntro';
 import { ScrollScreen } from '@/components/common/Screen';
-import { TextField } from '@/components/common/TextField';
 import { parseInviteInput } from '@/domain/cookbooks/invites';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { ScreenProps } from '@/navigation/types';
@@ -22,7 +22,6 @@ const formSchema = z.object({
 export function JoinCookbookScreen({ navigation }: ScreenProps<'JoinCookbook'>): ReactNode {
   const isOnline = useIsOnline();
   const { control, handleSubmit } = useForm({ resolver: zodResolver(formSchema), defaultValues: { code: '' } });
-  const { field, fieldState } = useController({ control, name: 'code' });
   const submitCode = handleSubmit(({ code }) => {
     Keyboard.dismiss();
     navigation.navigate('InviteAccept', { code });
@@ -33,16 +32,15 @@ export function JoinCookbookScreen({ navigation }: ScreenProps<'JoinCookbook'>):
         Type the code from your invite, or paste its link.
       </PageIntro>
       <OfflineBanner message="Joining needs a connection." />
-      <TextField
+      <FormField
+        control={control}
+        name="code"
         label="Invite code"
         autoFocus
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="go"
-        value={field.value}
-        error={fieldState.error?.message}
-        onChangeText={field.onChange}
         onSubmitEditing={() => void submitCode()}
         style={styles.input}
       />
