@@ -5,8 +5,7 @@ import { getServices } from '@/services/registry';
 import { endSession } from '@/session/lifecycle';
 import { updateSession } from '@/stores/session';
 import { showErrorToast, showToast } from '@/stores/toast';
-import { applyServerProfile } from '@/sync/actions';
-import { syncNow } from '@/sync/engine';
+import { requestSync, syncNow } from '@/sync/engine';
 
 const EXPORT_TIMEOUT_MS = 120_000;
 const SIGN_OUT_TIMEOUT_MS = 5000;
@@ -16,8 +15,8 @@ type Action = UseMutationResult<void, Error, void>;
 export function useUpdateDisplayName(): UseMutationResult<void, Error, string> {
   return useMutation({
     async mutationFn(displayName: string) {
-      const { data: profile } = await updateProfile({ body: { display_name: displayName } });
-      await applyServerProfile(profile);
+      await updateProfile({ body: { display_name: displayName } });
+      await requestSync();
       await updateSession({ needsDisplayName: false });
     },
   });

@@ -1,6 +1,7 @@
 import { differenceInDays } from 'date-fns';
 import { renewSession, type SignInResult } from '@/api/generated';
 import { persistOptions, queryClient } from '@/api/queryClient';
+import { eraseUploads } from '@/capture/uploadQueue';
 import { getServices } from '@/services/registry';
 import { storeSession, updateSession, useSessionStore } from '@/stores/session';
 import { createUserStore, hydrateUserStores, resetUserStores } from '@/stores/userStore';
@@ -17,6 +18,7 @@ async function eraseCachedData(): Promise<void> {
   queryClient.clear();
   await Promise.all([
     persistOptions.persister.removeClient(),
+    eraseUploads(),
     resetUserStores(),
     timerNotifications.cancelAll(),
     mediaFiles.listKeys().then(mediaFiles.deleteFiles),

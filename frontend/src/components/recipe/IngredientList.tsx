@@ -1,7 +1,5 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
-import { GroupLabel } from '@/components/common/GroupLabel';
 import { ServingsStepper } from '@/components/common/ServingsStepper';
 import { Text } from '@/components/common/Text';
 import { ChangeMark } from '@/components/lineage/ChangeMark';
@@ -9,6 +7,7 @@ import type { LocalRecipe } from '@/hooks/useRecipes';
 import { useServings } from '@/hooks/useServings';
 import { spacing } from '@/styles/theme';
 import { IngredientRow } from './IngredientRow';
+import { IngredientRows } from './IngredientRows';
 
 export function IngredientList({ recipe }: { recipe: LocalRecipe }): ReactNode {
   const { servings, setServings, scaleFactor } = useServings(recipe);
@@ -22,29 +21,20 @@ export function IngredientList({ recipe }: { recipe: LocalRecipe }): ReactNode {
         <ServingsStepper servings={servings} onChange={setServings} />
       </View>
       {ingredients.length === 0 && <Text color="textMuted">No ingredients yet. Edit the recipe to add them.</Text>}
-      {ingredients.map((ingredient, index) => {
-        const sectionTitle = ingredient.section !== ingredients[index - 1]?.section ? ingredient.section : null;
-        return (
-          <Fragment key={ingredient.id}>
-            {sectionTitle ? (
-              <GroupLabel label={sectionTitle} style={index === 0 ? styles.firstSection : styles.section} />
-            ) : (
-              index > 0 && <Divider bold />
-            )}
-            <IngredientRow
-              ingredient={ingredient}
-              scaleFactor={scaleFactor}
-              trailing={<ChangeMark recipe={recipe} lineId={ingredient.id} scaleFactor={scaleFactor} />}
-            />
-          </Fragment>
-        );
-      })}
+      <IngredientRows
+        ingredients={ingredients}
+        renderRow={(ingredient) => (
+          <IngredientRow
+            ingredient={ingredient}
+            scaleFactor={scaleFactor}
+            trailing={<ChangeMark recipe={recipe} lineId={ingredient.id} scaleFactor={scaleFactor} />}
+          />
+        )}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
-  firstSection: { marginTop: spacing.xs },
-  section: { marginTop: spacing.md },
 });
