@@ -18,7 +18,7 @@ STEM_SUBSTITUTIONS = (
     (re.compile(r"\bchill?[iye]s?\b"), "chili"),
     (re.compile(r"(lea|loa|hal)ves\b"), r"\1f"),
     (re.compile(r"(ch|sh|ss|x|[a-z]{2}o)es?\b"), r"\1"),
-    (re.compile(r"(?<=[a-z]{2}[^su\s])s\b"), ""),
+    (re.compile(r"(?<=[a-z]{2}[^su\s])(?<!green)s\b"), ""),  # "greens" must stay distinct from "green".
 )
 
 

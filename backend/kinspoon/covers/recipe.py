@@ -10,6 +10,10 @@ class CoverIngredient:
     unit: str | None = None
     note: str | None = None
 
+    @property
+    def description(self) -> str:
+        return f"{self.name}, {self.note}" if self.note else self.name
+
 
 @dataclass(frozen=True)
 class CoverRecipe:

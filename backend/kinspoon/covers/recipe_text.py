@@ -78,7 +78,7 @@ def load_taste_index() -> PhraseIndex[int]:
 
 def build_recipe_text(recipe: CoverRecipe) -> RecipeText:
     title = normalize_text(recipe.title)
-    ingredients = LINE_SEPARATOR.join(normalize_text(f"{line.name} {line.note or ''}") for line in recipe.ingredients)
+    ingredients = LINE_SEPARATOR.join(normalize_text(line.description) for line in recipe.ingredients)
     steps = LINE_SEPARATOR.join(normalize_text(step) for step in recipe.steps)
     taste_matches = load_taste_index().find_matches(title + LINE_SEPARATOR + ingredients)
     sweetness = sum({match.phrase: match.value for match in taste_matches}.values())

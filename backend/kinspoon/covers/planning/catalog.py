@@ -17,6 +17,7 @@ DEFAULTS_TABLE = "defaults"
 
 class Cut(StrEnum):
     PUREED = auto()
+    BALLS = auto()
     GROUND = auto()
     SHREDDED = auto()
     STRIPS = auto()
@@ -36,7 +37,7 @@ class CatalogEntry(DataModel):
     skin_color: ColorRampField | None = None
     # The shape when the recipe names none of the cuts. An entry without a shape dissolves.
     shape: PieceShape | None = None
-    # Size multiplier of shape; the shapes in cuts keep their natural size.
+    # Size multiplier of shape and of the shapes in cuts.
     scale: float = Field(default=1.0, gt=0)
     cuts: dict[Cut, PieceShape] = Field(default_factory=dict)
     is_browned: bool = False

@@ -31,7 +31,7 @@ def list_tints(foods: list[Food], tint_tag: str) -> list[Tint]:
         is_unmelted = MELTABLE_TAG in food.entry.tags and not food.is_dissolved
         if tint_tag not in {ALL_FOODS_TAG, *food.entry.tags} or is_unmelted or food.is_garnish or food.is_for_serving:
             continue
-        weight = food.grams * (food.flavor or food.entry).tint_strength
+        weight = food.grams * food.depicted_entry.tint_strength
         tints.append(Tint(food.tint_color, weight * (TITLE_TINT_FACTOR if food.is_in_title else 1)))
     return tints
 

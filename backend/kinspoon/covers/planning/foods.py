@@ -7,6 +7,7 @@ from functools import cache
 
 from kinspoon.covers.color_ramps import ColorRamp
 from kinspoon.covers.phrases import Phrases, contains_phrase, normalize_text
+from kinspoon.covers.piece_shapes import PieceShape
 from kinspoon.covers.planning.amounts import estimate_grams
 from kinspoon.covers.planning.catalog import CatalogEntry, Cut, load_catalog_index
 from kinspoon.covers.planning.matching import FoodMatch, match_ingredient
@@ -15,9 +16,12 @@ from kinspoon.covers.recipe_text import DataModel, RecipeText, load_data_file
 
 STRUCTURAL_TAG = "structural"
 MELTABLE_TAG = "meltable"
+CITRUS_TAG = "citrus"
+# What follows describes only a small extra amount: "plus more for serving".
+EXTRA_AMOUNT_PATTERN = re.compile(r" (?:plus|more|extra for|extra to|reserve) ")
 SENTENCE_END_PATTERN = re.compile(r"[.;!]\s")
-# Number of words before a food's name in which a step's verb applies to it: "dice the red onion".
-VERB_WINDOW = 3
+# Number of words before a food's name in which a step's verb applies to it: "dice the onion".
+VERB_WINDOW = 2
 
 
 class Section(StrEnum):
@@ -29,6 +33,7 @@ class PreparationPhrases(DataModel):
     garnish: Phrases
     serving: Phrases
     melting: Phrases
+    juicing: Phrases
     topping_section: Phrases
     cuts: dict[Cut, Phrases]
 
@@ -49,9 +54,13 @@ class Food:
         return self.entry.shape is None or self.cut is Cut.PUREED
 
     @property
+    def depicted_entry(self) -> CatalogEntry:
+        """The entry that represents the food in the picture: lemon for lemon juice."""
+        return self.flavor or self.entry
+
+    @property
     def tint_color(self) -> ColorRamp:
-        source = self.flavor or self.entry
-        return source.tint_color or source.color
+        return self.depicted_entry.tint_color or self.depicted_entry.color
 
     @property
     def color(self) -> ColorRamp:
@@ -68,19 +77,36 @@ def find_cut(text: str) -> Cut | None:
     return next((cut for cut, phrases in cuts.items() if contains_phrase(text, phrases)), None)
 
 
-def detect_cut(match: FoodMatch, line: str, sentences: list[str]) -> Cut | None:
+def find_stated_cut(match: FoodMatch, line: str, sentences: list[str]) -> Cut | None:
     """Return the cut that line states, or else the cut that a sentence of the steps applies to the food."""
-    noun = match.phrase.split()[0 if MELTABLE_TAG in match.entry.tags else -1]
-    mentions = [sentence for sentence in sentences if contains_phrase(sentence, [noun])]
-    melting_phrases = load_preparation_phrases().melting
-    if MELTABLE_TAG in match.entry.tags and any(contains_phrase(text, melting_phrases) for text in (line, *mentions)):
-        return Cut.PUREED
     # A word of the entry's own name is not a cut: "mashed potato" keeps its shape.
     cuts = [find_cut(" ".join(word for word in line.split() if word not in match.entry.name.split()))]
-    for words in map(str.split, mentions):
-        noun_index = words.index(noun)
-        cuts.append(find_cut(" ".join(words[max(0, noun_index - VERB_WINDOW) : noun_index])))
+    noun = match.phrase.split()[-1]
+    for words in map(str.split, sentences):
+        if noun in words:
+            noun_index = words.index(noun)
+            cuts.append(find_cut(" ".join(words[max(0, noun_index - VERB_WINDOW) : noun_index])))
     return next(filter(None, cuts), None)
+
+
+def is_melted(match: FoodMatch, line: str, sentences: list[str]) -> bool:
+    mentions = [
+        sentence for sentence in sentences if contains_phrase(sentence, [match.phrase, match.phrase.split()[-1]])
+    ]
+    return any(contains_phrase(text, load_preparation_phrases().melting) for text in (line, *mentions))
+
+
+def detect_cut(match: FoodMatch, line: str, sentences: list[str]) -> Cut | None:
+    entry, phrases = match.entry, load_preparation_phrases()
+    if MELTABLE_TAG in entry.tags and is_melted(match, line, sentences):
+        return Cut.PUREED
+    if CITRUS_TAG in entry.tags and contains_phrase(line, phrases.juicing):
+        return Cut.PUREED
+    cut = find_stated_cut(match, line, sentences)
+    is_ground_meat = Cut.BALLS in entry.cuts and (cut is Cut.GROUND or entry.shape is PieceShape.CRUMBLE)
+    if is_ground_meat and any(contains_phrase(sentence, phrases.cuts[Cut.BALLS]) for sentence in sentences):
+        return Cut.BALLS
+    return cut
 
 
 def find_topping_start(matches_by_line: list[list[FoodMatch]], text: RecipeText) -> int:
@@ -104,7 +130,8 @@ def resolve_foods(recipe: CoverRecipe, text: RecipeText) -> list[Food]:
     topping_start = find_topping_start(matches_by_line, text)
     foods: list[Food] = []
     for line_index, ingredient in enumerate(recipe.ingredients):
-        line = normalize_text(f"{ingredient.name} {ingredient.note or ''}")
+        line = normalize_text(ingredient.description)
+        main_use = EXTRA_AMOUNT_PATTERN.split(line)[0]
         foods += [
             Food(
                 entry=match.entry,
@@ -113,8 +140,8 @@ def resolve_foods(recipe: CoverRecipe, text: RecipeText) -> list[Food]:
                 cut=detect_cut(match, line, sentences),
                 section=Section.BODY if line_index < topping_start else Section.TOPPING,
                 is_in_title=(match.flavor or match.entry).name in title_names,
-                is_garnish=contains_phrase(line, phrases.garnish),
-                is_for_serving=contains_phrase(line, phrases.serving),
+                is_garnish=contains_phrase(main_use, phrases.garnish),
+                is_for_serving=contains_phrase(main_use, phrases.serving),
             )
             for match in matches_by_line[line_index]
         ]

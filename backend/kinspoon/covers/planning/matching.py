@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass
+from itertools import pairwise
 
 from kinspoon.covers.phrases import normalize_text
 from kinspoon.covers.planning.catalog import CatalogEntry, load_catalog_index
@@ -12,7 +13,9 @@ QUALIFIER_PATTERN = re.compile(r" (?:(?<!bone )in|with|for|plus|such as|like|ins
 # A food next to one of these words is absent: "egg free", "no salt".
 ABSENT_FOOD_PATTERN = re.compile(r"\b(?:\w+ free(?! range)|no \w+)\b")
 # Adjectives that select another entry, wherever the line has them: "tomatoes, canned" is "canned tomato".
-STATE_PATTERN = re.compile(r"\b(?:canned|dried|boiled|fried|poached|ground|fresh|sliced|slivered|mashed)\b")
+STATE_PATTERN = re.compile(r"\b(?:canned|boiled|poached|ground|sliced|slivered)\b")
+# After another food, these nouns name its part or kind: "cod steak" is cod.
+GENERIC_NOUNS = ("meat", "mince", "steak", "fish", "pepper", "nut", "seed", "berry")
 CANNED_UNITS = frozenset({"can", "tin"})
 
 
@@ -24,25 +27,44 @@ class FoodMatch:
     flavor: CatalogEntry | None = None
 
 
+def select_first_alternative(words: list[str]) -> str:
+    """Reduce "A or B" to A, or to B if A is unknown. A keeps a shared noun: "cherry or grape tomato"."""
+    if "or" not in words:
+        return " ".join(words)
+    index, separator_index = load_catalog_index(), words.index("or")
+    first = " ".join(words[:separator_index])
+    with_shared_noun = f"{first} {words[-1]}"
+    if any(match.phrase.endswith(f" {words[-1]}") for match in index.find_matches(with_shared_noun)[-1:]):
+        return with_shared_noun
+    return first if index.find_matches(first) else select_first_alternative(words[separator_index + 1 :])
+
+
 def match_name(name: str) -> list[FoodMatch]:
     """Match each food of "A and B", the first of "A or B", and the last noun of a compound."""
     index = load_catalog_index()
     food_text = QUALIFIER_PATTERN.split(ABSENT_FOOD_PATTERN.sub("", normalize_text(name)))[0]
-    foods: list[FoodMatch] = []
     matches = index.find_matches(food_text)
-    if matches and matches[-1].value.is_product:
-        *modifiers, product = matches
-        flavor = modifiers[-1].value if modifiers and product.value.takes_flavor else None
-        foods.append(FoodMatch(product.value, product.phrase, flavor if flavor and flavor.tint_strength else None))
-        return foods
+    if not matches or not matches[-1].value.is_product:
+        food_text = select_first_alternative(food_text.split())
+        matches = index.find_matches(food_text)
+    if not matches:
+        return []
+    if len(matches) > 1 and food_text.endswith(tuple(f"{matches[-2].phrase} {noun}" for noun in GENERIC_NOUNS)):
+        matches.pop()
+    *modifiers, head = matches
+    if head.value.is_product:
+        flavor = modifiers[-1].value if modifiers and head.value.takes_flavor else None
+        return [FoodMatch(head.value, head.phrase, flavor if flavor and is_flavoring(flavor) else None)]
     words = food_text.split()
-    for match, following in zip(matches, [*matches[1:], None], strict=False):
-        gap = words[match.word_index : following.word_index] if following else []
-        if following is None or "and" in gap or "or" in gap:
-            foods.append(FoodMatch(match.value, match.phrase))
-        if "or" in gap:
-            break
-    return foods
+    conjuncts = [
+        match for match, following in pairwise(matches) if "and" in words[match.word_index : following.word_index]
+    ]
+    return [FoodMatch(match.value, match.phrase) for match in (*conjuncts, head)]
+
+
+def is_flavoring(entry: CatalogEntry) -> bool:
+    """Return whether entry can color a product. Meat and fish cannot: "clam juice" shows no clams."""
+    return entry.tint_strength > 0 and "protein" not in entry.tags
 
 
 def apply_state(food: FoodMatch, states: list[str]) -> FoodMatch:
@@ -55,7 +77,8 @@ def apply_state(food: FoodMatch, states: list[str]) -> FoodMatch:
 
 
 def match_ingredient(ingredient: CoverIngredient) -> list[FoodMatch]:
-    states = STATE_PATTERN.findall(normalize_text(f"{ingredient.name} {ingredient.note or ''}"))
+    """Match the name or, failing that, the whole line, in which a comma may have moved the food to the note."""
+    states = STATE_PATTERN.findall(normalize_text(ingredient.description))
     if ingredient.unit in CANNED_UNITS:
         states.append("canned")
-    return [apply_state(food, states) for food in match_name(ingredient.name)]
+    return [apply_state(food, states) for food in match_name(ingredient.name) or match_name(ingredient.description)]

@@ -1,22 +1,25 @@
 """Decides which foods are visible, and whether in the dish, on it, beside it or on the table."""
 
-import math
-from collections import defaultdict
 from enum import Enum, auto
 
 from kinspoon.covers.plan import Piece
 from kinspoon.covers.planning.catalog import CatalogEntry
-from kinspoon.covers.planning.foods import Food
+from kinspoon.covers.planning.foods import CITRUS_TAG, Food
 from kinspoon.covers.planning.profiles import FormProfile
 
 SAVORY_GARNISH_TAGS = frozenset({"herb", "garnish"})
 SWEET_GARNISH_TAGS = frozenset({"sweet_garnish"})
-# Juiced or pureed fruit still appears cut, as a garnish or side.
-RECOGNIZABLE_TAGS = frozenset({"citrus", "fruit"})
+ACCOMPANIMENT_TAGS = frozenset({"starch", "bread"})
+NON_GARNISH_TAGS = ACCOMPANIMENT_TAGS | {"leaf"}
+FRUIT_TAGS = frozenset({"citrus", "fruit"})
 # Foods with these tags are in most recipes, so they identify one poorly.
-COMMON_FOOD_TAGS = frozenset({"dairy", "aromatic"})
+COMMON_FOOD_TAGS = frozenset({"dairy", "aromatic", "spice"})
+FALLBACK_PROP_TAG = "fallback_prop"
 TITLE_WEIGHT_FACTOR = 3.0
+# An exponent below 1 keeps minor ingredients visible beside the main one.
+SHARE_EXPONENT = 0.38
 SHARE_STEP = 0.125
+MIN_MAIN_FLAVOR_GRAMS = 15
 
 
 class Placement(Enum):
@@ -25,24 +28,35 @@ class Placement(Enum):
     SIDE = auto()
 
 
+def is_form_garnish(food: Food, profile: FormProfile) -> bool:
+    garnish_tags = profile.garnish_tags | profile.title_garnish_tags if food.is_in_title else profile.garnish_tags
+    return bool(food.depicted_entry.tags & garnish_tags)
+
+
+def place_dissolved_food(food: Food, profile: FormProfile) -> set[Placement]:
+    """Juiced or pureed fruit still appears cut: as a side, or as a garnish if it is a main flavor."""
+    fruit_tags = food.depicted_entry.tags & FRUIT_TAGS
+    if fruit_tags & profile.side_tags:
+        return {Placement.SIDE}
+    is_main_flavor = food.is_in_title or food.grams >= MIN_MAIN_FLAVOR_GRAMS
+    return {Placement.GARNISH} if fruit_tags and is_main_flavor and is_form_garnish(food, profile) else set()
+
+
 def select_placements(food: Food, profile: FormProfile, is_sweet: bool) -> set[Placement]:
-    tags = (food.flavor or food.entry).tags
-    is_form_garnish = bool(tags & profile.garnish_tags) and (food.is_in_title or not profile.is_blended)
+    tags = food.entry.tags
     if food.is_dissolved:
-        if tags & RECOGNIZABLE_TAGS & profile.side_tags:
-            return {Placement.SIDE}
-        return {Placement.GARNISH} if tags & RECOGNIZABLE_TAGS and is_form_garnish else set()
-    if food.is_for_serving and tags & profile.side_tags:
+        return place_dissolved_food(food, profile)
+    if (food.is_for_serving or CITRUS_TAG in tags) and tags & profile.side_tags:
         return {Placement.SIDE}
     if tags & (SWEET_GARNISH_TAGS if is_sweet else SAVORY_GARNISH_TAGS):
         return {Placement.GARNISH}
-    if food.is_garnish or food.is_for_serving:
-        return set() if tags & {"starch", "bread"} else {Placement.GARNISH}
-    placements = {Placement.GARNISH} if is_form_garnish else set()
+    if (food.is_garnish or food.is_for_serving) and not tags & NON_GARNISH_TAGS:
+        return {Placement.GARNISH}
+    if food.is_for_serving and tags & ACCOMPANIMENT_TAGS:
+        return set()
+    placements = {Placement.GARNISH} if is_form_garnish(food, profile) else set()
     if tags & profile.piece_tags or (not is_sweet and tags & profile.savory_piece_tags):
         return placements | {Placement.PIECE}
-    if "citrus" in tags and "fruit" in profile.piece_tags and "vegetable" in profile.piece_tags and food.is_in_title:
-        return {Placement.PIECE}
     return placements or ({Placement.SIDE} if tags & profile.side_tags else set())
 
 
@@ -51,7 +65,7 @@ def compute_visual_weight(food: Food) -> float:
 
 
 def build_piece(food: Food, share: float) -> Piece | None:
-    entry = food.flavor or food.entry
+    entry = food.depicted_entry
     shape = entry.cuts.get(food.cut, entry.shape) if food.cut else entry.shape
     if shape is None:
         return None
@@ -61,20 +75,20 @@ def build_piece(food: Food, share: float) -> Piece | None:
         color=entry.color,
         skin_color=entry.skin_color,
         share=max(1, round(share / SHARE_STEP)) * SHARE_STEP,
-        scale=entry.scale if shape is entry.shape else 1.0,
+        scale=entry.scale,
         is_browned=entry.is_browned,
     )
 
 
 def build_pieces(foods: list[Food], max_count: int, min_share: float = 0.0) -> tuple[Piece, ...]:
-    """Return one piece per ingredient, largest first. Shares grow with the square root of the visual weight."""
-    foods_by_name: defaultdict[str, list[Food]] = defaultdict(list)
+    """Return one piece for each ingredient, largest first, with shares relative to the first."""
+    foods_by_name: dict[str, Food] = {}
     for food in sorted(foods, key=compute_visual_weight, reverse=True):
-        foods_by_name[(food.flavor or food.entry).name].append(food)
-    main_foods = [same_foods[0] for same_foods in foods_by_name.values()][:max_count]
-    shares = [math.sqrt(compute_visual_weight(food) / compute_visual_weight(main_foods[0])) for food in main_foods]
-    pieces = (build_piece(food, share) for food, share in zip(main_foods, shares, strict=True) if share >= min_share)
-    return tuple(filter(None, pieces))
+        foods_by_name.setdefault(food.depicted_entry.name, food)
+    max_weight = max(map(compute_visual_weight, foods), default=1.0)
+    shares = ((food, (compute_visual_weight(food) / max_weight) ** SHARE_EXPONENT) for food in foods_by_name.values())
+    pieces = (build_piece(food, share) for food, share in shares if share >= min_share)
+    return tuple(filter(None, pieces))[:max_count]
 
 
 def build_whole_piece(entry: CatalogEntry) -> Piece | None:
@@ -96,7 +110,9 @@ def select_whole_ingredients(foods: list[Food], max_count: int) -> tuple[Piece, 
     def get_rank(food: Food) -> tuple[bool, bool, float]:
         return food.is_in_title, not food.entry.tags & COMMON_FOOD_TAGS, food.grams
 
-    entries = (food.flavor or food.entry for food in sorted(foods, key=get_rank, reverse=True))
+    candidates = [food for food in foods if food.depicted_entry.whole_shape]
+    distinctive = [food for food in candidates if food.is_in_title or FALLBACK_PROP_TAG not in food.entry.tags]
+    entries = (food.depicted_entry for food in sorted(distinctive or candidates, key=get_rank, reverse=True))
     pieces_by_shape: dict[str, Piece] = {}
     for piece in filter(None, map(build_whole_piece, entries)):
         pieces_by_shape.setdefault(piece.shape, piece)

@@ -13,7 +13,7 @@ from kinspoon.covers.recipe import CoverRecipe
 from kinspoon.covers.recipe_text import RecipeText, build_recipe_text
 
 MAX_PIECE_COUNT = 7
-MIN_PIECE_SHARE = 0.1
+MIN_PIECE_SHARE = 0.14
 MAX_GARNISH_COUNT = 3
 MAX_SIDE_COUNT = 3
 MAX_WHOLE_INGREDIENT_COUNT = 3
@@ -41,11 +41,14 @@ def plan_cover(recipe: CoverRecipe, dish_form: str | None = None) -> CoverPlan:
     def filter_foods(placement: Placement) -> list[Food]:
         return [food for food in foods if placement in select_placements(food, profile, text.is_sweet)]
 
+    pieces = build_pieces(filter_foods(Placement.PIECE), MAX_PIECE_COUNT, MIN_PIECE_SHARE)
     return CoverPlan(
         dish_form=classification.dish_form,
         variant=classification.variant,
         colors=plan_colors(profile, foods, text),
-        pieces=build_pieces(filter_foods(Placement.PIECE), MAX_PIECE_COUNT, MIN_PIECE_SHARE),
+        pieces=tuple(
+            piece.model_copy(update={"shape": profile.shapes.get(piece.shape, piece.shape)}) for piece in pieces
+        ),
         garnish=build_pieces(filter_foods(Placement.GARNISH), MAX_GARNISH_COUNT),
         sides=build_pieces(filter_foods(Placement.SIDE), MAX_SIDE_COUNT),
         whole_ingredients=select_whole_ingredients(

@@ -6,6 +6,7 @@ from pydantic import Field
 
 from kinspoon.covers.classification.vocabulary import validate_variant
 from kinspoon.covers.color_ramps import ColorRampField
+from kinspoon.covers.piece_shapes import PieceShape
 from kinspoon.covers.planning.catalog import load_catalog
 from kinspoon.covers.planning.foods import Section
 from kinspoon.covers.recipe_text import Condition, DataModel, load_data_file
@@ -37,9 +38,11 @@ class FormProfile(DataModel):
     savory_piece_tags: frozenset[str] = frozenset()
     # Added to the herbs and toppings that garnish every form.
     garnish_tags: frozenset[str] = frozenset()
+    # Like garnish_tags, but only for foods that the title names.
+    title_garnish_tags: frozenset[str] = frozenset()
     side_tags: frozenset[str] = frozenset()
-    # In a blended dish, garnish_tags apply only to foods in the title.
-    is_blended: bool = False
+    # Replaces the shapes of pieces, for a form that implies a cut: a slaw shreds everything.
+    shapes: dict[PieceShape, PieceShape] = Field(default_factory=dict)
     # Overrides by variant id. colors is merged; other keys are replaced.
     variants: dict[str, "FormProfile"] = Field(default_factory=dict)
 
@@ -69,7 +72,8 @@ def load_form_profiles() -> dict[str, FormProfile]:
         for variant, profile in [(None, form_profile), *form_profile.variants.items()]:
             validate_variant(dish_form, variant)
             validate_references("color sources", {*profile.colors.values()}, set(load_color_sources()))
-            validate_tags({*profile.piece_tags, *profile.savory_piece_tags, *profile.garnish_tags, *profile.side_tags})
+            validate_tags({*profile.piece_tags, *profile.savory_piece_tags, *profile.side_tags})
+            validate_tags({*profile.garnish_tags, *profile.title_garnish_tags})
     return profiles
 
 

@@ -1,5 +1,6 @@
 """Broth or chowder with pieces floating at several depths."""
 
+from kinspoon.covers.forms.bowls.bite_sizes import cut_to_bite_size
 from kinspoon.covers.forms.bowls.layouts import create_bowl_layouts, create_pot_layout
 from kinspoon.covers.forms.bowls.liquids import (
     create_liquid_frame,
@@ -7,9 +8,9 @@ from kinspoon.covers.forms.bowls.liquids import (
     draw_liquid,
     draw_submerged_pieces,
 )
-from kinspoon.covers.forms.bowls.mounds import GARNISH_SCALE, clip_behind_rim, enlarge_small_pieces
+from kinspoon.covers.forms.bowls.mounds import GARNISH_SCALE, clip_behind_rim
 from kinspoon.covers.forms.bowls.sides import draw_sides
-from kinspoon.covers.forms.bowls.stew import draw_cream_dollop
+from kinspoon.covers.forms.bowls.toppings import draw_cream_dollop
 from kinspoon.covers.layout import Layout, Utensil
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.geometry import Frame, create_arc
@@ -23,7 +24,7 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
 
 def draw_chunky_soup(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     level, broth, is_chowder = create_liquid_frame(frame), plan.colors.base, plan.variant == "chowder"
-    pieces = enlarge_small_pieces(plan.pieces, 1.2)
+    pieces = cut_to_bite_size(plan.pieces)
     with clip_behind_rim(canvas, frame):
         liquid = draw_liquid(canvas, level, broth, lumpiness=0.1 if is_chowder else 0.03)
         draw_submerged_pieces(liquid, level, pieces, broth, coverage=0.45, scale=1.05)

@@ -9,8 +9,7 @@ from kinspoon.covers.forms.bowls.grains import LONG_GRAIN, draw_grain_bed, get_g
 from kinspoon.covers.forms.bowls.layouts import create_overhead_bowl_layout
 from kinspoon.covers.forms.bowls.mounds import GARNISH_SCALE
 from kinspoon.covers.forms.bowls.sides import draw_sides
-from kinspoon.covers.forms.bowls.stew import draw_cream_dollop
-from kinspoon.covers.forms.bowls.toppings import draw_topping_groups
+from kinspoon.covers.forms.bowls.toppings import draw_cream_dollop, draw_topping_groups
 from kinspoon.covers.layout import Layout, Utensil
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.geometry import Frame, create_arc
@@ -35,9 +34,9 @@ def draw_composed_bowl(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     else:
         base = next((piece for piece in toppings if piece.color == plan.colors.base), toppings[0])
         heap_pieces(canvas, frame.map_points(create_arc(0.82)), [base], scale=1.1)
-    # With fewer than five toppings, the base shows in the remaining sectors.
-    angles = canvas.rng.uniform(0, tau) + np.arange(len(toppings)) * tau / max(len(toppings), 5)
-    draw_topping_groups(canvas, frame, toppings, angles, radius=0.34 if len(toppings) > 5 else 0.38)
+    # With fewer than four toppings, the base shows in the remaining sectors.
+    angles = canvas.rng.uniform(0, tau) + np.arange(len(toppings)) * tau / max(len(toppings), 4)
+    draw_topping_groups(canvas, frame, toppings, angles, radius=0.54 - 0.03 * len(toppings))
     draw_cream_dollop(canvas, frame, plan)
     draw_garnish(canvas, frame.create_child(scale=0.5), plan.garnish, GARNISH_SCALE)
     draw_sides(canvas, frame, plan.sides)

@@ -4,11 +4,10 @@ from dataclasses import replace
 from math import tau
 
 from kinspoon.covers.forms.bowls.layouts import create_bowl_layouts, create_low_bowl_layout, create_plate_layout
-from kinspoon.covers.forms.bowls.liquids import create_liquid_frame
+from kinspoon.covers.forms.bowls.liquids import create_liquid_frame, draw_pieces_in_gravy
 from kinspoon.covers.forms.bowls.mounds import GARNISH_SCALE, clip_behind_rim, create_top_frame
 from kinspoon.covers.forms.bowls.purees import draw_peaked_mound, draw_swirled_surface
 from kinspoon.covers.forms.bowls.sides import draw_sides
-from kinspoon.covers.forms.bowls.stew import draw_pieces_in_gravy
 from kinspoon.covers.layout import Layout, Utensil, Vessel
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep
@@ -68,10 +67,6 @@ def draw_dip_platter(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
 
 
 def draw_dip_with_dippers(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
-    dipper = plan.sides[0]
-    for u, v in ((0.35, -0.95), (0.68, -0.7)):
-        position = frame.create_child(u, v, angle=canvas.rng.uniform(0, tau)).reset_y_scale()
-        draw_piece(canvas, replace(position, size=min(get_piece_radius(dipper) * 1.5, 130)), dipper)
     draw_dip(canvas, frame, plan)
     draw_sides(canvas, frame, plan.sides)
 

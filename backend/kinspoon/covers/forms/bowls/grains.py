@@ -39,7 +39,7 @@ def sample_grain_centers(bed: Layer, spacing: float, min_distance: float) -> Arr
     """Return the points of a jittered grid that lie at least min_distance pixels inside bed."""
     rng, shape = bed.canvas.rng, bed.mask.shape
     grid = np.mgrid[0 : shape[0] : int(spacing), 0 : shape[1] : int(spacing)].reshape(2, -1).T
-    cells = (grid + rng.uniform(-0.5, 0.5, 2) * spacing + rng.normal(0, spacing / 8, grid.shape)).astype(int)
+    cells = (grid + rng.uniform(-0.5, 0.5, 2) * spacing + rng.normal(0, spacing / 5, grid.shape)).astype(int)
     rows, columns = cells.clip(0, np.array(shape) - 1).T
     centers: Array = np.column_stack([columns + bed.left, rows + bed.top])[bed.distance[rows, columns] > min_distance]
     return centers

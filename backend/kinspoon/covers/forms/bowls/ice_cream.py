@@ -23,7 +23,7 @@ from kinspoon.covers.pieces.inclusions import embed_pieces
 from kinspoon.covers.plan import CoverPlan
 
 # Unit centers of the scoops in a dish, from back to front.
-SCOOP_CENTERS = ((0.0, -0.56), (-0.47, -0.02), (0.47, 0.02))
+SCOOP_CENTERS = ((0.0, -0.56), (-0.47, -0.1), (0.47, -0.06))
 SCOOP_SCALE = 0.52
 CONE_KNOTS = ((-0.86, 0.3), (0.86, 0.3), (0.05, 2.75), (-0.05, 2.75))
 # Pixel offset from the layout's origin and tilt of each cone.
@@ -32,7 +32,7 @@ CONE_SCOOP_RADIUS = 190
 
 
 def list_layouts(plan: CoverPlan) -> list[Layout]:
-    bowl = replace(create_low_bowl_layout(draw_ice_cream_bowl), radius=400, y_scale=0.44, center_y=470, food_height=420)
+    bowl = replace(create_low_bowl_layout(draw_ice_cream_bowl), radius=400, y_scale=0.44, center_y=480, food_height=420)
     layouts = [bowl, create_standing_layout(draw_sundae_glass, radius=290)]
     if plan.variant in ("sauce", "sorbet"):
         return layouts
@@ -51,7 +51,7 @@ def draw_scoop(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     ball = create_layer(canvas, frame.map_points(outline), depth=0.75)
     tears = ball.sample_concentric_texture(frame.create_child(0.5, 1.2), scale=9, name="fractal", period=420)
     ball.line_tone -= 0.12 * apply_smoothstep(tears, 0.7, 1.3)
-    draw_layer(ball, color, tone=0.1, shadow=3, ink=0.35, brush=0.025)
+    draw_layer(ball, color, tone=0.03, shadow=3, ink=0.35, brush=0.025)
     if plan.colors.filling:
         ripple = np.abs(ball.sample_texture(frame.size * 0.5, angle=-0.5, stretch=3))
         draw_wash(ball, plan.colors.filling, apply_smoothstep(ripple, 0.3, 0.12) * 0.85)

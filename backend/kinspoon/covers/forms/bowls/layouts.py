@@ -2,7 +2,7 @@
 
 from kinspoon.covers.layout import DrawDish, Layout, Utensil, Vessel
 
-LOW_VIEW_Y_SCALE = 0.52
+LOW_VIEW_Y_SCALE = 0.56
 SIDE_VIEW_Y_SCALE = 0.3
 
 
@@ -11,7 +11,7 @@ def create_overhead_bowl_layout(draw_dish: DrawDish, utensil: Utensil | None) ->
 
 
 def create_low_bowl_layout(draw_dish: DrawDish) -> Layout:
-    return Layout(draw_dish, Vessel.BOWL, radius=440, y_scale=LOW_VIEW_Y_SCALE, center_y=430, food_height=340)
+    return Layout(draw_dish, Vessel.BOWL, radius=465, y_scale=LOW_VIEW_Y_SCALE, center_y=425, food_height=340)
 
 
 def create_bowl_layouts(draw_dish: DrawDish, utensil: Utensil | None) -> list[Layout]:
@@ -23,7 +23,7 @@ def create_plate_layout(draw_dish: DrawDish, utensil: Utensil | None) -> Layout:
 
 
 def create_pot_layout(draw_dish: DrawDish) -> Layout:
-    return Layout(draw_dish, Vessel.POT, radius=440, y_scale=0.68, center_y=365, angle_range=(0.1, 0.3))
+    return Layout(draw_dish, Vessel.POT, radius=440, y_scale=0.78, center_y=385, angle_range=(0.1, 0.3))
 
 
 def create_skillet_layout(draw_dish: DrawDish) -> Layout:

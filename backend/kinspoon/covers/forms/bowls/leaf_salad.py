@@ -1,13 +1,12 @@
 """Loose leaves under scattered toppings and a drizzle of dressing."""
 
+from kinspoon.covers.forms.bowls.bite_sizes import cut_to_bite_size
 from kinspoon.covers.forms.bowls.layouts import create_bowl_layouts, create_plate_layout
 from kinspoon.covers.forms.bowls.mounds import (
     GARNISH_SCALE,
     clip_behind_rim,
-    create_body_piece,
     create_top_frame,
     draw_mound,
-    enlarge_small_pieces,
     get_piece_y_scale,
 )
 from kinspoon.covers.layout import Layout, Utensil
@@ -20,9 +19,7 @@ from kinspoon.covers.pieces.registry import get_piece_radius
 from kinspoon.covers.plan import CoverPlan
 
 LEAF_SHAPES = frozenset({PieceShape.LEAF, PieceShape.RUFFLED_LEAF, PieceShape.LOBED_LEAF})
-LEAF_RADIUS = 100
-# A dressing darker than this luminance is a vinaigrette, which does not show on the leaves.
-MIN_CREAMY_LUMINANCE = 0.8
+LEAF_RADIUS = 88
 
 
 def list_layouts(plan: CoverPlan) -> list[Layout]:
@@ -35,12 +32,12 @@ def draw_leaf_salad(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         for piece in plan.pieces
         if piece.shape in LEAF_SHAPES
     ]
-    region = draw_mound(canvas, frame, leaves or [create_body_piece(plan, PieceShape.RUFFLED_LEAF)], scale=1)
-    toppings = enlarge_small_pieces([piece for piece in plan.pieces if piece.shape not in LEAF_SHAPES])
+    region = draw_mound(canvas, frame, leaves or [plan.create_body_piece(PieceShape.RUFFLED_LEAF)], scale=1)
+    toppings = cut_to_bite_size([piece for piece in plan.pieces if piece.shape not in LEAF_SHAPES])
     coverage, y_scale = min(0.62, 0.22 + 0.1 * len(toppings)), get_piece_y_scale(frame)
     with clip_behind_rim(canvas, frame):
         scatter_pieces(canvas, scale_outline(region, 0.84), toppings, coverage=coverage, scale=1.2, y_scale=y_scale)
     top, dressing = create_top_frame(frame), plan.colors.sauce
-    if dressing and dressing.luminance >= MIN_CREAMY_LUMINANCE:
-        draw_drizzle(canvas, top.create_child(angle=0.6), dressing, line_count=5, half_width=7)
+    if dressing:
+        draw_drizzle(canvas, top.create_child(angle=0.6), dressing, line_count=6, half_width=9)
     draw_garnish(canvas, top, plan.garnish, GARNISH_SCALE)

@@ -7,7 +7,8 @@ import cv2
 import numpy as np
 
 from kinspoon.covers.color_ramps import ColorRamp
-from kinspoon.covers.forms.bowls.mounds import is_low_view
+from kinspoon.covers.forms.bowls.bite_sizes import stain_piece
+from kinspoon.covers.forms.bowls.mounds import clip_behind_rim, get_piece_y_scale, is_low_view
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep, blur_field, shift_field
 from kinspoon.covers.painting.geometry import (
@@ -18,6 +19,7 @@ from kinspoon.covers.painting.geometry import (
     create_periodic_noise,
     create_ribbon,
     jitter_outline,
+    scale_outline,
 )
 from kinspoon.covers.painting.layer import Layer, create_layer
 from kinspoon.covers.painting.materials import IVORY
@@ -27,6 +29,7 @@ from kinspoon.covers.pieces.arrangement import scatter_pieces
 from kinspoon.covers.plan import Piece
 
 SWIRL_POINT_COUNT = 300
+GRAVY_PIECE_SCALE = 1.3
 
 
 def create_liquid_frame(frame: Frame) -> Frame:
@@ -103,3 +106,18 @@ def draw_ladled_sauce(canvas: Canvas, frame: Frame, color_ramp: ColorRamp) -> La
     layer.tone += 0.07 * layer.sample_texture(60, "fractal") + 0.04 - 0.15 * apply_smoothstep(layer.distance, 45, 0)
     draw_layer(layer, color_ramp.replace_finish(gloss=0.7, bump_slope=0.15, bump_scale=15), shadow=5, ink=0.3)
     return layer
+
+
+def draw_pieces_in_gravy(canvas: Canvas, frame: Frame, pieces: Sequence[Piece], gravy: ColorRamp) -> None:
+    """Fill the vessel whose surface is frame with gravy, and pile pieces out of it towards the center."""
+    level = create_liquid_frame(frame)
+    with clip_behind_rim(canvas, frame):
+        liquid = draw_liquid(canvas, level, gravy, lumpiness=0.16)
+        draw_submerged_pieces(liquid, level, pieces, gravy, coverage=0.7, scale=GRAVY_PIECE_SCALE * 0.9)
+        region = level.create_child(v=-0.12 * is_low_view(frame)).map_points(create_arc(0.78))
+        y_scale = get_piece_y_scale(frame)
+        scatter_pieces(canvas, region, pieces, coverage=0.6, scale=GRAVY_PIECE_SCALE, y_scale=y_scale, sauce=gravy)
+        glossy = [stain_piece(piece, gravy, weight=0.12) for piece in pieces]
+        scatter_pieces(
+            canvas, scale_outline(region, 0.7), glossy, coverage=0.5, scale=GRAVY_PIECE_SCALE, y_scale=y_scale
+        )

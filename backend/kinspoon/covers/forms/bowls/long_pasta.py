@@ -3,15 +3,10 @@
 from dataclasses import replace
 
 from kinspoon.covers.color_ramps import ColorRamp
+from kinspoon.covers.forms.bowls.bite_sizes import cut_to_bite_size
 from kinspoon.covers.forms.bowls.layouts import create_bowl_layouts, create_plate_layout
 from kinspoon.covers.forms.bowls.liquids import draw_ladled_sauce
-from kinspoon.covers.forms.bowls.mounds import (
-    GARNISH_SCALE,
-    clip_behind_rim,
-    create_top_frame,
-    enlarge_small_pieces,
-    is_low_view,
-)
+from kinspoon.covers.forms.bowls.mounds import GARNISH_SCALE, clip_behind_rim, create_top_frame, is_low_view
 from kinspoon.covers.forms.bowls.noodles import draw_noodle_nest
 from kinspoon.covers.forms.bowls.sides import draw_sides
 from kinspoon.covers.layout import Layout, Utensil
@@ -41,12 +36,12 @@ def draw_long_pasta(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     tossed_sauce = None if ladled_sauce else sauce
     nest = replace(frame.create_child(v=-0.12, scale=1.08), y_scale=0.68) if is_low_view(frame) else frame
     with clip_behind_rim(canvas, frame):
-        color = pasta.mix_with(tossed_sauce or pasta, 0.4)
+        color = pasta.mix_with(tossed_sauce or pasta, 0.28)
         draw_noodle_nest(canvas, nest, color, STRAND_HALF_WIDTHS[plan.variant], tossed_sauce)
     if ladled_sauce:
         draw_ladled_sauce(canvas, create_top_frame(frame, 0.58), ladled_sauce)
     region = create_top_frame(frame, 0.44 if ladled_sauce else 0.74).map_points(create_arc())
     coverage = 0.8 if ladled_sauce else min(0.5, 0.2 + 0.08 * len(plan.pieces))
-    scatter_pieces(canvas, region, enlarge_small_pieces(plan.pieces, 1.15), coverage=coverage, scale=1.15)
+    scatter_pieces(canvas, region, cut_to_bite_size(plan.pieces), coverage=coverage, scale=1.15)
     draw_garnish(canvas, create_top_frame(frame, 0.5), plan.garnish, GARNISH_SCALE)
     draw_sides(canvas, frame, plan.sides)

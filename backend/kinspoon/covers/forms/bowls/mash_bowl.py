@@ -6,7 +6,7 @@ import numpy as np
 
 from kinspoon.covers.color_ramps import ColorRamp
 from kinspoon.covers.forms.bowls.layouts import create_bowl_layouts, create_low_bowl_layout
-from kinspoon.covers.forms.bowls.liquids import create_liquid_frame, draw_submerged_pieces
+from kinspoon.covers.forms.bowls.liquids import create_liquid_frame, draw_cream_swirl, draw_submerged_pieces
 from kinspoon.covers.forms.bowls.mounds import GARNISH_SCALE, clip_behind_rim, create_top_frame
 from kinspoon.covers.forms.bowls.purees import draw_peaked_mound
 from kinspoon.covers.forms.bowls.toppings import draw_topping_groups
@@ -17,7 +17,7 @@ from kinspoon.covers.painting.geometry import Frame, create_blob, create_stroke,
 from kinspoon.covers.painting.layer import create_layer
 from kinspoon.covers.painting.shading import draw_edge_highlights, draw_layer, draw_shape
 from kinspoon.covers.painting.solids import draw_side_wall
-from kinspoon.covers.painting.toppings import draw_drizzle, draw_dusting
+from kinspoon.covers.painting.toppings import draw_dusting
 from kinspoon.covers.pieces.arrangement import SPECK_SHAPES, draw_garnish
 from kinspoon.covers.plan import CoverPlan
 
@@ -55,10 +55,11 @@ def draw_porridge_surface(canvas: Canvas, level: Frame, plan: CoverPlan) -> None
     layer = create_layer(canvas, level.map_points(create_blob(canvas.rng, 0.012, 24, 0.4)), bevel=40, depth=0.6)
     layer.height += layer.sample_texture(70) * 4 + layer.sample_concentric_texture(level, 45, "smooth", 60) * 3
     draw_layer(layer, plan.colors.base.replace_finish(gloss=0.5, bump_slope=0.2, bump_scale=15), shadow=5, ink=0.3)
-    draw_submerged_pieces(layer, level, plan.pieces, plan.colors.base, coverage=0.55, scale=1.15)
+    draw_submerged_pieces(layer, level, plan.pieces, plan.colors.base, coverage=0.8, scale=1.2)
     if plan.colors.dusting:
-        radius = layer.compute_polar_coordinates(level)[0]
-        draw_dusting(layer, plan.colors.dusting, apply_smoothstep(radius, 0.65, 0) * 0.5)
+        phase = layer.compute_spiral_phase(level, turn_count=3)
+        inside = apply_smoothstep(layer.compute_polar_coordinates(level)[0], 0.85, 0.6)
+        draw_dusting(layer, plan.colors.dusting, apply_smoothstep(np.abs(phase - 0.5), 0.3, 0.05) * inside * 0.7)
 
 
 def draw_porridge(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
@@ -67,8 +68,8 @@ def draw_porridge(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         draw_porridge_surface(canvas, level, plan)
     toppings = [piece for piece in plan.garnish if piece.shape not in SPECK_SHAPES][:MAX_TOPPING_COUNT]
     if plan.colors.sauce:
-        draw_drizzle(canvas, level.create_child(scale=0.66, angle=0.5), plan.colors.sauce, line_count=5, half_width=9)
-    if plan.colors.glaze and len(toppings) < MAX_TOPPING_COUNT:
+        draw_cream_swirl(canvas, level.create_child(scale=0.68), plan.colors.sauce, plan.colors.base, turn_count=2.4)
+    if plan.colors.glaze and not toppings:
         draw_melting_butter(canvas, level.create_child(scale=0.26), plan.colors.glaze)
     angles = canvas.rng.uniform(3.2, 4.2) + np.arange(len(toppings)) * 1.15
     draw_topping_groups(canvas, level.create_child(scale=0.92), toppings, angles, radius=0.4)

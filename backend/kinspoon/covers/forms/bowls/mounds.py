@@ -11,9 +11,8 @@ from kinspoon.covers.color_ramps import ColorRamp
 from kinspoon.covers.forms.bowls.layouts import LOW_VIEW_Y_SCALE
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.geometry import Array, Frame, compute_hull, create_arc, create_blob
-from kinspoon.covers.piece_shapes import PieceShape
 from kinspoon.covers.pieces.arrangement import heap_pieces
-from kinspoon.covers.plan import CoverPlan, Piece
+from kinspoon.covers.plan import Piece
 
 # Radius of a bowl's opening in units of its usable surface.
 OPENING_SCALE = 1.135
@@ -58,11 +57,6 @@ def get_piece_y_scale(frame: Frame) -> float:
     return (1 + frame.y_scale) / 2
 
 
-def create_body_piece(plan: CoverPlan, shape: PieceShape, scale: float = 1.0) -> Piece:
-    """Return the body of the dish itself as a piece, for a form that is made of many alike parts."""
-    return Piece(ingredient=plan.dish_form, shape=shape, color=plan.colors.base, scale=scale)
-
-
 def draw_mound(
     canvas: Canvas, frame: Frame, pieces: Sequence[Piece], scale: float, sauce: ColorRamp | None = None
 ) -> Array:
@@ -71,11 +65,3 @@ def draw_mound(
     with clip_behind_rim(canvas, frame):
         heap_pieces(canvas, region, pieces, scale=scale, y_scale=get_piece_y_scale(frame), sauce=sauce)
     return region
-
-
-def enlarge_small_pieces(pieces: Sequence[Piece], factor: float = 1.35) -> list[Piece]:
-    """Scale dice by factor, so that a dish made of them stays readable in a thumbnail."""
-    return [
-        piece.model_copy(update={"scale": piece.scale * factor}) if piece.shape is PieceShape.DICE else piece
-        for piece in pieces
-    ]

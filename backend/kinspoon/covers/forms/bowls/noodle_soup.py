@@ -1,14 +1,12 @@
 """Noodles in broth, with groups of toppings and chopsticks across the rim."""
 
-from math import pi
-
 import numpy as np
 
 from kinspoon.covers.forms.bowls.layouts import create_bowl_layouts
 from kinspoon.covers.forms.bowls.liquids import create_liquid_frame, draw_fat_droplets, draw_liquid
 from kinspoon.covers.forms.bowls.mounds import GARNISH_SCALE, clip_behind_rim
 from kinspoon.covers.forms.bowls.noodles import draw_noodle_nest
-from kinspoon.covers.forms.bowls.sides import draw_sides, get_free_side
+from kinspoon.covers.forms.bowls.sides import draw_sides
 from kinspoon.covers.forms.bowls.toppings import draw_topping_groups
 from kinspoon.covers.layout import Layout, Utensil
 from kinspoon.covers.painting.canvas import Canvas
@@ -32,9 +30,9 @@ def draw_noodle_soup(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     level, broth = create_liquid_frame(frame), plan.colors.base
     with clip_behind_rim(canvas, frame):
         liquid = draw_liquid(canvas, level, broth, lumpiness=0.03)
-        draw_noodle_nest(canvas, level.create_child(scale=0.82), plan.colors.filling or IVORY, half_width=7.5)
+        draw_noodle_nest(canvas, level.create_child(scale=0.88), plan.colors.filling or IVORY, half_width=7.5)
         radius = liquid.compute_polar_coordinates(level)[0] + 0.05 * liquid.sample_texture(60)
-        depth = apply_smoothstep(radius, 0.5, 0.78) * apply_smoothstep(radius, 1.0, 0.9)
+        depth = apply_smoothstep(radius, 0.62, 0.86) * apply_smoothstep(radius, 1.0, 0.9)
         draw_wash(liquid, broth, depth * 0.8, tone=0.58)
         draw_fat_droplets(liquid, level, broth)
     toppings = plan.pieces[:MAX_TOPPING_COUNT]
@@ -42,6 +40,5 @@ def draw_noodle_soup(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     draw_topping_groups(canvas, level, toppings, angles, radius=0.35)
     draw_garnish(canvas, level.create_child(scale=0.45), plan.garnish, GARNISH_SCALE)
     draw_sides(canvas, frame, plan.sides)
-    direction = -get_free_side(frame)
-    chopsticks = frame.create_child(direction * 0.66, 0.66, scale=0.95, angle=pi / 2 - direction * 2.3)
+    chopsticks = frame.create_child(-0.62, 0.66, scale=0.85, angle=3.85)
     draw_utensil_prop(canvas, UtensilProp(chopsticks, Utensil.CHOPSTICKS))

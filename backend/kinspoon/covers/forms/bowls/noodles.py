@@ -66,4 +66,4 @@ def draw_noodle_nest(
         pixel_path = frame.map_points(rotate_points(path, index * GOLDEN_ANGLE))
         bundle = draw_bundle(canvas, pixel_path, half_width, color_ramp, tone)
         if sauce:
-            draw_wash(bundle, sauce, apply_smoothstep(bundle.sample_texture(34, "fractal"), 0.1, 1.0) * 0.7)
+            draw_wash(bundle, sauce, apply_smoothstep(bundle.sample_texture(34, "fractal"), 0.3, 1.3) * 0.55)

@@ -95,5 +95,5 @@ def draw_sauce_bowl(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         for radius in (0.5, 0.33, 0.17):
             ripple = create_ribbon(level.map_points(create_arc(radius, -1.2, 4.4)), half_width=11)
             draw_shape(canvas, ripple, sauce, depth=0.6, tone=0.1, shadow=2, ink=0, gloss=0.9)
-        embed_pieces(liquid, list_flecks(plan), coverage=0.16)
+        embed_pieces(liquid, list_flecks(plan), coverage=0.08)
     draw_dripping_spoon(canvas, level, sauce)

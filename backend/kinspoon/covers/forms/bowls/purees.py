@@ -20,8 +20,8 @@ RIDGE_POINT_COUNT = 20
 RIDGE_HALF_WIDTH = 0.2
 
 
-def draw_ridge(canvas: Canvas, path: Array, half_width: float, color_ramp: ColorRamp) -> None:
-    """Draw one spoon stroke, whose upper edge fades into the mound while its lower edge casts a shadow on it."""
+def draw_ridge(canvas: Canvas, path: Array, half_width: float, color_ramp: ColorRamp, core: Array) -> None:
+    """Draw one spoon stroke, whose upper edge fades into the outline core while its lower edge casts a shadow."""
     rng = canvas.rng
     radii = half_width * np.interp(np.linspace(0, 3, len(path)), range(4), (0.5, 1, 0.85, 0.15))
     lumps = [create_blob(rng, jitter=0.06) * radius + point for point, radius in zip(path, radii, strict=True)]
@@ -31,7 +31,15 @@ def draw_ridge(canvas: Canvas, path: Array, half_width: float, color_ramp: Color
     upper_edge = 1 - blur_field(shift_field(layer.mask, 0, 26), sigma=12)
     shadow = replace(layer, left=layer.left + 4, top=layer.top + 13)
     shadow.blend_color(color_ramp.get_color(0.17), blur_field(layer.mask, sigma=4) * (1 - upper_edge) ** 2 * 0.85)
-    draw_layer(layer, color_ramp, tone=0.08, ink=0, brush=0.025, angle=-0.1, opacity=1 - upper_edge * 0.5)
+    draw_layer(
+        layer,
+        color_ramp,
+        tone=0.08,
+        ink=0,
+        brush=0.025,
+        angle=-0.1,
+        opacity=1 - upper_edge * layer.rasterize_mask(core, sigma=5) * 0.75,
+    )
 
 
 def draw_peaked_mound(canvas: Canvas, frame: Frame, color_ramp: ColorRamp) -> Frame:
@@ -47,7 +55,7 @@ def draw_peaked_mound(canvas: Canvas, frame: Frame, color_ramp: ColorRamp) -> Fr
                 radii = np.linspace(radius + 0.08, radius - 0.1, RIDGE_POINT_COUNT)
                 path = tier.map_points(create_arc(radii, angle - sweep, angle + sweep, RIDGE_POINT_COUNT))
                 path[:, 1] -= np.linspace(-1, 1, RIDGE_POINT_COUNT) * frame.size * rng.uniform(0, 0.09)
-                draw_ridge(canvas, path, frame.size * RIDGE_HALF_WIDTH * rng.uniform(0.85, 1.1), color_ramp)
+                draw_ridge(canvas, path, frame.size * RIDGE_HALF_WIDTH * rng.uniform(0.85, 1.1), color_ramp, outline)
     return frame.shift_origin(0, -frame.size * PEAK_HEIGHT).create_child(scale=0.36)
 
 

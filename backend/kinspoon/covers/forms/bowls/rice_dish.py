@@ -1,5 +1,6 @@
 """A mound of grains with pieces mixed through it."""
 
+from kinspoon.covers.forms.bowls.bite_sizes import cut_to_bite_size
 from kinspoon.covers.forms.bowls.grains import LONG_GRAIN, ROUND_GRAIN, SHORT_GRAIN, draw_grain_bed
 from kinspoon.covers.forms.bowls.layouts import create_bowl_layouts, create_skillet_layout
 from kinspoon.covers.forms.bowls.mounds import (
@@ -7,7 +8,6 @@ from kinspoon.covers.forms.bowls.mounds import (
     clip_behind_rim,
     create_mound_region,
     create_top_frame,
-    enlarge_small_pieces,
     get_piece_y_scale,
 )
 from kinspoon.covers.forms.bowls.sides import draw_sides
@@ -36,7 +36,7 @@ def draw_rice_dish(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         scatter_pieces(
             canvas,
             scale_outline(region, 0.88),
-            enlarge_small_pieces(plan.pieces, 1.15),
+            cut_to_bite_size(plan.pieces),
             coverage=min(0.5, 0.14 + 0.1 * len(plan.pieces)),
             scale=1.15,
             y_scale=get_piece_y_scale(frame),

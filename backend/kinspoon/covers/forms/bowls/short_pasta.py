@@ -1,14 +1,13 @@
 """A serving of small pasta shapes, tossed in their sauce."""
 
+from kinspoon.covers.forms.bowls.bite_sizes import cut_to_bite_size
 from kinspoon.covers.forms.bowls.grains import GrainStyle, draw_grain_bed
 from kinspoon.covers.forms.bowls.layouts import create_bowl_layouts, create_skillet_layout
 from kinspoon.covers.forms.bowls.mounds import (
     GARNISH_SCALE,
     clip_behind_rim,
-    create_body_piece,
     create_mound_region,
     create_top_frame,
-    enlarge_small_pieces,
     get_piece_y_scale,
 )
 from kinspoon.covers.forms.bowls.sides import find_piece
@@ -47,12 +46,12 @@ def create_pasta_piece(plan: CoverPlan) -> Piece:
     listed = find_piece(plan.pieces, PASTA_SHAPES)
     shape = listed.shape if listed and plan.variant in MIXED_SHAPE_VARIANTS else SHAPES_BY_VARIANT[plan.variant]
     color = plan.colors.base.mix_with(plan.colors.sauce or plan.colors.base, 0.25).replace_finish(gloss=0.6)
-    return create_body_piece(plan, shape).model_copy(update={"color": color})
+    return plan.create_body_piece(shape).model_copy(update={"color": color})
 
 
 def draw_short_pasta(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     pasta, sauce, y_scale = create_pasta_piece(plan), plan.colors.sauce, get_piece_y_scale(frame)
-    mix_ins = enlarge_small_pieces([piece for piece in plan.pieces if piece.shape not in PASTA_SHAPES])
+    mix_ins = cut_to_bite_size([piece for piece in plan.pieces if piece.shape not in PASTA_SHAPES])
     region = create_mound_region(canvas, frame)
     with clip_behind_rim(canvas, frame):
         if pasta.shape is PieceShape.GRAIN:

@@ -2,11 +2,11 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
-from itertools import cycle
+from itertools import chain, cycle
 
 import numpy as np
 
-from kinspoon.covers.forms.bowls.mounds import enlarge_small_pieces
+from kinspoon.covers.forms.bowls.bite_sizes import cut_to_bite_size
 from kinspoon.covers.forms.bowls.sides import find_piece
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.geometry import Array, Frame, create_blob, scale_outline
@@ -14,7 +14,7 @@ from kinspoon.covers.piece_shapes import PieceShape
 from kinspoon.covers.pieces.arrangement import draw_garnish, draw_pieces_at, scatter_pieces
 from kinspoon.covers.pieces.particles import is_particle
 from kinspoon.covers.pieces.registry import draw_piece, get_piece_radius
-from kinspoon.covers.plan import Piece
+from kinspoon.covers.plan import CoverPlan, Piece
 
 FANNED_SHAPES = frozenset(
     {
@@ -33,7 +33,7 @@ FANNED_SHAPES = frozenset(
 FAN_PIECE_COUNT = 5
 HERB_SHAPES = frozenset({PieceShape.LEAF_CLUSTER, PieceShape.SPRIG, PieceShape.FROND, PieceShape.LOBED_LEAF})
 CLUSTER_POSITIONS = ((-0.42, -0.05), (0.44, 0.05), (-0.18, 0.35), (0.18, 0.42))
-CLUSTER_RADIUS_RANGE = (28, 60)
+CLUSTER_RADIUS_RANGE = (28, 70)
 
 
 def draw_topping_group(canvas: Canvas, frame: Frame, piece: Piece) -> None:
@@ -48,7 +48,7 @@ def draw_topping_group(canvas: Canvas, frame: Frame, piece: Piece) -> None:
     else:
         region = frame.map_points(create_blob(canvas.rng) * (0.95 if is_particle(piece) else 0.72))
         for tier, coverage in ((region, 1.5), (scale_outline(region, 0.6), 0.9)):
-            scatter_pieces(canvas, tier, enlarge_small_pieces([piece]), coverage=coverage, scale=1.1)
+            scatter_pieces(canvas, tier, cut_to_bite_size([piece]), coverage=coverage, scale=1.1)
 
 
 def draw_topping_groups(canvas: Canvas, frame: Frame, pieces: Sequence[Piece], angles: Array, radius: float) -> None:
@@ -64,7 +64,15 @@ def draw_topping_cluster(canvas: Canvas, frame: Frame, pieces: Sequence[Piece]) 
     solids = [piece for piece in pieces if not is_particle(piece) and piece.shape not in HERB_SHAPES]
     if herb := find_piece(pieces, HERB_SHAPES):
         draw_pieces_at(canvas, frame.map_points([(0.25, -0.5)]), herb, scale=0.9)
-    for center, piece in zip(frame.map_points(CLUSTER_POSITIONS), cycle(solids), strict=False):
+    # Small fruits repeat until every position is taken; a large slice appears once.
+    repeated = [piece for piece in solids if get_piece_radius(piece) < CLUSTER_RADIUS_RANGE[1]]
+    for center, piece in zip(frame.map_points(CLUSTER_POSITIONS), chain(solids, cycle(repeated)), strict=False):
         scale = float(np.clip(get_piece_radius(piece) * 1.35, *CLUSTER_RADIUS_RANGE)) / get_piece_radius(piece)
         draw_pieces_at(canvas, center[None] - (0, 14), piece, scale=scale, y_scale=0.7)
     draw_garnish(canvas, frame.create_child(scale=0.7), [piece for piece in pieces if is_particle(piece)], 1.1)
+
+
+def draw_cream_dollop(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
+    if plan.colors.cream:
+        dollop = plan.create_body_piece(PieceShape.DOLLOP).model_copy(update={"color": plan.colors.cream})
+        draw_piece(canvas, frame.create_child(scale=0.22), dollop)
