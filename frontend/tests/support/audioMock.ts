@@ -12,3 +12,17 @@ export const createAudioPlayer = () => mockPlayer;
 export const useAudioPlayer = () => mockPlayer;
 export const useAudioPlayerStatus = () => ({ playing: false, currentTime: 0, duration: 0, isLoaded: true });
 export const setAudioModeAsync = jest.fn(async () => undefined);
+
+export const mockRecorder = {
+  uri: 'file:///cache/recording.m4a',
+  prepareToRecordAsync: jest.fn(async () => undefined),
+  record: jest.fn(),
+  pause: jest.fn(),
+  stop: jest.fn(async () => undefined),
+  getStatus: jest.fn(() => ({ durationMillis: 134_000, metering: -30 })),
+};
+
+export const RecordingPresets = { HIGH_QUALITY: {} };
+export const useAudioRecorder = () => mockRecorder;
+export const getRecordingPermissionsAsync = jest.fn(async () => ({ granted: true }));
+export const requestRecordingPermissionsAsync = jest.fn(async () => ({ granted: true }));
