@@ -21,7 +21,7 @@ export function Wordmark(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.lg },
+  container: { alignItems: 'center', gap: spacing.sm, marginHorizontal: -spacing.lg, marginBottom: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   logo: { width: 48, height: 48 },
   name: { fontSize: 40, lineHeight: 48 },

@@ -35,4 +35,7 @@ export function RecipeActions({ recipe }: { recipe: LocalRecipe }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ buttons: { flexDirection: 'row', gap: spacing.md }, button: { flex: 1 } });
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.md },
+  button: { flex: 1, paddingHorizontal: spacing.sm },
+});

@@ -13,7 +13,7 @@ import { radii, sizes, spacing } from '@/styles/theme';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   return (
-    <ScrollScreen contentStyle={styles.content}>
+    <ScrollScreen isEdgeToEdge contentStyle={styles.content}>
       <View aria-hidden style={styles.collage}>
         <Image
           source={require('../../../assets/sign-in-collage.webp')}
