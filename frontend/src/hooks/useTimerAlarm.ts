@@ -1,7 +1,7 @@
 import { setAudioModeAsync, useAudioPlayer, type AudioPlayer } from 'expo-audio';
 import { useEffect, useLayoutEffect } from 'react';
 import { Vibration } from 'react-native';
-import { VIBRATION_PATTERN_MS } from '@/services/timerNotifications';
+import { VIBRATION_PATTERN_MS } from '@/domain/timers/timer';
 import { useIsForeground } from './useIsForeground';
 
 const CHIME = require('../../assets/timer_chime.wav');
@@ -9,6 +9,7 @@ const CHIME = require('../../assets/timer_chime.wav');
 /** Returns the function that stops the alarm. */
 function startAlarm(player: AudioPlayer): () => void {
   player.loop = true;
+  void player.seekTo(0);
   player.play();
   Vibration.vibrate(VIBRATION_PATTERN_MS, true);
   return () => {

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_REGULAR_WIDTH = 370;
+const MIN_REGULAR_WIDTH = 360;
 const MIN_REGULAR_HEIGHT = 700;
 
 /** True when a small screen or a large text size leaves little room in a row. */

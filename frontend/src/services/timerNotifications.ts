@@ -3,14 +3,12 @@ import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { z } from 'zod';
-import { SECOND_MS, type RunningTimer } from '@/domain/timers/timer';
+import { SECOND_MS, VIBRATION_PATTERN_MS, type RunningTimer } from '@/domain/timers/timer';
 
 const CHANNEL_ID = 'timers';
 /** Bundled by the expo-notifications plugin in app.config.ts. */
 const SOUND_FILE = 'timer_chime.wav';
 const ANDROID_12_API_LEVEL = 31;
-
-export const VIBRATION_PATTERN_MS = [0, 400, 200, 400, 1400];
 
 const timerTapSchema = z.object({
   timerId: z.string(),

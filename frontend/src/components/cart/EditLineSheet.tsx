@@ -11,6 +11,7 @@ import { formatLineSources, type CartLine } from '@/domain/cart/merge';
 import { useLastDefined } from '@/hooks/useLastDefined';
 import { editLine, removeItems } from '@/stores/cart';
 import { spacing } from '@/styles/theme';
+import { LineFields } from './LineFields';
 
 const EMPTY_FORM: LineForm = { name: '', quantity: '', unit: '', aisle: 'other' };
 

@@ -7,7 +7,7 @@ import { FormField } from '@/components/common/FormField';
 import { Text } from '@/components/common/Text';
 import { AISLE_NAMES, AISLES } from '@/domain/cart/aisles';
 import { MAX_NAME_LENGTH, MAX_UNIT_LENGTH, type LineForm } from '@/domain/cart/lineForm';
-import { spacing } from '@/styles/theme';
+import { spacing, useTheme } from '@/styles/theme';
 
 const MAX_QUANTITY_LENGTH = 20;
 
@@ -18,6 +18,7 @@ export function LineFields({
   control: Control<LineForm>;
   quantityError?: string;
 }): ReactNode {
+  const { colors } = useTheme();
   const { field: aisleField } = useController({ control, name: 'aisle' });
   return (
     <>
@@ -32,6 +33,7 @@ export function LineFields({
             maxLength={MAX_QUANTITY_LENGTH}
             selectTextOnFocus
             error=""
+            frameStyle={!!quantityError && { borderColor: colors.danger }}
           />
         </View>
         <View style={styles.fill}>

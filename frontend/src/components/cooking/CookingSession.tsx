@@ -35,7 +35,7 @@ export function CookingSession({ recipe }: { recipe: LocalRecipe }): ReactNode {
   const [isReadingAloud, setIsReadingAloud] = useState(false);
   const { title, steps } = recipe.content;
   const step = steps[pageIndex];
-  useReadAloud(isReadingAloud && isFocused && step ? step.text : null);
+  useReadAloud(isFocused ? step?.text : undefined, isReadingAloud);
 
   const closeSheet = () => setOpenSheet(null);
   const readAloudTool: CookingTool = {

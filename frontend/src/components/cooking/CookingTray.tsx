@@ -21,6 +21,7 @@ export interface CookingTool {
 
 function ToolButton({ tool, hasLabel }: { tool: CookingTool; hasLabel: boolean }): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const { label, icon, isOn, onPress } = tool;
   const color = isOn ? 'heroAccent' : 'onHero';
   return (
@@ -29,11 +30,11 @@ function ToolButton({ tool, hasLabel }: { tool: CookingTool; hasLabel: boolean }
       aria-checked={isOn}
       accessibilityLabel={label}
       onPress={onPress}
-      style={styles.tool}
+      style={[styles.tool, isNarrow && styles.stackedTool]}
     >
       <Icon name={icon} color={color} />
       {hasLabel && (
-        <Text variant="small" font="medium" color={color}>
+        <Text variant={isNarrow ? 'micro' : 'small'} font="medium" color={color} maxFontSizeMultiplier={1.2}>
           {label}
         </Text>
       )}
@@ -45,7 +46,6 @@ function ToolButton({ tool, hasLabel }: { tool: CookingTool; hasLabel: boolean }
 export function CookingTray({ tools, children }: { tools: CookingTool[]; children: ReactNode }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isNarrow = useIsNarrow();
   const isShort = useIsShort();
   const timers = useTimers();
   const hasTimers = timers.length > 0;
@@ -58,7 +58,7 @@ export function CookingTray({ tools, children }: { tools: CookingTool[]; childre
           </Text>
         )}
         {tools.map((tool) => (
-          <ToolButton key={tool.label} tool={tool} hasLabel={!hasTimers && !isNarrow} />
+          <ToolButton key={tool.label} tool={tool} hasLabel={!hasTimers} />
         ))}
       </View>
       <ScrollView alwaysBounceVertical={false} style={isShort ? styles.shortTimers : styles.timers}>
@@ -89,8 +89,8 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.sm,
     borderRadius: radii.pill,
   },
-  // A partly visible row shows that the list scrolls.
+  stackedTool: { flexDirection: 'column', gap: 2, paddingTop: spacing.xs, borderRadius: radii.thumbnail },
   timers: { maxHeight: 2.6 * sizes.listRow },
-  shortTimers: { maxHeight: 1.6 * sizes.listRow },
+  shortTimers: { maxHeight: 2 * sizes.listRow },
   stepButtons: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
 }));

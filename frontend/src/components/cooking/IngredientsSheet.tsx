@@ -19,7 +19,7 @@ export function IngredientsSheet({ recipe, ...sheetProps }: SheetStateProps & { 
           <ServingsStepper servings={servings} onChange={setServings} />
         </View>
       )}
-      <CookingIngredients recipe={recipe} ingredients={ingredients} hasSectionLabels />
+      <CookingIngredients recipe={recipe} />
     </Sheet>
   );
 }

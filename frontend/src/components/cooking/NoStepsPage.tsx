@@ -12,10 +12,10 @@ export function NoStepsPage({ recipe, onEdit }: { recipe: LocalRecipe; onEdit: (
     <ScrollView contentContainerStyle={styles.content}>
       <Banner
         icon="reader-outline"
-        title="This recipe has no steps yet"
+        title="No steps yet"
         trailing={<Button label="Add steps" variant="outline" isCompact onPress={onEdit} />}
       />
-      <CookingIngredients recipe={recipe} ingredients={recipe.content.ingredients} hasSectionLabels />
+      <CookingIngredients recipe={recipe} />
     </ScrollView>
   );
 }

@@ -1,15 +1,18 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Ingredient } from '@/api/generated';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { getStepTimers } from '@/domain/timers/stepTimers';
-import { useIsShort } from '@/hooks/useWindowClass';
 import type { LocalRecipe } from '@/hooks/useRecipes';
-import { spacing } from '@/styles/theme';
+import { useIsShort } from '@/hooks/useWindowClass';
+import { spacing, useTheme } from '@/styles/theme';
 import { CookingIngredients } from './CookingIngredients';
 import { StepText } from './StepText';
 import { StepTimerButtons } from './StepTimerButtons';
+
+const FADE_HEIGHT = spacing.xl;
 
 interface StepPageProps {
   recipe: LocalRecipe;
@@ -17,7 +20,24 @@ interface StepPageProps {
   ingredients: Ingredient[];
 }
 
+function StepHeading({ stepIndex, stepCount }: { stepIndex: number; stepCount: number }): ReactNode {
+  return (
+    <View style={styles.heading}>
+      <Text role="heading" variant="overline" color="accentText">
+        Step {stepIndex + 1} of {stepCount}
+      </Text>
+      <View style={styles.keepAwakeNotice}>
+        <Icon name="sunny-outline" size={16} color="textMuted" />
+        <Text variant="caption" color="textMuted">
+          Screen stays on
+        </Text>
+      </View>
+    </View>
+  );
+}
+
 export function StepPage({ recipe, stepIndex, ingredients }: StepPageProps): ReactNode {
+  const { colors } = useTheme();
   const { steps } = recipe.content;
   const timerRequests = getStepTimers(recipe, stepIndex);
   // A single button stays in view below a long step. Several, or one on a short screen, would hide the text.
@@ -25,38 +45,33 @@ export function StepPage({ recipe, stepIndex, ingredients }: StepPageProps): Rea
   const timerButtons = <StepTimerButtons requests={timerRequests} />;
   return (
     <>
-      <ScrollView alwaysBounceVertical={false}>
-        <View style={styles.content}>
-          <View style={styles.statusRow}>
-            <Text role="heading" variant="overline" color="accentText">
-              Step {stepIndex + 1} of {steps.length}
-            </Text>
-            <View style={styles.keepAwakeNotice}>
-              <Icon name="sunny-outline" size={16} color="textMuted" />
-              <Text variant="caption" color="textMuted">
-                Screen stays on
-              </Text>
-            </View>
-          </View>
+      <View style={styles.fill}>
+        <ScrollView alwaysBounceVertical={false} persistentScrollbar contentContainerStyle={styles.content}>
+          <StepHeading stepIndex={stepIndex} stepCount={steps.length} />
           <StepText text={steps[stepIndex]?.text ?? ''} />
+          {!areButtonsFixed && timerButtons}
           {ingredients.length > 0 && (
-            <View>
+            <View style={styles.ingredients}>
               <Text role="heading" variant="overline" color="textMuted">
                 For this step
               </Text>
-              <CookingIngredients recipe={recipe} ingredients={ingredients} />
+              <CookingIngredients recipe={recipe} stepIngredients={ingredients} />
             </View>
           )}
-        </View>
-        {!areButtonsFixed && timerButtons}
-      </ScrollView>
-      {areButtonsFixed && timerButtons}
+        </ScrollView>
+        <LinearGradient colors={[`${colors.surfaceRaised}00`, colors.surfaceRaised]} style={styles.fade} />
+      </View>
+      {areButtonsFixed && <View style={styles.fixedButtons}>{timerButtons}</View>}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.md, paddingBottom: spacing.sm },
-  statusRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  fill: { flex: 1 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.lg, paddingBottom: FADE_HEIGHT },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   keepAwakeNotice: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  ingredients: { marginTop: spacing.xs },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: FADE_HEIGHT, pointerEvents: 'none' },
+  fixedButtons: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
 });

@@ -31,5 +31,5 @@ export function StepTimerButtons({ requests }: { requests: TimerRequest[] }): Re
 }
 
 const styles = StyleSheet.create({
-  buttons: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  buttons: { gap: spacing.sm },
 });

@@ -68,13 +68,18 @@ export function CompactTimerTray(): ReactNode {
 
 const useStyles = createStyles(({ colors, shadows }) => ({
   bar: {
-    paddingLeft: spacing.sm,
+    paddingLeft: 10,
     paddingRight: spacing.xs,
-    paddingVertical: 2,
+    paddingVertical: spacing.xs,
     borderRadius: radii.sheet,
     backgroundColor: colors.hero,
     boxShadow: shadows.button,
   },
   moreButton: { gap: spacing.xs, paddingHorizontal: spacing.sm },
-  list: { paddingVertical: spacing.sm, borderRadius: radii.card, backgroundColor: colors.hero },
+  list: {
+    marginHorizontal: -spacing.sm,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.card,
+    backgroundColor: colors.hero,
+  },
 }));

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
-import { Chip } from '@/components/common/Chip';
 import { ErrorText } from '@/components/common/ErrorText';
 import { FormField } from '@/components/common/FormField';
 import { Sheet, type SheetStateProps } from '@/components/common/Sheet';
@@ -59,10 +58,12 @@ export function NewTimerSheet({ step, ...sheetProps }: SheetStateProps & { step:
       <ErrorText message={DURATION_FIELDS.map(({ name }) => formState.errors[name]?.message).find(Boolean)} />
       <View style={[styles.row, styles.presets]}>
         {PRESET_MINUTES.map((minutes) => (
-          <Chip
+          <Button
             key={minutes}
             label={`${minutes} min`}
-            isOnRaisedSurface
+            variant="secondary"
+            isCompact
+            style={styles.preset}
             onPress={() => reset({ ...EMPTY_FORM, label: getValues('label'), minutes: String(minutes) })}
           />
         ))}
@@ -83,6 +84,7 @@ export function NewTimerSheet({ step, ...sheetProps }: SheetStateProps & { step:
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', gap: spacing.sm },
+  preset: { flexGrow: 1, minWidth: '22%', paddingHorizontal: spacing.xs },
   presets: { flexWrap: 'wrap' },
   digits: { fontFamily: typography.timer.fontFamily, fontSize: typography.timer.fontSize, textAlign: 'center' },
 });

@@ -18,9 +18,9 @@ export const AISLE_NAMES: Record<Aisle, string> = {
 };
 
 const MAX_PHRASE_WORD_COUNT = 3;
-const CLAUSE_SEPARATOR = /[,;()]|\s(?:in|with|from|like|such as|preferably)\s/i;
+const CLAUSE_SEPARATOR = /[,;()]|\s(?:in|with|for|plus|from|like|such as|preferably)\s/i;
 const SHELF_STABLE =
-  /\b(?:cans?|canned|tinned|jars?|jarred|bottled|dried|pickled|preserved|candied|crystalli[sz]ed)\b/i;
+  /\b(?:cans?|canned|tinned|jars?|jarred|bottled|dried|pickled|preserved|candied|crystall?i[sz]ed)\b/i;
 const PULVERIZED = /\b(?:ground|granulated|powdered|dry|rubbed)\b/i;
 
 const AISLES_BY_PHRASE = new Map(

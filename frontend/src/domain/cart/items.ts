@@ -66,7 +66,7 @@ export function buildManualItem(text: string): NewCartItem {
 }
 
 export function isTapWater({ name }: Ingredient): boolean {
-  return TAP_WATER_KEY.test(getFoodKey(name));
+  return TAP_WATER_KEY.test(getFoodKey(removeUsageSuffix(name)));
 }
 
 /** Identifies a food for a remembered aisle. Canned and fresh forms of one food have different keys. */

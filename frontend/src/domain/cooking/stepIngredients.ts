@@ -1,12 +1,11 @@
 import type { Ingredient, RecipeContent } from '@/api/generated';
-import { getProductWords, splitWords } from '@/domain/foods/names';
+import { getProductWords, removeUsageSuffix, splitWords } from '@/domain/foods/names';
+import referenceWords from './referenceWords.json';
 
 /** Final words that a step leaves out: "Parmesan cheese" is "the Parmesan", and "chicken thighs" "the chicken". */
-const OMITTED_NOUNS = new Set(
-  'bean breast cheese chip chop chuck clove extract fillet floret half leaf leg loin noodle pepper piece rib seed sheet shoulder slice sprig stalk steak stick tenderloin thigh wing'.split(
-    ' ',
-  ),
-);
+const OMITTED_NOUNS = new Set(referenceWords.omittedNouns);
+/** Words that do not name a food by themselves, such as the "baking" of "baking powder". */
+const NON_FOOD_WORDS = new Set(referenceWords.nonFoodWords);
 const SECTION_PREFIX = /^(?:for|to make)\s+(?:the\s+)?/i;
 
 interface Mention {
@@ -25,14 +24,12 @@ function findPhraseIndexes(words: string[], phrase: string[]): number[] {
 
 /** Returns the phrases by which a step can refer to name, starting with the whole name. */
 function listReferences(name: string): string[][] {
-  const words = getProductWords(name.replace(/\(.*?\)/g, ''));
+  const words = getProductWords(removeUsageSuffix(name).replace(/\(.*?\)/g, ''));
   const stems = OMITTED_NOUNS.has(words.at(-1) ?? '') ? [words, words.slice(0, -1)] : [words];
   if (words.includes('or')) stems.push(words.slice(0, words.indexOf('or')));
-  return stems.flatMap((stem) => stem.map((_, index) => stem.slice(index))).filter(isFoodPhrase);
-}
-
-function isFoodPhrase(phrase: string[]): boolean {
-  return !/^(?:black|white|red|green|yellow|brown|hot|sweet|ground|dried|whole|short)$/.test(phrase.at(-1) ?? '');
+  return stems
+    .flatMap((stem) => stem.map((_, index) => stem.slice(index)))
+    .filter((phrase) => !NON_FOOD_WORDS.has(phrase.join(' ')));
 }
 
 function findMentions(stepWords: string[], ingredient: Ingredient, references: string[][]): Mention[] {
@@ -64,12 +61,13 @@ function resolveMentions(mentions: Mention[]): Set<Ingredient> {
   const resolved = best.filter(
     (mention) => isInUsedSection(mention) || !findCompetitors(mention, best).some(isInUsedSection),
   );
+  resolved.sort((left, right) => left.startIndex - right.startIndex);
   return new Set(resolved.map(({ ingredient }) => ingredient));
 }
 
 /**
- * Returns, for each step, the ingredients that it names. An ingredient that no step names belongs to the first step
- * that names its section, as in "mix the filling".
+ * Returns, for each step, the ingredients that it names, in text order. An ingredient that no step names belongs to
+ * the first step that names its section, as in "mix the filling".
  */
 export function listStepIngredients({
   ingredients,

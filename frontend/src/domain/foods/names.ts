@@ -27,7 +27,7 @@ export function removeUsageSuffix(name: string): string {
 
 /** Returns the words of name that identify the product: "Finely chopped red onions" gives "red" and "onion". */
 export function getProductWords(name: string): string[] {
-  return splitWords(removeUsageSuffix(name)).filter(
+  return splitWords(name).filter(
     (word, index, words) =>
       !DESCRIPTORS.has(word) ||
       PRODUCT_PHRASES.has(`${word} ${words[index + 1]}`) ||

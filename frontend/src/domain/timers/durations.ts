@@ -21,10 +21,10 @@ const SECONDS_BY_UNIT_INITIAL = new Map(Object.entries({ h: 3600, m: 60, s: 1 })
 
 const NUMERAL = String.raw`(?:\d+[ -])?\d[/⁄]\d|(?:\d+ ?)?[¼-¾⅓⅔]|\d*\.\d+|\d+(?:,\d)?`;
 const NUMBER_WORD = `(?:${TENS.join('|')})[ -](?:${ONES.join('|')})|${[...WORD_VALUES.keys()].join('|')}`;
-const NUMBER = String.raw`${NUMERAL}|\b(?:three[ -]quarters|(?:a )?(?:half|quarter)|${NUMBER_WORD}|an?)\b`;
+const NUMBER = String.raw`${NUMERAL}|\b(?:three[ -]quarters|(?:a )?(?:half|quarter)|${NUMBER_WORD}|another|an?)\b`;
 const AND_A_HALF = '[ -]and[ -](?:a[ -]half|1/2|½)';
 const UPPER_BOUND = String.raw`(?:\s*[-–—]\s*|[\s-](?:to|or)[\s-])(?:${NUMBER})`;
-const FILLER = String.raw`\s(?:more|additional|extra|further|full|(?:of )?an?)`;
+const FILLER = String.raw`\s(?:more|additional|extra|further|full|final|or so|(?:of )?an?)`;
 // The singular "second" counts only after a digit, since "a second bowl" is not a duration.
 const UNIT = String.raw`hours?|hrs?|h|minutes?|mins?|seconds|secs?|(?<=\d[ -])second`;
 const DURATION = new RegExp(
@@ -39,7 +39,7 @@ function parseNumberText(text: string): number {
   if (input.isValid) return input.quantity ?? 0;
   if (text.includes('half')) return 0.5;
   if (text.includes('quarter')) return text.startsWith('three') ? 0.75 : 0.25;
-  if (text === 'a' || text === 'an') return 1;
+  if (['a', 'an', 'another'].includes(text)) return 1;
   return text.split(/[ -]/).reduce((sum, word) => sum + (WORD_VALUES.get(word) ?? 0), 0);
 }
 

@@ -24,6 +24,9 @@ export type RunningTimer = TimerBase & { state: 'running'; endsAt: number };
 
 export type Timer = RunningTimer | (TimerBase & ({ state: 'paused'; remainingMs: number } | { state: 'done' }));
 
+/** Alternating pauses and pulses, as long in total as one phrase of the chime. */
+export const VIBRATION_PATTERN_MS = [0, 400, 200, 400, 1400];
+
 export const SECOND_MS = 1000;
 const MINUTE_MS = 60 * SECOND_MS;
 

@@ -1,16 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
+import { KeepAwake } from '@/components/capture/KeepAwake';
 import { CookingSession } from '@/components/cooking/CookingSession';
 import { MissingRecipe } from '@/components/recipe/MissingRecipe';
 import { useIsForeground } from '@/hooks/useIsForeground';
 import { useRecipe } from '@/hooks/useRecipes';
 import type { ScreenProps } from '@/navigation/types';
-
-function KeepAwake(): ReactNode {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
-}
 
 export function CookModeScreen({ route }: ScreenProps<'CookMode'>): ReactNode {
   const recipe = useRecipe(route.params.recipeId);
