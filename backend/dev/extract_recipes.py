@@ -8,6 +8,7 @@ from pathlib import Path
 from kinspoon import limits
 from kinspoon.extraction.draft import Draft
 from kinspoon.extraction.errors import ExtractionError
+from kinspoon.extraction.image import extract_from_images
 from kinspoon.extraction.link import extract_from_html
 from kinspoon.extraction.speech import extract_from_recording
 from kinspoon.extraction.text import extract_from_text
@@ -17,6 +18,9 @@ UNKNOWN_SITE_URL = "https://recipes.invalid/"
 EXTRACTORS: dict[str, Callable[[Path], Draft]] = {
     "link": lambda path: extract_from_html(path.read_bytes(), UNKNOWN_SITE_URL),
     "text": lambda path: extract_from_text(path.read_text(encoding="utf-8")),
+    "photo": lambda path: extract_from_images([path]),
+    "card": lambda path: extract_from_images([path]),
+    "scan": lambda path: extract_from_images([path]),
     "voice": lambda path: extract_from_recording(path, limits.MAX_VOICE_SECONDS),
     "video": lambda path: extract_from_recording(path, limits.MAX_VIDEO_SECONDS),
 }

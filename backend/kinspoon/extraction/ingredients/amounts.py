@@ -6,6 +6,7 @@ from dataclasses import dataclass, field
 from kinspoon.extraction.ingredients.quantities import (
     FRACTION,
     QUANTITY,
+    QUANTITY_RANGE,
     RANGE_SEPARATOR,
     is_ambiguous_quantity,
     parse_quantity,
@@ -18,24 +19,32 @@ _MODIFIER = rf"{build_word_pattern('unit_modifiers')}\.?"
 _NOT_A_COUNT = (
     r"""[ -]?(?:%|°|"|''|(?:percent|inch|inches|cm|mm|degrees?|spice|grain|st|nd|rd|th)\b|in\.|x ?\d+[ -]?in)"""
 )
-SIZE = rf"{QUANTITY}(?:{RANGE_SEPARATOR}{QUANTITY})?[ -]{{0,2}}{MEASURE_UNIT}"
+_PARENTHETICAL = r"\([^()]*\)"
+_LENGTH = rf'{QUANTITY}[ -]?(?:inch|in\.|cm|")'
+SIZE = rf"{QUANTITY_RANGE}[ -]{{0,2}}{MEASURE_UNIT}"
 
 # "14 oz can tomatoes", "Large pinch of salt", "Can of corn": the count is an implied 1.
-_IMPLIED_COUNT = rf"(?={SIZE} (?:\([^()]*\) )?{CONTAINER_UNIT}(?<!s) |(?:{_MODIFIER} )?(?:{SMALL_AMOUNT_UNIT}(?<!s) |{UNIT}(?<!s) of ))"
+_IMPLIED_COUNT = (
+    rf"(?={SIZE} (?:{_PARENTHETICAL} )?{CONTAINER_UNIT}(?<!s) "
+    rf"|(?:{_MODIFIER} )?(?:{SMALL_AMOUNT_UNIT}(?<!s) |{UNIT}(?<!s) of ))"
+)
 _COUNT = (
     rf"(?P<quantity>{QUANTITY}|an?(?= (?!few|little|bit|lot|touch|small amount)))"
-    rf"(?:{RANGE_SEPARATOR}(?P<quantity_max>{QUANTITY}))?+(?!{_NOT_A_COUNT})(?:(?: of)?(?: an?)?(?= ))?"
+    rf"(?:{RANGE_SEPARATOR}(?P<quantity_max>{QUANTITY}))?+(?!{_NOT_A_COUNT})"
+    r"(?:(?: of)?(?: an?)?(?= ))?"  # a third [of a] cup
 )
 _AMOUNT = re.compile(
-    rf"(?:(?P<approximation>{_APPROXIMATION}) |~ ?)?(?:{_IMPLIED_COUNT}|{_COUNT})(?: ?[x×](?=[ \d]))?[ -]{{0,3}}"
-    rf"(?:(?P<size>\([^()]*\)|{SIZE}|{QUANTITY}[ -]?(?:inch|in\.|cm|\")(?= {UNIT})) ?)?"
-    rf"(?:(?P<equivalent>\([^()]*\)) )?"
-    rf"(?:(?:(?P<modifier>{_MODIFIER}) )?(?P<unit>{UNIT})(?: and (?P<fraction>{FRACTION})(?! {UNIT}))?"
-    rf"(?:{RANGE_SEPARATOR}(?P<repeated_unit_max>{QUANTITY}) ?(?P=unit)s?(?!\w))?)?",
+    rf"(?:(?P<approximation>{_APPROXIMATION}) |~ ?)?"
+    rf"(?:{_IMPLIED_COUNT}|{_COUNT})(?: ?[x×](?=[ \d]))?[ -]{{0,3}}"
+    rf"(?:(?P<size>{_PARENTHETICAL}|{SIZE}|{_LENGTH}(?= {UNIT})) ?)?"  # 2 [14-ounce] cans
+    rf"(?:(?P<equivalent>{_PARENTHETICAL}) )?"  # 2 14-ounce [(400 g)] cans
+    rf"(?:(?:(?P<modifier>{_MODIFIER}) )?(?P<unit>{UNIT})"
+    rf"(?: and (?P<fraction>{FRACTION})(?! {UNIT}))?"  # a cup [and a half]
+    rf"(?:{RANGE_SEPARATOR}(?P<repeated_unit_max>{QUANTITY}) ?(?P=unit)s?(?!\w))?)?",  # 1 cup [to 2 cups]
     re.IGNORECASE,
 )
 _SECOND_AMOUNT = re.compile(
-    rf"\s*(?:/ ?(?P<equivalent>{QUANTITY}(?:{RANGE_SEPARATOR}{QUANTITY})? ?{UNIT}(?: {SIZE})?)"
+    rf"\s*(?:/ ?(?P<equivalent>{QUANTITY_RANGE} ?{UNIT}(?: {SIZE})?)"
     rf"|(?P<conjunction>(?:plus|minus|less|and|or|\+) ?)?(?P<addition>{SIZE}))",
     re.IGNORECASE,
 )

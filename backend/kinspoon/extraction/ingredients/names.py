@@ -8,17 +8,19 @@ from kinspoon.extraction.vocabulary import build_word_pattern
 
 _PARENTHETICAL = re.compile(r"[(\[]((?:[^()\[\]]|\([^()]*\))*+)(?:[)\]]|$)")
 _WORD = re.compile(r"[^\s,;:]+")
-_ADJECTIVE = rf"(?:{build_word_pattern('food_adjectives', 'preparations', 'preparation_adverbs')}|\w+-\w+|\w+(?:less|[^e]ed)|and|or)"
+_LISTED_ADJECTIVE = build_word_pattern("food_adjectives", "preparations", "preparation_adverbs")
+_ADJECTIVE = rf"(?:{_LISTED_ADJECTIVE}|\w+-\w+|\w+(?:less|[^e]ed)|and|or)"
 _ONLY_ADJECTIVES = re.compile(rf"(?>{_ADJECTIVE}(?:[ ,]+|$))*", re.IGNORECASE)
 _CLAUSE_SEPARATOR = re.compile(r"[,;:](?!\d)| [-–—]+ |—|--")
-_PREPARATION = rf"(?:{build_word_pattern('preparation_adverbs')}[ -])*{build_word_pattern('preparations')}"
+PREPARATION = rf"(?:{build_word_pattern('preparation_adverbs')}[ -])*{build_word_pattern('preparations')}"
 # In "whipped cream" and "cooked rice" the participle names the product rather than a task for the cook.
 _LEADING_PREPARATION = re.compile(
-    rf"(?!whipped |cooked |crushed red |minced (?:beef|lamb|pork|meat))(?:{_PREPARATION},? (?:(?:and|or|&) )?)+",
+    rf"(?!whipped |cooked |crushed red |minced (?:beef|lamb|pork|meat))(?:{PREPARATION},? (?:(?:and|or|&) )?)+",
     re.IGNORECASE,
 )
 _TRAILING_COMMENT = re.compile(
-    rf" (?=(?:or (?:more |less )?)?(?:to taste|as needed)|to serve|for |if |optional|plus |(?:the )?size of|such as|at room|{_PREPARATION}$)",
+    rf" (?=(?:or (?:more |less )?)?(?:to taste|as needed)|to serve|for |if |optional|plus "
+    rf"|(?:the )?size of|such as|at room|{PREPARATION}$)",
     re.IGNORECASE,
 )
 _EDGE_PUNCTUATION = " ,;:.-–—*"
@@ -57,13 +59,14 @@ def _find_labelled_name_end(clause: str) -> int:
     words = list(_WORD.finditer(clause))
     if len(words) < 3:
         return len(clause)
-    # The labeller was trained on whole lines, so it needs an amount before the name.
-    parsed = ingredient_parser.parse_ingredient(f"1 cup {clause.lower()}", separate_names=False, string_units=True)
+    # The labeller needs an amount before the name, and it evaluates fractions, so "1/0" must not reach it.
+    tokens = [re.sub(r"\d", "2", word[0].lower()) for word in words]
+    parsed = ingredient_parser.parse_ingredient(f"1 cup {' '.join(tokens)}", separate_names=False, string_units=True)
     name_words = {word for name in parsed.name for word in _WORD.findall(name.text)}
     comments = (parsed.preparation, parsed.comment, parsed.purpose)
     first_comment_words = {comment.text.partition(" ")[0] for comment in comments if comment}
-    for word in words:
-        if not name_words and word.start() and word[0].lower() in first_comment_words:
+    for word, token in zip(words, tokens, strict=True):
+        if not name_words and word.start() and token in first_comment_words:
             return word.start()
-        name_words.discard(word[0].lower())
+        name_words.discard(token)
     return len(clause)

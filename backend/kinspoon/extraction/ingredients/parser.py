@@ -5,7 +5,7 @@ import re
 from kinspoon.extraction.draft import DraftIngredient
 from kinspoon.extraction.ingredients.amounts import SIZE, Amount, split_amount
 from kinspoon.extraction.ingredients.names import split_name
-from kinspoon.extraction.ingredients.quantities import QUANTITY, RANGE_SEPARATOR, parse_quantity
+from kinspoon.extraction.ingredients.quantities import QUANTITY, QUANTITY_RANGE, parse_quantity
 from kinspoon.extraction.ingredients.units import MEASURE_UNIT, UNIT, UNIT_GROUPS, parse_unit
 from kinspoon.extraction.normalization import normalize_line
 
@@ -15,15 +15,12 @@ BULLET = re.compile(r"^(?:[-–—*•·▪▫◦●○■□▢☐✓✔►>+_]
 _OPTIONAL_PREFIX = re.compile(
     r"(?P<comment>optional|to serve|for serving|(?:for )?garnish)[:,] (?P<ingredient>.+)", re.IGNORECASE
 )
-_PART_OF_FOOD = re.compile(
-    r"(?:the )?(?P<comment>(?:(?:finely|freshly|grated|juice|zest|rind|peel|seeds|and|&) )+)(?:of|from) "
-    rf"(?P<ingredient>(?:{QUANTITY}|an?\b).+)",
-    re.IGNORECASE,
-)
+PART_OF_FOOD = r"(?:the )?(?P<comment>(?:(?:finely|freshly|grated|juice|zest|rind|peel) (?:and |& )?)+)(?:of|from) "
+_PART_OF_FOOD = re.compile(rf"{PART_OF_FOOD}(?P<ingredient>(?:{QUANTITY}|an?\b).+)", re.IGNORECASE)
 _PART_OF_EGG = re.compile(rf"^(?:the )?(yolks?|whites?) of ({QUANTITY}|an) eggs?", re.IGNORECASE)
-_RANGE = rf"{QUANTITY}(?:{RANGE_SEPARATOR}{QUANTITY})?"
 _TRAILING_AMOUNT = re.compile(
-    rf"(?P<name>[^\d(),]+?)(?:(?:[:,=(]| [-–—x×(]|\.{{2,}}) ?(?P<separated>{_RANGE}(?: ?{UNIT})?)\)?| (?P<measured>{SIZE}))",
+    rf"(?P<name>[^\d(),]+?)"
+    rf"(?:(?:[:,=(]| [-–—x×(]|\.{{2,}}) ?(?P<separated>{QUANTITY_RANGE}(?: ?{UNIT})?)\)?| (?P<measured>{SIZE}))",
     re.IGNORECASE,
 )
 _PACKAGE_SIZE = re.compile(

@@ -52,6 +52,7 @@ QUANTITY = (
     r"(?: (?:a )?doz(?:en\b|\b\.?))?|a couple\b)"
 )
 RANGE_SEPARATOR = r"(?: ?[-–—~] ?|-? to | or )"
+QUANTITY_RANGE = rf"{QUANTITY}(?:{RANGE_SEPARATOR}{QUANTITY})?"
 
 _TOKEN = re.compile(rf"{FRACTION}|{_GROUPED_INTEGER}|{_DECIMAL}|[a-z]+")
 _UNSPACED_MIXED_NUMBER = re.compile(r"(?<!\d)([1-9])([1-7]/[2-8])(?!\d)")

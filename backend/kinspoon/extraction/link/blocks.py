@@ -120,7 +120,7 @@ def _split_text(document: HtmlElement) -> list[tuple[HtmlElement, str]]:
             runs.append((open_blocks[-1], []))
             if event == "start" and _is_single_row(element):
                 open_row = element
-        elif element.tag in _BLOCK_TAGS or (event == "end" and element.tag == "span" and element.tail is None):
+        elif element.tag in _BLOCK_TAGS or (event == "end" and _is_spaced_by_style(element)):
             runs[-1][1].append(" ")
         runs[-1][1].append((element.text if event == "start" else element.tail) or "")
     texts = [(element, "".join(parts)) for element, parts in runs]
@@ -140,6 +140,14 @@ def _is_single_row(element: HtmlElement) -> bool:
         and not has_nested_rows
         and len(" ".join(element.text_content().split())) <= MAX_ROW_LENGTH
     )
+
+
+def _is_spaced_by_style(element: HtmlElement) -> bool:
+    """Return whether element is a span that CSS separates from the next one, or a step number before its text."""
+    if element.tag != "span" or element.tail:
+        return element.tag == "span" and element.tail[0].isupper()
+    # Text pasted from a word processor is split inside words into spans that have inline styles.
+    return "style" not in element.attrib
 
 
 def _get_class_names(element: HtmlElement) -> str:

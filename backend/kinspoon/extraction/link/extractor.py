@@ -4,6 +4,7 @@ from bs4 import UnicodeDammit
 
 from kinspoon.extraction.draft import Draft
 from kinspoon.extraction.errors import ExtractionError
+from kinspoon.extraction.foods import contains_food
 from kinspoon.extraction.link.fetcher import FetchError, PageFetcher
 from kinspoon.extraction.link.markup import read_markup
 from kinspoon.extraction.link.page_text import read_page_text
@@ -11,7 +12,9 @@ from kinspoon.extraction.link.urls import find_url
 from kinspoon.extraction.text.metadata import DEFAULT_TITLE
 
 NO_RECIPE_MESSAGE = "No recipe found at this link"
-MIN_MEASURED_INGREDIENT_COUNT = 2
+MIN_INGREDIENT_COUNT = 2
+MIN_STEPS_LENGTH = 150
+"""Markup with fewer characters of steps often holds only the steps' titles."""
 
 
 def extract_from_url(url_text: str, fetcher: PageFetcher) -> Draft:
@@ -35,19 +38,40 @@ def extract_from_html(page_bytes: bytes, url: str, header_charset: str | None = 
         or ""
     )
     markup_draft = read_markup(html, url)
-    if markup_draft and markup_draft.ingredients and markup_draft.steps and markup_draft.title != DEFAULT_TITLE:
+    if markup_draft and _is_complete(markup_draft):
         return markup_draft
     text_draft = read_page_text(html)
-    measured_count = sum(bool(item.quantity) and not item.needs_review for item in text_draft.ingredients)
-    if measured_count < MIN_MEASURED_INGREDIENT_COUNT and not (markup_draft and markup_draft.ingredients):
+    has_markup_ingredients = markup_draft and markup_draft.ingredients
+    measured_count = sum(bool(item.quantity) and contains_food(item.name) for item in text_draft.ingredients)
+    if not has_markup_ingredients and (measured_count < MIN_INGREDIENT_COUNT or not text_draft.steps):
         raise ExtractionError(NO_RECIPE_MESSAGE)
     return _merge_drafts(markup_draft, text_draft) if markup_draft else text_draft
 
 
+def _is_complete(draft: Draft) -> bool:
+    has_body = len(draft.ingredients) >= MIN_INGREDIENT_COUNT and _measure_steps(draft) >= MIN_STEPS_LENGTH
+    return has_body and draft.title != DEFAULT_TITLE and not draft.servings_need_review
+
+
 def _merge_drafts(markup_draft: Draft, text_draft: Draft) -> Draft:
-    """Return text_draft with every field that markup_draft knows."""
-    known_fields = {name: value for name, value in markup_draft if value and value != DEFAULT_TITLE}
-    servings_source = text_draft if markup_draft.servings_need_review else markup_draft
-    known_fields["base_servings"] = servings_source.base_servings
-    known_fields["servings_need_review"] = servings_source.servings_need_review
-    return text_draft.model_copy(update=known_fields)
+    """Return markup_draft with its missing and truncated fields taken from text_draft."""
+    draft = markup_draft.model_copy()
+    if draft.title == DEFAULT_TITLE:
+        draft.title = text_draft.title
+    if draft.servings_need_review and not text_draft.servings_need_review:
+        draft.base_servings, draft.servings_need_review = text_draft.base_servings, False
+    if not draft.prep_min and not draft.cook_min:
+        draft.prep_min, draft.cook_min = text_draft.prep_min, text_draft.cook_min
+    if len(draft.ingredients) < MIN_INGREDIENT_COUNT <= len(text_draft.ingredients):
+        draft.ingredients = text_draft.ingredients
+    if _measure_steps(draft) < MIN_STEPS_LENGTH and _contains_first_step(text_draft, draft):
+        draft.steps = max(draft, text_draft, key=_measure_steps).steps
+    return draft
+
+
+def _measure_steps(draft: Draft) -> int:
+    return sum(len(step.text) for step in draft.steps)
+
+
+def _contains_first_step(text_draft: Draft, markup_draft: Draft) -> bool:
+    return not markup_draft.steps or any(markup_draft.steps[0].text in step.text for step in text_draft.steps)

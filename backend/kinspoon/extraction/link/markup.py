@@ -7,13 +7,15 @@ from typing import TypeVar
 
 from recipe_scrapers import AbstractScraper, scrape_html
 
+from kinspoon import limits
 from kinspoon.extraction.draft import Draft, DraftIngredient, DraftStep
 from kinspoon.extraction.ingredients import parse_ingredient
 from kinspoon.extraction.normalization import normalize_line
+from kinspoon.extraction.source_line import SourceLine
 from kinspoon.extraction.text.assembly import format_section
-from kinspoon.extraction.text.classification import LineKind, classify_text, remove_marker
+from kinspoon.extraction.text.classification import PART_HEADING_KINDS, ClassifiedLine, LineKind, classify_line
 from kinspoon.extraction.text.metadata import RecipeMetadata
-from kinspoon.extraction.text.steps import build_step, split_paragraph
+from kinspoon.extraction.text.steps import build_steps
 
 MAX_TAG_COUNT = 4
 MAX_TAG_LENGTH = 24
@@ -28,7 +30,7 @@ def read_markup(html: str, url: str) -> Draft | None:
     if scraper is None:
         return None
     draft = RecipeMetadata(
-        title=_read_text(scraper.title),
+        title=_read_text(scraper.title).partition(" | ")[0],
         yield_text=_read_yield(scraper),
         prep_min=_read_field(scraper.prep_time),
         cook_min=_read_field(scraper.cook_time),
@@ -66,16 +68,17 @@ def _read_yield(scraper: AbstractScraper) -> str:
 
 def _read_ingredients(scraper: AbstractScraper) -> list[DraftIngredient]:
     lines = _read_field(scraper.ingredients) or []
-    groups = [(group.purpose, group.ingredients) for group in _read_field(scraper.ingredient_groups) or []]
+    # ingredient_groups() takes cubic time in the number of lines.
+    page_groups = _read_field(scraper.ingredient_groups) if len(lines) <= limits.MAX_INGREDIENT_COUNT else None
+    groups = [(group.purpose, group.ingredients) for group in page_groups or []]
     ingredients = []
-    for heading, group_lines in groups or [(None, lines)]:
+    for heading, group_lines in groups or [(None, lines[: limits.MAX_INGREDIENT_COUNT])]:
         section = format_section(normalize_line(heading or ""))
-        for line in map(normalize_line, group_lines):
-            kind = classify_text(line)
-            if kind is LineKind.SECTION_HEADING:
-                section = format_section(line)
-            elif kind is not LineKind.BLANK:
-                ingredients.append(parse_ingredient(line).model_copy(update={"section": section}))
+        for line in _classify_texts(group_lines):
+            if line.kind is LineKind.SECTION_HEADING:
+                section = format_section(line.source.text)
+            else:
+                ingredients.append(parse_ingredient(line.source.text).model_copy(update={"section": section}))
     return ingredients
 
 
@@ -83,9 +86,15 @@ def _read_steps(scraper: AbstractScraper) -> list[DraftStep]:
     """Use instruction_groups(), because instructions_list() returns section names as steps."""
     groups = _read_field(scraper.instruction_groups) or []
     paragraphs = [step for group in groups for step in group["steps"]] or _read_field(scraper.instructions_list) or []
-    lines = [remove_marker(normalize_line(line))[0] for paragraph in paragraphs for line in paragraph.splitlines()]
-    texts = [line for line in lines if classify_text(line) not in (LineKind.BLANK, LineKind.SECTION_HEADING)]
-    return [build_step(text) for text in (split_paragraph(texts[0]) if len(texts) == 1 else texts)]
+    lines = _classify_texts("\n".join(paragraphs)[: limits.MAX_PASTED_TEXT_LENGTH].splitlines())
+    texts = [line.source.text for line in lines if line.kind is not LineKind.SECTION_HEADING]
+    return build_steps(texts)
+
+
+def _classify_texts(texts: list[str]) -> list[ClassifiedLine]:
+    """Return texts without their markers, leaving out blank lines and headings such as "Instructions"."""
+    lines = (line for text in texts for line in classify_line(SourceLine(normalize_line(text))))
+    return [line for line in lines if line.kind not in (LineKind.BLANK, *PART_HEADING_KINDS)]
 
 
 def _read_tags(scraper: AbstractScraper) -> list[str]:

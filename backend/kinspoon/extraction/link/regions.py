@@ -7,7 +7,7 @@ with the highest total score, extended to whole lists.
 import re
 from collections.abc import Sequence
 
-from kinspoon.extraction.foods import contains_food
+from kinspoon.extraction.foods import contains_food, starts_with_food
 from kinspoon.extraction.link.blocks import TextBlock
 from kinspoon.extraction.text.classification import PART_HEADING_KINDS, LineKind
 from kinspoon.extraction.text.steps import find_sentence_spans, is_instruction
@@ -21,12 +21,15 @@ _STEP_CLASS = re.compile("instruction|direction|method|preparation|step")
 _NUTRITION_TEXT = re.compile(
     r"\b(?:calories|kcal|carbs|carbohydrates?|cholesterol|saturated|fib(?:er|re))\b", re.IGNORECASE
 )
+_ADVICE_HEADING = re.compile(r"\b(?:tips|notes|faqs?|stor(?:e|age|ing)|reheat\w*|leftovers)\b", re.IGNORECASE)
 _PERSONAL_TEXT = re.compile(r"\b(?:I|my|our|us|recipes?|e-?mail|website|instagram|comments?)\b", re.IGNORECASE)
 
 
 def find_ingredient_region(blocks: Sequence[TextBlock]) -> range:
     region, _ = _find_best_range([_score_ingredient(block) for block in blocks], range(len(blocks)))
-    return _extend_to_whole_lists(blocks, region, range(len(blocks)))
+    region = _extend_to_whole_lists(blocks, region, range(len(blocks)))
+    has_section_heading = region.start > 0 and blocks[region.start - 1].kind is LineKind.SECTION_HEADING
+    return range(region.start - has_section_heading, region.stop)
 
 
 def find_step_region(blocks: Sequence[TextBlock], ingredient_region: range) -> range:
@@ -50,12 +53,16 @@ def _score_ingredient(block: TextBlock) -> float:
         return -3 + 2 * bonus
     if block.kind is LineKind.MEASURED_INGREDIENT and not block.is_heading:
         return (2 if contains_food(block.text) else -0.1) + bonus
-    return (0.1 if is_listed and contains_food(block.text) else -0.6) + bonus / 2
+    names_food = contains_food(block.text) if is_listed else starts_with_food(block.text)
+    is_food_line = names_food and block.kind is LineKind.PHRASE and not block.is_heading
+    return (0.1 if is_food_line else -0.6) + bonus / 2
 
 
 def _score_step(block: TextBlock) -> float:
     if block.kind in PART_HEADING_KINDS:
         return 6 if block.kind is LineKind.STEPS_HEADING else -12
+    if "notes" in block.class_names or (block.is_heading and _ADVICE_HEADING.search(block.text)):
+        return -12
     bonus = 1.5 if _STEP_CLASS.search(block.class_names) else 0
     if block.is_heading or len(block.text.split()) < MIN_STEP_WORD_COUNT:
         is_short_step = block.kind is LineKind.INSTRUCTION and block.text.endswith((".", "!"))

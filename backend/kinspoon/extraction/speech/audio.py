@@ -29,11 +29,13 @@ _CONTAINER_OPTIONS = {
 
 def decode_audio(path: Path, max_duration_seconds: float) -> Samples:
     """Return the file's audio as mono samples at SAMPLE_RATE."""
-    try:
-        with path.open("rb") as file, av.open(file, "r", container_options=_CONTAINER_OPTIONS) as container:
-            return _read_samples(container, max_duration_seconds)
-    except av.FFmpegError as error:
-        raise ExtractionError(UNREADABLE_MESSAGE) from error
+    with path.open("rb") as file:
+        try:
+            with av.open(file, "r", container_options=_CONTAINER_OPTIONS) as container:
+                return _read_samples(container, max_duration_seconds)
+        # A corrupt container can make FFmpeg seek outside the file, which raises OSError.
+        except (av.FFmpegError, OSError, ValueError) as error:
+            raise ExtractionError(UNREADABLE_MESSAGE) from error
 
 
 def _read_samples(container: InputContainer, max_duration_seconds: float) -> Samples:

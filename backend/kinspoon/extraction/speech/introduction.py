@@ -24,6 +24,7 @@ _SERVINGS = re.compile(
     rf"\b(?:(?:(?:and )?(?:it|this|that) )?(?:serves|feeds)|(?:it's )?enough for|for(?= \S+(?: \w+ \S+)? people)) (?:about )?"
     rf"(?P<count>{QUANTITY})(?:{RANGE_SEPARATOR}{QUANTITY})?(?: people)?"
 )
+_TITLE_END = re.compile(r",| (?:from|for|that|which|it|you|we|i)\b")
 _DETERMINERS = re.compile(r"^(?:(?:my|our|the|an?|some|famous|favorite) )+")
 
 
@@ -48,10 +49,10 @@ def consume_introduction(text: str, metadata: RecipeMetadata) -> bool:
 def _find_title(text: str) -> str | None:
     announcement = _TITLE_ANNOUNCEMENT.match(text)
     subject = _DETERMINERS.sub("", _OWNER.sub("", text[announcement.end() if announcement else 0 :]))
-    words = re.split(r",| (?:from|for|that|which|it|you|we|i)\b", subject)[0].split()
-    if not announcement and (
-        len(subject.split()) > MAX_TITLE_WORD_COUNT or find_mentions(text) or (is_instruction(text) and " the " in text)
-    ):
-        return None
+    if not announcement:
+        is_step = is_instruction(text) and re.search(r" (?:the|it|them|for|at|in)\b", text)
+        if is_step or len(subject.split()) > MAX_TITLE_WORD_COUNT or find_mentions(text):
+            return None
+    words = _TITLE_END.split(subject)[0].split()
     candidates = [" ".join(words[:word_count]) for word_count in range(MAX_TITLE_WORD_COUNT, 0, -1)]
     return next((candidate for candidate in candidates if ends_with_dish(candidate) or ends_with_food(candidate)), None)

@@ -11,6 +11,7 @@ import numpy as np
 from pocketsphinx import Decoder
 
 from kinspoon.extraction.speech.audio import SAMPLE_RATE, Samples
+from kinspoon.extraction.speech.denoising import suppress_noise
 from kinspoon.extraction.speech.language_model import LanguageModel
 from kinspoon.extraction.speech.pronunciations import PronunciationDictionary, remove_variant_number
 from kinspoon.extraction.speech.words import SpokenWord
@@ -36,7 +37,7 @@ def recognize_speech(samples: Samples) -> list[SpokenWord]:
         if utterance.max(initial=0) < MIN_PEAK_AMPLITUDE:
             continue
         utterance_words = []
-        for text, confidence, start_frame, end_frame in _decode_utterance(utterance):
+        for text, confidence, start_frame, end_frame in _decode_utterance(suppress_noise(utterance)):
             pause_seconds = (first_frame + start_frame - previous_end_frame) / FRAMES_PER_SECOND
             utterance_words.append(SpokenWord(text, confidence, pause_seconds))
             previous_end_frame = first_frame + end_frame

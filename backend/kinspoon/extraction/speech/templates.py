@@ -42,6 +42,7 @@ def _load_word_lists(dictionary: PronunciationDictionary) -> dict[str, list[str]
         "catalog_food": [
             _pluralize_name(name) if ends_with_word_class(name, "plural_nouns") else name for name in FOOD_NAMES
         ],
+        "catalog_name": FOOD_NAMES,
         "catalog_dish": DISH_NAMES,
         "countable_food": countable_foods,
         "countable_foods": [_pluralize_name(name) for name in countable_foods],

@@ -6,10 +6,11 @@ from collections.abc import Sequence
 from kinspoon.extraction.draft import Draft
 from kinspoon.extraction.foods import contains_food, ends_with_word_class, split_stems
 from kinspoon.extraction.ingredients import parse_ingredient
+from kinspoon.extraction.ingredients.amounts import split_amount
 from kinspoon.extraction.source_line import SourceLine
 from kinspoon.extraction.speech.cleanup import apply_corrections, convert_numbers, remove_hesitations
 from kinspoon.extraction.speech.introduction import consume_introduction, consume_servings
-from kinspoon.extraction.speech.sentences import INGREDIENT_INTRODUCTION, format_sentence, split_sentences
+from kinspoon.extraction.speech.sentences import INGREDIENT_INTRODUCTION, SPEAKER, format_sentence, split_sentences
 from kinspoon.extraction.speech.words import SpokenWord, convert_to_word_slice, join_words
 from kinspoon.extraction.text import parse_recipe_lines
 from kinspoon.extraction.text.durations import find_timer_seconds
@@ -18,15 +19,13 @@ from kinspoon.extraction.text.metadata import RecipeMetadata
 from kinspoon.extraction.text.steps import is_instruction
 from kinspoon.extraction.vocabulary import build_word_pattern
 
-MIN_WORD_CONFIDENCE = 0.9
+MIN_AMOUNT_CONFIDENCE = 0.85
+MIN_NAME_CONFIDENCE = 0.6
 
-_LEAD_IN = re.compile(
-    r"(?:(?:okay|so|right|well|all right|alright|and|then|now|next|first|also|plus|hello|hi|everyone),? )*"
-)
-_SUBJECT = re.compile(
-    r"^(?:(?:you|we|i)(?:'ll|'re going to|'m going to| are going to| want to| need to)? )?(?:just |go ahead and )?"
-)
-_INGREDIENT_INTRODUCTION = re.compile(rf"{INGREDIENT_INTRODUCTION}|(?:take|get)\b(?! it| them| the)")
+_FUNCTION_WORDS = {"a", "an", "and", "of", "the"}
+_LEAD_IN = re.compile(rf"(?:{build_word_pattern('lead_ins')},? )*")
+_SUBJECT = re.compile(rf"^(?:{SPEAKER} (?:want to |need to )?)?(?:just |go ahead and )?")
+_INGREDIENT_INTRODUCTION = re.compile(rf"{INGREDIENT_INTRODUCTION}|(?:take|get|ingredients)\b(?! it| them| the)")
 _COOKING_VERB = re.compile(build_word_pattern("instruction_verbs"))
 
 
@@ -71,7 +70,7 @@ class _SpokenRecipe:
         if is_list:
             is_step = bool(_COOKING_VERB.search(text, introduction.end() if introduction else 0))
         else:
-            is_step = is_instruction(imperative) or find_timer_seconds(text) is not None
+            is_step = is_instruction(imperative) or bool(find_timer_seconds(text) or (mentions and self._step_lines))
         self._add_mentions(words, is_list=not is_step)
         if is_list or is_step:
             self._add_unmeasured_foods(words, is_list=is_list)
@@ -91,8 +90,7 @@ class _SpokenRecipe:
             elif any(stems <= name for name in self._listed_names):
                 continue
             mention_words = words[convert_to_word_slice(text, (start_index, end_index))]
-            confidence = min(word.confidence for word in mention_words if word.text != "of")
-            self._add_ingredient(mention, needs_review=confidence < MIN_WORD_CONFIDENCE or not contains_food(mention))
+            self._add_ingredient(mention, needs_review=_is_doubtful(mention_words))
 
     def _add_unmeasured_foods(self, words: list[SpokenWord], *, is_list: bool) -> None:
         """Add each new food that has no amount, flagged because its amount may have been misheard."""
@@ -101,9 +99,20 @@ class _SpokenRecipe:
             name = text[start_index:end_index]
             confidence = min(word.confidence for word in words[convert_to_word_slice(text, (start_index, end_index))])
             is_new = split_stems(name)[-1] not in self._mentioned_stems and not ends_with_word_class(name, "components")
-            if is_list or (is_new and confidence >= MIN_WORD_CONFIDENCE):
+            if is_list or (is_new and start_index > 0 and confidence >= MIN_AMOUNT_CONFIDENCE):
                 self._add_ingredient(name, needs_review=True)
 
     def _add_ingredient(self, text: str, *, needs_review: bool) -> None:
         self._ingredient_lines.append(SourceLine(f"- {text}", needs_review))
         self._mentioned_stems.update(split_stems(text))
+
+
+def _is_doubtful(words: list[SpokenWord]) -> bool:
+    """Check the confidence of an ingredient's words. A function word matters only as the quantity, in "a cup"."""
+    text = join_words(words)
+    amount_word_count = len(words) - len(split_amount(text)[1].split()) or len(words)
+    return not contains_food(text) or any(
+        word.confidence < (MIN_AMOUNT_CONFIDENCE if index < amount_word_count else MIN_NAME_CONFIDENCE)
+        for index, word in enumerate(words)
+        if index == 0 or word.text not in _FUNCTION_WORDS
+    )

@@ -32,10 +32,7 @@ def assemble_body(passages: Sequence[Passage]) -> RecipeBody:
     )
     for passage in passages:
         assembler.add_passage(passage)
-    body = assembler.body
-    if len(body.step_texts) == 1:
-        body.step_texts = split_paragraph(body.step_texts[0])
-    return body
+    return assembler.body
 
 
 def format_section(heading: str) -> str | None:
@@ -52,6 +49,8 @@ class _Assembler:
         self._heading: LineKind | None = None
         self._section: str | None = None
         self._follows_step = False
+        # True after a step such as "Sift together:", which the ingredients below it complete.
+        self._is_step_open = False
         self._listed_stems: set[str] = set()
 
     def add_passage(self, passage: Passage) -> None:
@@ -118,12 +117,16 @@ class _Assembler:
             ingredient.needs_review = True
         self.body.ingredients.append(ingredient)
         self._listed_stems.update(split_stems(ingredient.name))
+        if self._is_step_open:
+            separator = " " if self.body.step_texts[-1].endswith(":") else ", "
+            self.body.step_texts[-1] += separator + ingredient.name
 
     def _add_step(self, passage: Passage, start_index: int) -> None:
         text = passage.text[start_index:]
         is_long_paragraph = not passage.has_marker and len(text) > MAX_UNSPLIT_PARAGRAPH_LENGTH
         self.body.step_texts += split_paragraph(text) if is_long_paragraph else [text]
-        self._follows_step = not text.endswith(":")
+        self._is_step_open = text.endswith(":")
+        self._follows_step = not self._is_step_open
         if self._has_ingredients_heading:
             return
         for mention_start, mention_end in find_mentions(text):

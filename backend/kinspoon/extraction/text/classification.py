@@ -50,7 +50,8 @@ _HEADING_CLASSES = {
 PART_HEADING_KINDS = frozenset(_HEADING_CLASSES)
 _PART_HEADINGS = {
     kind: re.compile(
-        rf"(?:the |recipe )?{build_word_pattern(name)}(?: ?\([^()]*\))?(?:[ .:…–—-]*|(?::| [-–—]) ?(?P<content>.+))",
+        rf"(?:the |recipe )?{build_word_pattern(name)}(?: ?\([^()]*\))?"
+        r"(?:[ .:…–—-]*|(?::| [-–—]|(?<=tip) \d) ?(?P<content>.+))",
         re.IGNORECASE,
     )
     for kind, name in _HEADING_CLASSES.items()
@@ -61,7 +62,7 @@ _SECTION_NAME = re.compile(
     rf"(?:for|to make) (?:the )?[^\d.]+|to (?:serve|finish|garnish|decorate)|(?:the )?{build_word_pattern('components')}[ .-]*",
     re.IGNORECASE,
 )
-_BARE_STEP_NUMBER = re.compile(r"\d{1,2}(?: [-–—])? (?=[A-Z])")
+_BARE_STEP_NUMBER = re.compile(r"\d{1,2}(?: [-–—])? (?=[A-Z]\S* [a-z\d])")
 _NON_FOOD_REMAINDER = re.compile(rf"(?:more )?{TIME_UNIT}|(?:days?|times|deg|f)\b", re.IGNORECASE)
 _OVEN_SETTING = re.compile(r"(?:oven[ :-]*)?\d{3} ?(?:°|deg|f\b|$)|(?:slow|moderate|hot|quick) oven", re.IGNORECASE)
 _UNMEASURED_INGREDIENT_END = re.compile(r"\b(?:to taste|as needed|optional|for \w+)\W*$", re.IGNORECASE)

@@ -4,6 +4,8 @@ import re
 
 from kinspoon.extraction.foods import contains_food, ends_with_food, ends_with_word_class, starts_with_food
 from kinspoon.extraction.ingredients.amounts import split_amount
+from kinspoon.extraction.ingredients.names import PREPARATION
+from kinspoon.extraction.ingredients.parser import PART_OF_FOOD
 from kinspoon.extraction.ingredients.quantities import QUANTITY
 from kinspoon.extraction.ingredients.units import UNIT_GROUPS
 from kinspoon.extraction.text.durations import TIME_UNIT
@@ -18,16 +20,18 @@ MAX_UNKNOWN_NAME_WORD_COUNT = 3
 
 _WORD_START = re.compile(r"(?<![^\s(:])[^\s(]")
 _NAME_WORD = re.compile(r" ?[^\W\d][\w'-]*")
+_STOP_WORD = build_word_pattern("connectives", "name_terminators", "instruction_verbs", "instruction_openers")
 _NAME_TERMINATOR = re.compile(
-    rf" ?(?:{build_word_pattern('connectives', 'name_terminators', 'instruction_verbs', 'instruction_openers')}(?!-| purpose)"
+    rf" ?(?:{_STOP_WORD}(?!-| purpose)"
     rf"|{QUANTITY}|{TIME_UNIT}|salt and pepper)",
     re.IGNORECASE,
 )
 _VAGUE_AMOUNT = re.compile(r"(?:a (?:little )?(?:bit|touch) of|a little|a few|some) ", re.IGNORECASE)
+_PART_OF_FOOD = re.compile(rf"{PART_OF_FOOD}|(?:the )?(?:yolk|white)s? of ", re.IGNORECASE)
 _SEASONING = re.compile(r"salt (?:and|&) (?:black )?pepper(?: to taste)?|(?:salt|pepper|sugar) to taste", re.IGNORECASE)
-_PREPARATION = rf"(?:{build_word_pattern('preparation_adverbs')} )?{build_word_pattern('preparations')}"
 _TRAILING_NOTE = re.compile(
-    rf",? (?:(?!cut){_PREPARATION}(?: and {_PREPARATION})?(?: fine)?(?=[,.;]|$| and | in | then | an? | {QUANTITY})|to taste|to serve|for garnish)| \([^()]*\)",
+    rf",? (?!cut){PREPARATION}(?: and {PREPARATION})?(?: fine)?(?=[,.;]|$| (?:and|in|then|an?) | {QUANTITY})"
+    r"|,? (?:to taste|to serve|for garnish)| \([^()]*\)",
     re.IGNORECASE,
 )
 # An amount after one of these words is a portion of an earlier ingredient or a result, not a new ingredient.
@@ -37,7 +41,7 @@ _BACK_REFERENCE = re.compile(
 _LIST_SEPARATOR = re.compile(r"\([^()]*\)|(?P<separator>[,;] (?:and |& )?| and | & | )", re.IGNORECASE)
 _CONNECTIVE = re.compile(build_word_pattern("connectives"), re.IGNORECASE)
 _NOTE_START = re.compile(
-    rf"(?:{_PREPARATION}|about|approx\w*|roughly|or|plus|such|like|preferably|from|with|for|to|in|if)\b", re.IGNORECASE
+    rf"(?:{PREPARATION}|about|approx\w*|roughly|or|plus|such|like|preferably|from|with|for|to|in|if)\b", re.IGNORECASE
 )
 
 
@@ -70,6 +74,8 @@ def _measure_mention(text: str) -> int:
     """Return the length of the ingredient that starts text, or 0."""
     if seasoning := _SEASONING.match(text):
         return seasoning.end()
+    if (part := _PART_OF_FOOD.match(text)) and (length := _measure_mention(text[part.end() :])):
+        return part.end() + length
     amount, remainder = split_amount(text)
     if amount.quantity is None:
         if not (vague_amount := _VAGUE_AMOUNT.match(text)):

@@ -4,7 +4,8 @@ import re
 from dataclasses import dataclass
 
 from kinspoon.extraction.draft import Draft
-from kinspoon.extraction.ingredients.quantities import QUANTITY, RANGE_SEPARATOR, parse_quantity
+from kinspoon.extraction.foods import ends_with_dish, ends_with_food
+from kinspoon.extraction.ingredients.quantities import QUANTITY, QUANTITY_RANGE, RANGE_SEPARATOR, parse_quantity
 from kinspoon.extraction.ingredients.units import MEASURE_UNIT
 from kinspoon.extraction.text.durations import DURATION, convert_to_seconds
 from kinspoon.extraction.vocabulary import WORD_CLASSES
@@ -13,40 +14,54 @@ from kinspoon.limits import MAX_SERVINGS, MAX_TITLE_LENGTH
 DEFAULT_TITLE = "Untitled recipe"
 DEFAULT_SERVINGS = 4
 
+_FIELD_SEPARATORS = " |•·,;_–—-"
 _LABEL_SEPARATOR = r"[ :._–—=-]*+"
-_FIELD_START = r"(?:^|(?<=[.!|•·,;] )|(?<=[-–—] )|\()"
-_YIELD = rf"(?:about |approx\.? |approximately |around |up to )?{QUANTITY}(?:{RANGE_SEPARATOR}{QUANTITY})?"
+_FIELD_START = r"(?:^|(?<=[.!|•·,;–—-] )|\()"
+
+_YIELD = rf"(?:about |approx\.? |approximately |around |up to )?{QUANTITY_RANGE}"
+_YIELD_LABEL = (
+    rf"(?:{_FIELD_START}(?:this recipe |this |it |recipe |number of |no\. of )?"
+    r"(?:makes|yields?|serves|feeds|will serve|servings|portions)|\bserves|\b(?:servings|yield)(?=:))"
+)
+_YIELD_DESCRIPTION = r"(?: (?!prep|cook(?:ing)?\b|total|bake\b|from\b)[\w\"-]+){0,4}(?: \([^()]*\))?[.)]*"
 _SERVINGS_FIELD = re.compile(
-    rf"(?:{_FIELD_START}(?:(?:this recipe|this|it|recipe) )?(?:makes|yields?|serves|feeds|will serve)|\(?\b(?:serves|(?:(?:number|no\.) of )?servings|portions))"
-    rf"{_LABEL_SEPARATOR}{_YIELD}(?: (?!prep|cook(?:ing)?\b|total|bake\b)[\w\"-]+){{0,4}}(?: \([^()]*\))?[.)]*"
+    rf"{_YIELD_LABEL}{_LABEL_SEPARATOR}{_YIELD}{_YIELD_DESCRIPTION}"
     rf"|{_FIELD_START}(?:for )?{_YIELD} (?:servings?|people|persons|portions)(?:[.)]+|$|(?= [|•·]))",
     re.IGNORECASE,
 )
 _YIELD_QUANTITY = re.compile(
-    rf"(?<!\w)(?P<quantity>{QUANTITY})(?:{RANGE_SEPARATOR}{QUANTITY})?(?P<measure>[ -]?(?:{MEASURE_UNIT}|inch|\"|x ?\d))?",
+    rf"(?<!\w)(?P<quantity>{QUANTITY})(?:{RANGE_SEPARATOR}{QUANTITY})?"
+    rf"(?P<measure>[ -]?(?:{MEASURE_UNIT}|inch|\"|x ?\d))?",
     re.IGNORECASE,
 )
 _PEOPLE_COUNT = re.compile(rf"serves:? {_YIELD}|(?<!\w){_YIELD} (?:servings|people)", re.IGNORECASE)
+
+# "Bake: 20 min" is a step, whereas "Bake time 20 min" and "Cook: 20 min" are fields.
+_TIME_LABEL = (
+    r"(?P<label>prep(?:aration)?|active|cook(?:ing)?|bak(?:e|ing)|total|chill(?:ing)?|rest(?:ing)?)"
+    r"(?: time|(?<=prep)|(?<=total)|(?<!bake)(?=:))"
+)
 _TIME_FIELD = re.compile(
-    r"\b(?:(?P<label>prep(?:aration)?|active|cook(?:ing)?|bak(?:e|ing)|total|chill(?:ing)?|rest(?:ing)?)(?: time|(?<=prep)|(?<=total)|(?<!bake)(?=:))|^ready in)"
-    rf"{_LABEL_SEPARATOR}(?:about |approx\.? |less than |over )?{DURATION}\.?",
+    rf"\b(?:{_TIME_LABEL}|^ready in){_LABEL_SEPARATOR}(?:about |approx\.? |less than |over )?{DURATION}\.?",
     re.IGNORECASE,
 )
 _UNLABELLED_COOK_TIME = re.compile(r"\b(cook|bake):? (?=\d)", re.IGNORECASE)
-_AUTHOR_FIELD = re.compile(
-    rf"(?:(?:a )?recipe )?(?:from )?\b(?:the )?kitchen of\b{_LABEL_SEPARATOR}(?P<kitchen_owner>.{{0,60}})$"
-    rf"|^(?:(?:recipe |submitted |contributed |adapted )?(?:from|by)\b|author\b|source:){_LABEL_SEPARATOR}(?P<name>(?!the |an? |this |now |hand)(?:[^\s\d]+ ?){{0,4}}+)$",
-    re.IGNORECASE,
+
+_PERSON_NAME = r"(?!the |an? |this |now |hand|ingredients)(?:[^\s\d]+ ?){0,5}+"
+_AUTHOR_LABEL = (
+    r"(?:(?:a )?recipe )?(?:from )?\b(?:the )?kitchen of\b"
+    r"|^(?:(?:recipe |submitted |contributed |adapted )?(?:from|by)\b|author\b|source:)"
 )
-_TITLE_FIELD = re.compile(
-    rf"(?:(?:(?:a|my|favou?rite|family) )*recipe(?: for\b| name\b|(?=[:_])|$)|here'?s what'?s cook(?:in'?g?)|name of (?:dish|recipe)|title:){_LABEL_SEPARATOR}(?P<title>.*)",
-    re.IGNORECASE,
+_AUTHOR_FIELD = re.compile(rf"(?:{_AUTHOR_LABEL}){_LABEL_SEPARATOR}(?P<name>{_PERSON_NAME})$", re.IGNORECASE)
+
+_TITLE_LABEL = (
+    r"(?:(?:a|my|favou?rite|family) )*recipe(?: for\b| name\b|(?=[:_])|$)"
+    r"|here'?s what'?s cookin['g]?|name of (?:dish|recipe)|title:"
 )
-_EMPTY_FIELD = re.compile(
-    r"(?:(?:serves|servings|yield|makes|(?:prep|cook|cooking|preparation|total) time|oven temp(?:erature)?|date)\b[ :._]*+)++$",
-    re.IGNORECASE,
-)
-_FIELD_SEPARATORS = " |•·,;_–—-"
+_TITLE_FIELD = re.compile(rf"(?:{_TITLE_LABEL}){_LABEL_SEPARATOR}(?P<title>.*)", re.IGNORECASE)
+
+_PREPRINTED_LABEL = r"serves|servings|yield|makes|(?:prep|preparation|cook|cooking|total) time|oven temp\w*"
+_EMPTY_FIELD = re.compile(rf"\b(?:(?:{_PREPRINTED_LABEL})[ :._]*){{1,4}}$", re.IGNORECASE)
 
 
 @dataclass
@@ -57,9 +72,16 @@ class RecipeMetadata:
     cook_min: int | None = None
     total_min: int | None = None
     author: str | None = None
+    follows_author_label: bool = False
+    """True when the previous line was "From the kitchen of" with no name."""
 
     def consume_fields(self, text: str) -> str:
         """Store the labelled facts in one line of text and return the rest of the line."""
+        if text and self.follows_author_label:
+            self.follows_author_label = False
+            if _is_person_name(text) and not _EMPTY_FIELD.search(text) and not _TITLE_FIELD.match(text):
+                self.author = text
+                return ""
         remainder = _SERVINGS_FIELD.sub(self._store_yield, text)
         if _TIME_FIELD.search(remainder):
             # Alone, "Cook 20 min" is a step. Beside another time, it is a field.
@@ -101,17 +123,25 @@ class RecipeMetadata:
         return ""
 
     def _store_author(self, match: re.Match[str]) -> str:
-        self.author = self.author or match["kitchen_owner"] or match["name"] or None
+        if "kitchen" not in match[0].lower() and not _is_person_name(match["name"]):
+            return match[0]
+        self.author = self.author or match["name"] or None
+        self.follows_author_label = self.author is None
         return ""
 
 
+def _is_person_name(text: str) -> bool:
+    return bool(re.fullmatch(_PERSON_NAME, text, re.IGNORECASE)) and not (ends_with_dish(text) or ends_with_food(text))
+
+
 def parse_servings(yield_text: str) -> tuple[int, bool]:
-    """Return the servings in yield_text and whether they need review: absent, out of range, or a volume or size."""
+    """Return the servings in yield_text and whether they need review: absent, out of range, a volume or "1 cake"."""
     people_count = _PEOPLE_COUNT.search(yield_text)
     match = _YIELD_QUANTITY.search(people_count[0] if people_count else yield_text)
     if not match or match["measure"] or (servings := round(parse_quantity(match["quantity"]))) < 1:
         return DEFAULT_SERVINGS, True
-    return min(servings, MAX_SERVINGS), servings > MAX_SERVINGS
+    is_one_item = servings == 1 and not re.search("serv|person|portion", yield_text, re.IGNORECASE)
+    return min(servings, MAX_SERVINGS), servings > MAX_SERVINGS or is_one_item
 
 
 def format_title(text: str) -> str:

@@ -13,7 +13,7 @@ from kinspoon.extraction.text.cards import expand_ditto_marks
 from kinspoon.extraction.text.classification import classify_line, remove_inline_emphasis
 from kinspoon.extraction.text.metadata import RecipeMetadata
 from kinspoon.extraction.text.passages import join_wrapped_lines
-from kinspoon.extraction.text.steps import build_step
+from kinspoon.extraction.text.steps import build_steps
 from kinspoon.extraction.text.titles import split_title
 
 NO_RECIPE_MESSAGE = "No recipe found in this text"
@@ -42,6 +42,6 @@ def parse_recipe_lines(lines: Sequence[SourceLine], known_metadata: RecipeMetada
     body = assemble_body(join_wrapped_lines(classified_lines))
     draft = metadata.build_draft()
     draft.ingredients = body.ingredients
-    draft.steps = [build_step(text) for text in body.step_texts]
+    draft.steps = build_steps(body.step_texts)
     draft.notes = "\n".join(body.notes) or None
     return draft

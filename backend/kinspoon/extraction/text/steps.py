@@ -16,10 +16,12 @@ _INSTRUCTION_START = re.compile(
     rf"{build_word_pattern('instruction_verbs', 'instruction_openers')}(?!-)", re.IGNORECASE
 )
 _AMBIGUOUS_VERB_USE = re.compile(
-    rf"{build_word_pattern('ambiguous_verbs')}(?::| (?:the|an?|all|both|it|them|together|well|in|on|with|until|lightly|your|two)\b)"
+    rf"{build_word_pattern('ambiguous_verbs')}"
+    r"(?::| (?:the|an?|all|both|it|them|together|well|in|on|with|until|lightly|your|for \d+)\b)"
     r"|(?:cream|brown|crumble) (?!of |or |for |to |and |\()",
     re.IGNORECASE,
 )
+_SUBHEADING = re.compile(r"[A-Z][a-z]+(?: (?:the|and|[A-Z][a-z]+)){0,3}")
 _SENTENCE_END = re.compile(r"[.!?][)\"]? ")
 _ABBREVIATION = re.compile(
     rf"(?<![a-z])(?:{MEASURE_UNIT}|{CONTAINER_UNIT}|approx|deg|doz|e\.g|fl|hrs?|in|lge?|med|mins?|mod|mrs?|no|sm|sq|st|temp|[a-z])$",
@@ -67,5 +69,10 @@ def split_paragraph(text: str) -> list[str]:
     return step_texts
 
 
-def build_step(text: str) -> DraftStep:
-    return DraftStep(text=convert_to_sentence_case(text), timer_seconds=find_timer_seconds(text))
+def build_steps(texts: list[str]) -> list[DraftStep]:
+    """Return a step for each text that is not a subheading. A single paragraph is split into steps."""
+    if 2 * sum(text.endswith(".") for text in texts) >= len(texts):
+        texts = [text for text in texts[:-1] if not _SUBHEADING.fullmatch(text)] + texts[-1:]
+    if len(texts) == 1:
+        texts = split_paragraph(texts[0])
+    return [DraftStep(text=convert_to_sentence_case(text), timer_seconds=find_timer_seconds(text)) for text in texts]

@@ -2,7 +2,7 @@
 
 import re
 
-from kinspoon.extraction.foods import ends_with_word_class
+from kinspoon.extraction.foods import ends_with_dish, ends_with_food, ends_with_word_class
 from kinspoon.extraction.ingredients.amounts import split_amount
 from kinspoon.extraction.text.classification import PART_HEADING_KINDS, ClassifiedLine, LineKind
 
@@ -10,7 +10,7 @@ MAX_TITLE_WORD_COUNT = 12
 MAX_AMBIGUOUS_TITLE_WORD_COUNT = 6
 
 _LEGIBLE_WORD = re.compile(r"[^\W\d_]{3}")
-_STEP_WORDING = re.compile(r"\d{3}|:$|\b(?:the|together|well|until|oven|into)\b", re.IGNORECASE)
+_STEP_WORDING = re.compile(r" \d|:$|\b(?:the|together|well|until|oven|into)\b", re.IGNORECASE)
 _WRAPPED_TITLE_JOINT = re.compile(r"(?:\b(?:with|and|in)|&)\n|\n(?:with|and|&) ", re.IGNORECASE)
 
 
@@ -38,7 +38,13 @@ def _is_title(line: ClassifiedLine) -> bool:
         return False
     if line.kind is LineKind.INSTRUCTION:
         # "Roast Chicken", "Drop Cookies", "5 Minute Fudge"
-        return not _STEP_WORDING.search(text) and not re.search(r" \d", text)
+        return not _STEP_WORDING.search(text) and (ends_with_dish(text) or ends_with_food(text))
     # "Three Bean Salad", "7 Layer Dip"
     amount, remainder = split_amount(text)
-    return not amount.unit and len(remainder.split()) > 1 and ends_with_word_class(remainder, "components")
+    return (
+        not amount.unit
+        and len(remainder.split()) > 1
+        and ends_with_dish(remainder)
+        and (text.istitle() or text.isupper())
+        and not ends_with_word_class(remainder, "countable_nouns")
+    )
