@@ -12,6 +12,8 @@ Value = TypeVar("Value")
 
 SYMBOL_REPLACEMENTS = str.maketrans({"&": " and ", "×": " x ", "'": "", "’": "", "ø": "o", "æ": "ae", "ı": "i"})
 TOKEN_PATTERN = re.compile(r"[^\W\d_]+|\d+")
+# Unifies "9-inch by 13" and "9x13".
+PAN_SIZE_SEPARATOR_PATTERN = re.compile(r"(?<=\d) (?:inch |in |cm )?(?:x|by) (?=\d)")
 # Each substitution maps a singular and its plural to one stem, which need not be a word: cookie, cookies -> cooky.
 STEM_SUBSTITUTIONS = (
     (re.compile(r"(?<=[a-z]{2})(?<!\bfr)ies?\b"), "y"),  # "fries" must stay distinct from "fry".
@@ -27,6 +29,7 @@ def normalize_text(text: str) -> str:
     decomposed = unicodedata.normalize("NFKD", text.casefold().translate(SYMBOL_REPLACEMENTS))
     unaccented = "".join(character for character in decomposed if not unicodedata.combining(character))
     normalized = " ".join(TOKEN_PATTERN.findall(unaccented))
+    normalized = PAN_SIZE_SEPARATOR_PATTERN.sub(" x ", normalized)
     for pattern, replacement in STEM_SUBSTITUTIONS:
         normalized = pattern.sub(replacement, normalized)
     return normalized

@@ -6,9 +6,9 @@ from kinspoon.covers.classification.vocabulary import Family, load_vocabulary
 from kinspoon.covers.phrases import PhraseMatch, normalize_text
 
 SUBTITLE_SEPARATOR_PATTERN = re.compile(r"[()\[\]{}:|–—!?]|\s-\s")
-ENGLISH_PREPOSITIONS = frozenset({"with", "w", "in", "on", "over", "for", "from", "by", "using", "without", "to"})
-FOREIGN_PREPOSITIONS = frozenset({"con", "mit", "de", "di", "del", "al", "alla", "au", "aux", "en", "la"})
-PREPOSITIONS = ENGLISH_PREPOSITIONS | FOREIGN_PREPOSITIONS
+ACCOMPANIMENT_PREPOSITIONS = frozenset({"with", "w", "in", "over", "without", "con", "mit"})
+FOREIGN_PREPOSITIONS = frozenset({"de", "di", "del", "al", "alla", "au", "aux", "en", "la"})
+PREPOSITIONS = ACCOMPANIMENT_PREPOSITIONS | FOREIGN_PREPOSITIONS | {"on", "for", "from", "by", "using", "to"}
 
 
 def rank_phrase_matches(matches: list[PhraseMatch[Family]], words: list[str]) -> list[Family]:
@@ -21,26 +21,25 @@ def rank_phrase_matches(matches: list[PhraseMatch[Family]], words: list[str]) ->
     return [match.value for match in sorted(matches, key=lambda match: (is_trailing_side(match), -match.word_index))]
 
 
-def split_segment_heads(segment: str) -> tuple[list[Family], list[Family]]:
-    """Return the ranked names before the first preposition that follows a name, and the names after it."""
+def rank_segment_names(segment: str) -> list[Family]:
+    """Rank the names that precede any accompaniment, up to the first preposition that follows a name."""
     words = segment.split()
-    matches = [match for match in load_vocabulary().name_index.find_matches(segment) if match.value.rules]
-    for match_index in range(1, len(matches)):
-        previous = matches[match_index - 1]
-        gap = words[previous.word_index + len(previous.phrase.split()) : matches[match_index].word_index]
-        if PREPOSITIONS.intersection(gap):
-            return rank_phrase_matches(matches[:match_index], words), rank_phrase_matches(matches[match_index:], words)
-    return rank_phrase_matches(matches, words), []
+    matches: list[PhraseMatch[Family]] = []
+    end_index = 0
+    for match in load_vocabulary().name_index.find_matches(segment):
+        separators = PREPOSITIONS if matches else ACCOMPANIMENT_PREPOSITIONS
+        if separators.intersection(words[end_index : match.word_index]):
+            break
+        end_index = match.word_index + len(match.phrase.split())
+        if match.value.rules:
+            matches.append(match)
+    return rank_phrase_matches(matches, words)
 
 
 def rank_head_nouns(title: str) -> list[Family]:
-    """Return the families named in title, most likely head noun first. Sides after a preposition are omitted."""
-    heads: list[Family] = []
-    modifiers: list[Family] = []
-    for segment in SUBTITLE_SEPARATOR_PATTERN.split(title):
-        leading, trailing = split_segment_heads(normalize_text(segment))
-        heads += leading[:1]
-        modifiers += leading[1:] + [family for family in trailing if not family.is_side]
+    """Return the families named in title and its subtitles, most likely head noun first."""
+    segments = [rank_segment_names(normalize_text(segment)) for segment in SUBTITLE_SEPARATOR_PATTERN.split(title)]
+    heads = [families[0] for families in segments if families]
     if heads and heads[0].is_ingredient:
         heads.sort(key=lambda family: family.is_ingredient or family.is_side)
-    return heads + modifiers
+    return heads + [family for families in segments for family in families[1:]]

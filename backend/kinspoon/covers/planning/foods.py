@@ -17,6 +17,7 @@ from kinspoon.covers.recipe_text import DataModel, RecipeText, load_data_file
 STRUCTURAL_TAG = "structural"
 MELTABLE_TAG = "meltable"
 CITRUS_TAG = "citrus"
+BLENDABLE_TAGS = frozenset({"vegetable", "leaf", "nut", "dried_fruit"})
 # What follows describes only a small extra amount: "plus more for serving".
 EXTRA_AMOUNT_PATTERN = re.compile(r" (?:plus|more|extra for|extra to|reserve) ")
 SENTENCE_END_PATTERN = re.compile(r"[.;!]\s")
@@ -33,6 +34,7 @@ class PreparationPhrases(DataModel):
     garnish: Phrases
     serving: Phrases
     melting: Phrases
+    blending: Phrases
     juicing: Phrases
     topping_section: Phrases
     cuts: dict[Cut, Phrases]
@@ -89,20 +91,20 @@ def find_stated_cut(match: FoodMatch, line: str, sentences: list[str]) -> Cut | 
     return next(filter(None, cuts), None)
 
 
-def is_melted(match: FoodMatch, line: str, sentences: list[str]) -> bool:
-    mentions = [
-        sentence for sentence in sentences if contains_phrase(sentence, [match.phrase, match.phrase.split()[-1]])
-    ]
-    return any(contains_phrase(text, load_preparation_phrases().melting) for text in (line, *mentions))
+def is_mentioned_with(match: FoodMatch, phrases: Phrases, sentences: list[str]) -> bool:
+    noun = match.phrase.split()[-1]
+    return any(contains_phrase(sentence, [noun]) and contains_phrase(sentence, phrases) for sentence in sentences)
 
 
 def detect_cut(match: FoodMatch, line: str, sentences: list[str]) -> Cut | None:
     entry, phrases = match.entry, load_preparation_phrases()
-    if MELTABLE_TAG in entry.tags and is_melted(match, line, sentences):
+    if MELTABLE_TAG in entry.tags and is_mentioned_with(match, phrases.melting, [line, *sentences]):
         return Cut.PUREED
     if CITRUS_TAG in entry.tags and contains_phrase(line, phrases.juicing):
         return Cut.PUREED
     cut = find_stated_cut(match, line, sentences)
+    if cut is None and entry.tags & BLENDABLE_TAGS and is_mentioned_with(match, phrases.blending, sentences):
+        return Cut.PUREED
     is_ground_meat = Cut.BALLS in entry.cuts and (cut is Cut.GROUND or entry.shape is PieceShape.CRUMBLE)
     if is_ground_meat and any(contains_phrase(sentence, phrases.cuts[Cut.BALLS]) for sentence in sentences):
         return Cut.BALLS

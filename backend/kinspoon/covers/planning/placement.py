@@ -52,7 +52,7 @@ def select_placements(food: Food, profile: FormProfile, is_sweet: bool) -> set[P
         return {Placement.GARNISH}
     if (food.is_garnish or food.is_for_serving) and not tags & NON_GARNISH_TAGS:
         return {Placement.GARNISH}
-    if food.is_for_serving and tags & ACCOMPANIMENT_TAGS:
+    if (food.is_for_serving and tags & ACCOMPANIMENT_TAGS) or (tags & profile.dissolving_tags and not food.is_in_title):
         return set()
     placements = {Placement.GARNISH} if is_form_garnish(food, profile) else set()
     if tags & profile.piece_tags or (not is_sweet and tags & profile.savory_piece_tags):

@@ -41,6 +41,8 @@ class FormProfile(DataModel):
     # Like garnish_tags, but only for foods that the title names.
     title_garnish_tags: frozenset[str] = frozenset()
     side_tags: frozenset[str] = frozenset()
+    # Foods with these tags cook down and are not pieces, unless the title names them.
+    dissolving_tags: frozenset[str] = frozenset()
     # Replaces the shapes of pieces, for a form that implies a cut: a slaw shreds everything.
     shapes: dict[PieceShape, PieceShape] = Field(default_factory=dict)
     # Overrides by variant id. colors is merged; other keys are replaced.
@@ -73,7 +75,7 @@ def load_form_profiles() -> dict[str, FormProfile]:
             validate_variant(dish_form, variant)
             validate_references("color sources", {*profile.colors.values()}, set(load_color_sources()))
             validate_tags({*profile.piece_tags, *profile.savory_piece_tags, *profile.side_tags})
-            validate_tags({*profile.garnish_tags, *profile.title_garnish_tags})
+            validate_tags({*profile.garnish_tags, *profile.title_garnish_tags, *profile.dissolving_tags})
     return profiles
 
 

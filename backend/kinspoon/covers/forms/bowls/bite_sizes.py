@@ -24,9 +24,9 @@ def cut_to_bite_size(pieces: Sequence[Piece]) -> list[Piece]:
     bites = []
     for piece in pieces:
         if piece.is_browned and piece.shape is PieceShape.STRIP:
-            bites.append(reshape_piece(piece, PieceShape.SLAB, 0.7))
+            bites.append(reshape_piece(piece, PieceShape.WEDGE, 1.05))
         elif piece.is_browned and piece.shape is PieceShape.SHRED:
-            bites += [reshape_piece(piece, PieceShape.SLAB, 0.52), reshape_piece(piece, PieceShape.STICK, 0.55)]
+            bites += [reshape_piece(piece, PieceShape.WEDGE, 0.75), reshape_piece(piece, PieceShape.CHUNK, 0.62)]
         else:
             bites.append(reshape_piece(piece, piece.shape, SIZE_FACTORS.get(piece.shape, 1)))
     return bites

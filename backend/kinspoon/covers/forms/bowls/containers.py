@@ -16,7 +16,7 @@ from kinspoon.covers.plan import CoverPlan, FrozenModel
 from kinspoon.covers.recipe_text import load_data_file
 
 SECTION_COUNT = 28
-MAX_PAIRED_RADIUS = 225
+MAX_PAIRED_RADIUS = 250
 GLASS_THICKNESS = 9
 
 

@@ -4,7 +4,7 @@ from math import pi
 
 import numpy as np
 
-from kinspoon.covers.color_ramps import ColorRamp, derive_color_ramp, format_color
+from kinspoon.covers.color_ramps import ColorRamp
 from kinspoon.covers.forms.bowls.containers import Container
 from kinspoon.covers.forms.bowls.glassware import draw_container_shadow, draw_reflections
 from kinspoon.covers.painting.canvas import Canvas
@@ -55,7 +55,7 @@ def draw_ceramic_cup(canvas: Canvas, container: Container, finish: Finish, is_fl
 def select_cup_finish(canvas: Canvas, cup: Container) -> Finish:
     """Return a finish that contrasts with whatever is already painted behind the rim of cup."""
     rim = cup.create_section(1)
-    backdrop = derive_color_ramp(format_color(canvas.pixels[int(rim.y), int(rim.x)] / 255))
+    backdrop = canvas.sample_color_ramp(rim.x, rim.y)
     return select_finish(canvas.rng, backdrop)
 
 

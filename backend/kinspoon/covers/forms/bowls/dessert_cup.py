@@ -21,9 +21,16 @@ from kinspoon.covers.forms.bowls.toppings import HERB_SHAPES, draw_topping_clust
 from kinspoon.covers.layout import Layout
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep
-from kinspoon.covers.painting.geometry import Frame, compute_hull, create_arc, create_dabs, jitter_outline
+from kinspoon.covers.painting.geometry import (
+    Frame,
+    compute_hull,
+    create_arc,
+    create_dabs,
+    create_stroke,
+    jitter_outline,
+)
 from kinspoon.covers.painting.layer import Layer, create_layer
-from kinspoon.covers.painting.materials import GOLDEN_BROWNING, IVORY
+from kinspoon.covers.painting.materials import BRASS, GOLDEN_BROWNING, IVORY
 from kinspoon.covers.painting.shading import draw_layer, draw_shape
 from kinspoon.covers.painting.toppings import draw_dusting, draw_rosette
 from kinspoon.covers.pieces.arrangement import draw_pieces_at
@@ -34,7 +41,10 @@ TRIFLE_LAYER_COUNT = 6
 
 def list_layouts(plan: CoverPlan) -> list[Layout]:
     if plan.variant == "burnt_sugar":
-        return [replace(layout, center_y=660) for layout in create_container_layouts(draw_brulee, "ramekin", 0.56)]
+        return [
+            replace(create_container_layouts(draw_brulee, "ramekin", y_scale)[0], center_y=640)
+            for y_scale in (0.52, 0.68)
+        ]
     if plan.variant == "mug_sponge":
         return create_container_layouts(draw_mug_sponge, "mug", y_scale=0.4)
     layouts = create_container_layouts(draw_glass_dessert, "verrine", y_scale=0.36)
@@ -59,6 +69,13 @@ def draw_pearls(layer: Layer, color_ramp: ColorRamp) -> None:
     draw_shape(layer.canvas, pearls, color_ramp.mix_with(IVORY, 0.45), bevel=7, tone=0.06, ink=0.25, gloss=0.8)
 
 
+def draw_spoon_handle(canvas: Canvas, surface: Frame) -> None:
+    handle = create_stroke(
+        [(0.5, 0), (0.72, -0.5), (0.98, -0.92)], half_width=0.05, profile=(1.5, 0.7, 0.7, 1, 1.6, 1.8, 0.7)
+    )
+    draw_shape(canvas, surface.reset_y_scale().map_points(handle), BRASS, bevel=8, ink=0.8)
+
+
 def draw_dessert_topping(canvas: Canvas, surface: Frame, top: Layer, plan: CoverPlan) -> None:
     if plan.colors.cream:
         top = draw_rosette(canvas, surface.create_child(v=-0.3, scale=0.56), plan.colors.cream)
@@ -79,6 +96,7 @@ def draw_glass_dessert(canvas: Canvas, glass: Container, plan: CoverPlan) -> Non
     if plan.variant == "pearls":
         draw_pearls(contents, body)
     draw_glass_front(canvas, glass)
+    draw_spoon_handle(canvas, surface)
     draw_dessert_topping(canvas, surface, top, plan)
 
 

@@ -1,19 +1,24 @@
 """A bowl of thick dip, salsa or frosting, on a plate of dippers if the recipe has them."""
 
-from dataclasses import replace
 from math import tau
 
-from kinspoon.covers.forms.bowls.layouts import create_bowl_layouts, create_low_bowl_layout, create_plate_layout
+from kinspoon.covers.forms.bowls.layouts import (
+    create_bowl_layouts,
+    create_low_bowl_layout,
+    create_mound_layouts,
+    create_plate_layout,
+)
 from kinspoon.covers.forms.bowls.liquids import create_liquid_frame, draw_pieces_in_gravy
-from kinspoon.covers.forms.bowls.mounds import GARNISH_SCALE, clip_behind_rim, create_top_frame
-from kinspoon.covers.forms.bowls.purees import draw_peaked_mound, draw_swirled_surface
+from kinspoon.covers.forms.bowls.mounds import GARNISH_SCALE, clip_behind_rim
+from kinspoon.covers.forms.bowls.purees import draw_swirled_surface
 from kinspoon.covers.forms.bowls.sides import draw_sides
 from kinspoon.covers.layout import Layout, Utensil, Vessel
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep
 from kinspoon.covers.painting.geometry import Frame, create_ring_points, create_stroke
 from kinspoon.covers.painting.layer import create_layer
-from kinspoon.covers.painting.materials import WOOD
+from kinspoon.covers.painting.materials import IVORY, WOOD
+from kinspoon.covers.painting.sampling import sort_back_to_front
 from kinspoon.covers.painting.shading import draw_layer
 from kinspoon.covers.painting.toppings import draw_dusting, draw_rosette
 from kinspoon.covers.piece_shapes import PieceShape
@@ -28,16 +33,17 @@ DIPPER_RING_RADIUS = 0.9
 MAX_DIPPER_RADIUS = 112
 # Radius of the bowl on a plate of dippers, in units of the plate's surface.
 INNER_BOWL_SCALE = 0.8
+ROSETTE_COUNT = 9
+ROSETTE_RADIUS = 92
 SALSA_CUT = {"shape": PieceShape.DICE, "scale": 1.1}
 
 
 def list_layouts(plan: CoverPlan) -> list[Layout]:
     if plan.variant == "frosting":
-        layout = create_low_bowl_layout(draw_frosting)
-        return [layout, replace(layout, y_scale=0.43)]
+        return create_mound_layouts(draw_frosting)
     if plan.sides:
         return [create_plate_layout(draw_dip_platter, utensil=None), create_low_bowl_layout(draw_dip_with_dippers)]
-    return [replace(layout, radius=410) for layout in create_bowl_layouts(draw_dip, Utensil.SPOON)]
+    return create_bowl_layouts(draw_dip, Utensil.SPOON)
 
 
 def draw_dip(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
@@ -72,13 +78,18 @@ def draw_dip_with_dippers(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None
 
 
 def draw_spatula(canvas: Canvas, frame: Frame) -> None:
-    handle = create_stroke([(0.3, -0.3), (0.92, -1.02)], half_width=0.055, profile=(2.8, 2.8, 1, 0.9, 1.1))
+    handle = create_stroke([(0.3, -0.2), (0.85, -0.95)], half_width=0.055, profile=(2.8, 2.8, 2.6, 1, 0.9, 1, 1.1))
     layer = create_layer(canvas, frame.reset_y_scale().map_points(handle), bevel=12, merge_radius=8)
     draw_layer(layer, WOOD, tone=0.08, angle=-0.85)
 
 
 def draw_frosting(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
-    frosting = plan.colors.base.replace_finish(gloss=0.45, bump_slope=0.02)
+    level, frosting = create_liquid_frame(frame), plan.colors.base
+    with clip_behind_rim(canvas, frame):
+        draw_swirled_surface(canvas, level, frosting)
     draw_spatula(canvas, frame)
-    draw_rosette(canvas, draw_peaked_mound(canvas, frame, frosting).create_child(scale=0.9), frosting)
-    draw_garnish(canvas, create_top_frame(frame), plan.garnish, GARNISH_SCALE)
+    # Whipped frosting is paler than the spread surface, which also sets the piping off from it.
+    piped = frosting.mix_with(IVORY, 0.16)
+    for x, y in sort_back_to_front(level.map_points(create_ring_points(ROSETTE_COUNT, radius=0.72, start=0.3))):
+        draw_rosette(canvas, Frame(x, y - 20, size=ROSETTE_RADIUS), piped)
+    draw_garnish(canvas, level.create_child(scale=0.7), plan.garnish, GARNISH_SCALE)

@@ -6,14 +6,15 @@ import numpy as np
 
 from kinspoon.covers.color_ramps import ColorRamp
 from kinspoon.covers.painting.canvas import Canvas
-from kinspoon.covers.painting.fields import apply_smoothstep
+from kinspoon.covers.painting.fields import apply_smoothstep, shift_field
 from kinspoon.covers.painting.geometry import Array, Frame, create_dabs
 from kinspoon.covers.painting.layer import Layer, create_layer
 from kinspoon.covers.painting.shading import draw_layer, draw_shape
-from kinspoon.covers.painting.shadows import cast_shadow
+from kinspoon.covers.painting.shadows import cast_shadow, draw_occlusion
 from kinspoon.covers.piece_shapes import PieceShape
 from kinspoon.covers.plan import Piece
 
+CLUMP_SIZE = 110
 GRAIN_PASS_TONES = (0.0, 0.08, 0.16, 0.24)
 
 
@@ -28,7 +29,7 @@ class GrainStyle:
 
 LONG_GRAIN = GrainStyle(radius=5.4, aspect=3.3, spacing=33)
 SHORT_GRAIN = GrainStyle(radius=7, aspect=2.1, spacing=36)
-ROUND_GRAIN = GrainStyle(radius=6, aspect=1.1, spacing=19)
+ROUND_GRAIN = GrainStyle(radius=7.5, aspect=1.1, spacing=24)
 
 
 def get_grain_style(piece: Piece) -> GrainStyle:
@@ -51,6 +52,7 @@ def draw_grain_bed(canvas: Canvas, region: Array, color_ramp: ColorRamp, style: 
     bed = draw_shape(canvas, region, color_ramp, depth=0.5, tone=-0.1, shadow=14, ink=0)
     (x, y), (width, height) = region.mean(axis=0), np.ptp(region, axis=0)
     light = Frame(x - width * 0.15, y - height * 0.12, width / 2, y_scale=height / width)
+    clumps = bed.sample_texture(CLUMP_SIZE)
     for pass_index, tone in enumerate(GRAIN_PASS_TONES):
         centers = sample_grain_centers(bed, style.spacing, min_distance=pass_index * 3)
         grains = create_dabs(canvas.rng, centers, style.radius, style.aspect, jitter=0.03, size_variation=0.08)
@@ -58,4 +60,5 @@ def draw_grain_bed(canvas: Canvas, region: Array, color_ramp: ColorRamp, style: 
         layer.tone -= 0.26 * apply_smoothstep(layer.compute_polar_coordinates(light)[0], 0.5, 1.35)
         cast_shadow(layer, length=2, strength=0.3)
         draw_layer(layer, color_ramp, tone=tone, ink=0.3)
+    draw_occlusion(bed, apply_smoothstep(shift_field(clumps, 14, 18) - clumps, 0.2, 1.2) * 0.3)
     return bed

@@ -1,5 +1,7 @@
 """The vessel and viewpoint combinations that the forms of this package share."""
 
+from dataclasses import replace
+
 from kinspoon.covers.layout import DrawDish, Layout, Utensil, Vessel
 
 LOW_VIEW_Y_SCALE = 0.56
@@ -16,6 +18,12 @@ def create_low_bowl_layout(draw_dish: DrawDish) -> Layout:
 
 def create_bowl_layouts(draw_dish: DrawDish, utensil: Utensil | None) -> list[Layout]:
     return [create_overhead_bowl_layout(draw_dish, utensil), create_low_bowl_layout(draw_dish)]
+
+
+def create_mound_layouts(draw_dish: DrawDish) -> list[Layout]:
+    """Return two low views, for food that is recognized by its profile."""
+    layout = create_low_bowl_layout(draw_dish)
+    return [layout, replace(layout, y_scale=0.43)]
 
 
 def create_plate_layout(draw_dish: DrawDish, utensil: Utensil | None) -> Layout:

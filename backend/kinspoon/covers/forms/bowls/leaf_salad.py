@@ -1,5 +1,7 @@
 """Loose leaves under scattered toppings and a drizzle of dressing."""
 
+from math import tau
+
 from kinspoon.covers.forms.bowls.bite_sizes import cut_to_bite_size
 from kinspoon.covers.forms.bowls.layouts import create_bowl_layouts, create_plate_layout
 from kinspoon.covers.forms.bowls.mounds import (
@@ -33,11 +35,13 @@ def draw_leaf_salad(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         if piece.shape in LEAF_SHAPES
     ]
     region = draw_mound(canvas, frame, leaves or [plan.create_body_piece(PieceShape.RUFFLED_LEAF)], scale=1)
+    top = create_top_frame(frame)
+    if plan.colors.sauce:
+        draw_drizzle(
+            canvas, top.create_child(scale=1.15, angle=canvas.rng.uniform(0, tau)), plan.colors.sauce, half_width=7
+        )
     toppings = cut_to_bite_size([piece for piece in plan.pieces if piece.shape not in LEAF_SHAPES])
     coverage, y_scale = min(0.62, 0.22 + 0.1 * len(toppings)), get_piece_y_scale(frame)
     with clip_behind_rim(canvas, frame):
         scatter_pieces(canvas, scale_outline(region, 0.84), toppings, coverage=coverage, scale=1.2, y_scale=y_scale)
-    top, dressing = create_top_frame(frame), plan.colors.sauce
-    if dressing:
-        draw_drizzle(canvas, top.create_child(angle=0.6), dressing, line_count=6, half_width=9)
     draw_garnish(canvas, top, plan.garnish, GARNISH_SCALE)

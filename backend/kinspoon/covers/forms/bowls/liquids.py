@@ -117,7 +117,8 @@ def draw_pieces_in_gravy(canvas: Canvas, frame: Frame, pieces: Sequence[Piece], 
         region = level.create_child(v=-0.12 * is_low_view(frame)).map_points(create_arc(0.78))
         y_scale = get_piece_y_scale(frame)
         scatter_pieces(canvas, region, pieces, coverage=0.6, scale=GRAVY_PIECE_SCALE, y_scale=y_scale, sauce=gravy)
-        glossy = [stain_piece(piece, gravy, weight=0.12) for piece in pieces]
+        # The main ingredients come to the top.
+        glossy = [stain_piece(piece, gravy, weight=0.12) for piece in pieces[:3]]
         scatter_pieces(
             canvas, scale_outline(region, 0.7), glossy, coverage=0.5, scale=GRAVY_PIECE_SCALE, y_scale=y_scale
         )

@@ -3,7 +3,7 @@
 from dataclasses import replace
 
 from kinspoon.covers.color_ramps import ColorRamp
-from kinspoon.covers.forms.bowls.bite_sizes import cut_to_bite_size
+from kinspoon.covers.forms.bowls.bite_sizes import cut_to_bite_size, stain_piece
 from kinspoon.covers.forms.bowls.layouts import create_bowl_layouts, create_plate_layout
 from kinspoon.covers.forms.bowls.liquids import draw_ladled_sauce
 from kinspoon.covers.forms.bowls.mounds import GARNISH_SCALE, clip_behind_rim, create_top_frame, is_low_view
@@ -12,6 +12,7 @@ from kinspoon.covers.forms.bowls.sides import draw_sides
 from kinspoon.covers.layout import Layout, Utensil
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.geometry import Frame, create_arc
+from kinspoon.covers.piece_shapes import PieceShape
 from kinspoon.covers.pieces.arrangement import draw_garnish, scatter_pieces
 from kinspoon.covers.plan import CoverPlan
 
@@ -38,10 +39,14 @@ def draw_long_pasta(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     with clip_behind_rim(canvas, frame):
         color = pasta.mix_with(tossed_sauce or pasta, 0.28)
         draw_noodle_nest(canvas, nest, color, STRAND_HALF_WIDTHS[plan.variant], tossed_sauce)
+    pieces = cut_to_bite_size(plan.pieces)
     if ladled_sauce:
+        pieces = [
+            stain_piece(piece, ladled_sauce, 0.3) if piece.shape is PieceShape.CRUMBLE else piece for piece in pieces
+        ]
         draw_ladled_sauce(canvas, create_top_frame(frame, 0.58), ladled_sauce)
     region = create_top_frame(frame, 0.44 if ladled_sauce else 0.74).map_points(create_arc())
     coverage = 0.8 if ladled_sauce else min(0.5, 0.2 + 0.08 * len(plan.pieces))
-    scatter_pieces(canvas, region, cut_to_bite_size(plan.pieces), coverage=coverage, scale=1.15)
+    scatter_pieces(canvas, region, pieces, coverage=coverage, scale=1.15)
     draw_garnish(canvas, create_top_frame(frame, 0.5), plan.garnish, GARNISH_SCALE)
     draw_sides(canvas, frame, plan.sides)

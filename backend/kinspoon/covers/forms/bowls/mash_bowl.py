@@ -1,24 +1,23 @@
 """A peaked mash with melting butter, or a level porridge with toppings."""
 
-from dataclasses import replace
-
 import numpy as np
 
 from kinspoon.covers.color_ramps import ColorRamp
-from kinspoon.covers.forms.bowls.layouts import create_bowl_layouts, create_low_bowl_layout
-from kinspoon.covers.forms.bowls.liquids import create_liquid_frame, draw_cream_swirl, draw_submerged_pieces
+from kinspoon.covers.forms.bowls.bite_sizes import stain_piece
+from kinspoon.covers.forms.bowls.layouts import create_bowl_layouts, create_mound_layouts
+from kinspoon.covers.forms.bowls.liquids import create_liquid_frame, draw_cream_swirl
 from kinspoon.covers.forms.bowls.mounds import GARNISH_SCALE, clip_behind_rim, create_top_frame
 from kinspoon.covers.forms.bowls.purees import draw_peaked_mound
 from kinspoon.covers.forms.bowls.toppings import draw_topping_groups
 from kinspoon.covers.layout import Layout, Utensil
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep
-from kinspoon.covers.painting.geometry import Frame, create_blob, create_stroke, create_superellipse
+from kinspoon.covers.painting.geometry import Frame, create_arc, create_blob, create_stroke, create_superellipse
 from kinspoon.covers.painting.layer import create_layer
 from kinspoon.covers.painting.shading import draw_edge_highlights, draw_layer, draw_shape
 from kinspoon.covers.painting.solids import draw_side_wall
 from kinspoon.covers.painting.toppings import draw_dusting
-from kinspoon.covers.pieces.arrangement import SPECK_SHAPES, draw_garnish
+from kinspoon.covers.pieces.arrangement import SPECK_SHAPES, draw_garnish, scatter_pieces
 from kinspoon.covers.plan import CoverPlan
 
 MAX_TOPPING_COUNT = 3
@@ -28,8 +27,7 @@ BUTTER_RUN = ((0.15, 0.1), (0.5, 0.55), (0.55, 1.0), (0.8, 1.35), (0.86, 1.7))
 def list_layouts(plan: CoverPlan) -> list[Layout]:
     if plan.variant == "level":
         return create_bowl_layouts(draw_porridge, Utensil.SPOON)
-    layout = create_low_bowl_layout(draw_mash)
-    return [layout, replace(layout, y_scale=0.43)]
+    return create_mound_layouts(draw_mash)
 
 
 def draw_melting_butter(canvas: Canvas, frame: Frame, butter: ColorRamp) -> None:
@@ -52,10 +50,11 @@ def draw_mash(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
 
 
 def draw_porridge_surface(canvas: Canvas, level: Frame, plan: CoverPlan) -> None:
-    layer = create_layer(canvas, level.map_points(create_blob(canvas.rng, 0.012, 24, 0.4)), bevel=40, depth=0.6)
-    layer.height += layer.sample_texture(70) * 4 + layer.sample_concentric_texture(level, 45, "smooth", 60) * 3
-    draw_layer(layer, plan.colors.base.replace_finish(gloss=0.5, bump_slope=0.2, bump_scale=15), shadow=5, ink=0.3)
-    draw_submerged_pieces(layer, level, plan.pieces, plan.colors.base, coverage=0.8, scale=1.2)
+    layer = create_layer(canvas, level.map_points(create_blob(canvas.rng, 0.012, 24, 0.4)), bevel=90, depth=0.6)
+    layer.height += layer.sample_texture(70) * 7 + layer.sample_concentric_texture(level, 45, "smooth", 60) * 3
+    draw_layer(layer, plan.colors.base.replace_finish(gloss=0.8, bump_slope=0.24, bump_scale=15), shadow=5, ink=0.3)
+    grains = [stain_piece(piece, plan.colors.base, weight=0.5) for piece in plan.pieces]
+    scatter_pieces(canvas, level.map_points(create_arc(0.9)), grains, coverage=0.3, scale=1.15)
     if plan.colors.dusting:
         phase = layer.compute_spiral_phase(level, turn_count=3)
         inside = apply_smoothstep(layer.compute_polar_coordinates(level)[0], 0.85, 0.6)

@@ -10,8 +10,16 @@ import numpy as np
 from kinspoon.covers.color_ramps import ColorRamp
 from kinspoon.covers.forms.bowls.layouts import LOW_VIEW_Y_SCALE
 from kinspoon.covers.painting.canvas import Canvas
-from kinspoon.covers.painting.geometry import Array, Frame, compute_hull, create_arc, create_blob
-from kinspoon.covers.pieces.arrangement import heap_pieces
+from kinspoon.covers.painting.geometry import (
+    UNIFORM_PROFILE,
+    Array,
+    Frame,
+    compute_hull,
+    create_arc,
+    create_blob,
+    create_ribbon,
+)
+from kinspoon.covers.pieces.arrangement import heap_pieces, scatter_pieces
 from kinspoon.covers.plan import Piece
 
 # Radius of a bowl's opening in units of its usable surface.
@@ -64,4 +72,11 @@ def draw_mound(
     region = create_mound_region(canvas, frame)
     with clip_behind_rim(canvas, frame):
         heap_pieces(canvas, region, pieces, scale=scale, y_scale=get_piece_y_scale(frame), sauce=sauce)
+        if is_low_view(frame):
+            # Extra pieces hide the smooth edge of the heap's bed where it rises above the rim.
+            crest = frame.reset_y_scale().map_points(
+                create_arc(0.96, pi + 0.4, tau - 0.4) * (1, frame.y_scale + MOUND_RISE)
+            )
+            band = create_ribbon(crest, half_width=16, profile=UNIFORM_PROFILE)
+            scatter_pieces(canvas, band, pieces[:3], coverage=1.8, scale=scale, sauce=sauce)
     return region

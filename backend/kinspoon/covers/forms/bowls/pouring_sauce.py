@@ -18,18 +18,19 @@ from kinspoon.covers.forms.bowls.liquids import create_liquid_frame, draw_liquid
 from kinspoon.covers.forms.bowls.mounds import clip_behind_rim
 from kinspoon.covers.layout import Layout
 from kinspoon.covers.painting.canvas import Canvas
-from kinspoon.covers.painting.geometry import Frame, create_arc, create_ribbon, create_stroke, interpolate_spline
+from kinspoon.covers.painting.geometry import Array, Frame, create_arc, create_ribbon, create_stroke, interpolate_spline
 from kinspoon.covers.painting.layer import create_layer
 from kinspoon.covers.painting.materials import BRASS, GLASS
 from kinspoon.covers.painting.shading import draw_layer, draw_shape
-from kinspoon.covers.painting.solids import create_drip
+from kinspoon.covers.painting.toppings import draw_sauce_pool
 from kinspoon.covers.piece_shapes import PieceShape
 from kinspoon.covers.pieces.inclusions import THIN_SHAPES, embed_pieces
 from kinspoon.covers.plan import CoverPlan, Piece
 
 # Fraction of a separated dressing's depth that is vinegar.
 VINEGAR_FRACTION = 0.45
-SPOUT_KNOTS = ((-0.75, -0.19), (-1.3, -0.12), (-1.08, 0.16), (-0.9, 0.5), (-0.72, 0.2))
+SPOUT_KNOTS = ((-0.86, -0.17), (-1.32, -0.12), (-1.1, 0.16), (-0.94, 0.5), (-0.9, 0.15))
+STREAM_PROFILE = (2.4, 1.5, 1, 0.8, 0.75, 0.8, 1.7)
 
 
 def list_layouts(plan: CoverPlan) -> list[Layout]:
@@ -59,15 +60,25 @@ def draw_sauce_in_glass(canvas: Canvas, container: Container, plan: CoverPlan) -
     draw_glass_front(canvas, container)
 
 
+def draw_spoonful(canvas: Canvas, spoon: Frame, sauce: ColorRamp, overflow: list[Array]) -> None:
+    """Draw a spoon whose bowl is the frame spoon, full of sauce that merges with the outlines overflow."""
+    handle = create_stroke([(0.8, 0), (1.6, -0.22), (3.2, -0.25)], half_width=0.11, profile=(1.2, 0.7, 0.9, 1.5, 1))
+    bowl = create_arc() * (1, 0.52)
+    draw_layer(create_layer(canvas, spoon.map_outlines([bowl, handle]), bevel=14, merge_radius=4), BRASS, ink=0.8)
+    spoonful = spoon.map_points(bowl * (0.88, 0.74) - (0.04, 0.06))
+    layer = create_layer(canvas, [spoonful, *overflow], bevel=16, depth=0.8, merge_radius=7)
+    draw_layer(layer, sauce, tone=0.08, ink=0.4, brush=0.015, gloss=1.1)
+
+
 def draw_jug(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
-    jug = place_container(frame.shift_origin(-30, 0), "jug", scale=1.1)
+    jug = place_container(frame.shift_origin(-10, -70), "jug", scale=1.08)
     rim = jug.create_section(1).reset_y_scale()
     draw_handle(canvas, jug, GLASS)
     draw_shape(canvas, rim.map_points(interpolate_spline(SPOUT_KNOTS, tension=0.3)), GLASS, bevel=10, tone=0.1)
     draw_sauce_in_glass(canvas, jug, plan)
-    trail = create_stroke(rim.map_points([(-0.8, 0.14), (-1.02, -0.02), (-1.24, -0.09)]), 17, profile=(1.6, 1, 0.7))
-    drip = create_drip(canvas.rng, rim.map_points((-1.25, -0.05)), length=80, half_width=11)
-    draw_shape(canvas, [trail, *drip], plan.colors.base, tone=0.08, ink=0.3, gloss=1.1)
+    spoon = Frame(frame.x - 90, frame.y + 70, size=105, angle=-0.02)
+    draw_sauce_pool(canvas, replace(spoon.create_child(-0.7, 0.25, scale=0.9), y_scale=0.3), plan.colors.base)
+    draw_spoonful(canvas, spoon, plan.colors.base, overflow=[])
 
 
 def draw_cruet(canvas: Canvas, cruet: Container, plan: CoverPlan) -> None:
@@ -77,15 +88,9 @@ def draw_cruet(canvas: Canvas, cruet: Container, plan: CoverPlan) -> None:
 
 def draw_dripping_spoon(canvas: Canvas, level: Frame, sauce: ColorRamp) -> None:
     spoon = Frame(level.x + 95, level.y - 350, size=135, angle=-0.22)
-    handle = create_stroke([(0.8, 0), (1.6, -0.22), (3.2, -0.25)], half_width=0.11, profile=(1.2, 0.7, 0.9, 1.5, 1))
-    bowl = create_arc() * (1, 0.52)
-    draw_layer(create_layer(canvas, spoon.map_outlines([bowl, handle]), bevel=14, merge_radius=4), BRASS, ink=0.8)
-    lip = spoon.map_points((-0.72, 0.1))
-    knots = [lip + (25, -10), lip + (-4, 50), (lip[0] - 2, level.y - 120), (lip[0], level.y)]
-    stream = create_stroke(knots, half_width=15, profile=(2.4, 1.5, 1, 0.8, 0.75, 0.8, 1.7))
-    spoonful = spoon.map_points(bowl * (0.88, 0.74) - (0.04, 0.06))
-    layer = create_layer(canvas, [spoonful, stream], bevel=16, depth=0.8, merge_radius=7)
-    draw_layer(layer, sauce, tone=0.08, ink=0.4, brush=0.015, gloss=1.1)
+    x, y = spoon.map_points((-0.72, 0.1))
+    knots = [(x + 25, y - 10), (x - 4, y + 50), (x - 2, level.y - 120), (x, level.y)]
+    draw_spoonful(canvas, spoon, sauce, [create_stroke(knots, half_width=15, profile=STREAM_PROFILE)])
 
 
 def draw_sauce_bowl(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:

@@ -68,8 +68,9 @@ def draw_swirled_surface(
     radius, angle = layer.compute_polar_coordinates(frame)
     phase = radius * 2.7 * tau - angle + 0.3 * layer.sample_texture(frame.size * 0.45)
     wave = np.cos(phase) * apply_smoothstep(radius, 0.98, 0.8) * apply_smoothstep(radius, 0.02, 0.2)
-    layer.height += wave * frame.size * 0.04 * frame.y_scale
+    layer.height += wave * frame.size * 0.05 * frame.y_scale
     layer.tone += wave * 0.05
+    layer.line_tone += 0.1 * apply_smoothstep(wave, 0.9, 0.96) - 0.1 * apply_smoothstep(wave, -0.9, -0.97)
     layer.line_tone += 0.025 * layer.sample_concentric_texture(frame, scale=12, name="brush")
     draw_layer(layer, color_ramp.replace_finish(gloss=0.35, bump_slope=0.1, bump_scale=10), shadow=6, ink=0.3)
     if pooled_liquid:

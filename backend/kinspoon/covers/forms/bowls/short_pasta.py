@@ -8,6 +8,7 @@ from kinspoon.covers.forms.bowls.mounds import (
     clip_behind_rim,
     create_mound_region,
     create_top_frame,
+    draw_mound,
     get_piece_y_scale,
 )
 from kinspoon.covers.forms.bowls.sides import find_piece
@@ -16,7 +17,7 @@ from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.geometry import Frame, scale_outline
 from kinspoon.covers.painting.toppings import draw_granules
 from kinspoon.covers.piece_shapes import PieceShape
-from kinspoon.covers.pieces.arrangement import draw_garnish, heap_pieces, scatter_pieces
+from kinspoon.covers.pieces.arrangement import draw_garnish, scatter_pieces
 from kinspoon.covers.plan import CoverPlan, Piece
 
 SHAPES_BY_VARIANT = {
@@ -57,7 +58,7 @@ def draw_short_pasta(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         if pasta.shape is PieceShape.GRAIN:
             draw_grain_bed(canvas, scale_outline(region, 1.08), pasta.color, ORZO)
         else:
-            heap_pieces(canvas, region, [pasta], scale=PASTA_SCALE, y_scale=y_scale, sauce=sauce)
+            draw_mound(canvas, frame, [pasta], PASTA_SCALE, sauce)
         coverage = min(0.42, 0.12 + 0.08 * len(mix_ins))
         scatter_pieces(canvas, scale_outline(region, 0.88), mix_ins, coverage=coverage, scale=1.1, y_scale=y_scale)
         if mix_ins and pasta.shape is not PieceShape.GRAIN:

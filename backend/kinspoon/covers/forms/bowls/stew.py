@@ -1,7 +1,7 @@
 """Chunks, beans or shredded meat heaped in a thick gravy."""
 
 from kinspoon.covers.color_ramps import ColorRamp
-from kinspoon.covers.forms.bowls.bite_sizes import cut_to_bite_size
+from kinspoon.covers.forms.bowls.bite_sizes import cut_to_bite_size, reshape_piece, stain_piece
 from kinspoon.covers.forms.bowls.layouts import create_bowl_layouts, create_pot_layout
 from kinspoon.covers.forms.bowls.liquids import (
     draw_pieces_in_gravy,
@@ -13,11 +13,13 @@ from kinspoon.covers.layout import Layout, Utensil
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.geometry import Frame, create_blob, create_ring_points
 from kinspoon.covers.painting.layer import create_layer
+from kinspoon.covers.painting.materials import GOLDEN_BROWNING
 from kinspoon.covers.painting.sampling import sort_back_to_front
 from kinspoon.covers.painting.shading import draw_layer
 from kinspoon.covers.painting.toppings import draw_coating
+from kinspoon.covers.piece_shapes import PieceShape
 from kinspoon.covers.pieces.arrangement import draw_garnish
-from kinspoon.covers.plan import CoverPlan
+from kinspoon.covers.plan import CoverPlan, Piece
 
 DUMPLING_COUNT = 6
 DUMPLING_RADIUS = 76
@@ -25,6 +27,14 @@ DUMPLING_RADIUS = 76
 
 def list_layouts(plan: CoverPlan) -> list[Layout]:
     return [create_pot_layout(draw_stew), *create_bowl_layouts(draw_stew, Utensil.SPOON)]
+
+
+def prepare_piece(piece: Piece, plan: CoverPlan) -> Piece:
+    if plan.variant == "shredded_meat" and piece.is_browned and piece.shape is PieceShape.CHUNK:
+        return reshape_piece(piece, PieceShape.SHRED, size_factor=1)
+    if plan.variant == "beans" and piece.shape is PieceShape.BEAN:
+        return stain_piece(piece, plan.colors.base.mix_with(GOLDEN_BROWNING, 0.4), weight=0.45)
+    return piece
 
 
 def draw_dumplings(canvas: Canvas, frame: Frame, dough: ColorRamp, gravy: ColorRamp) -> None:
@@ -38,7 +48,9 @@ def draw_dumplings(canvas: Canvas, frame: Frame, dough: ColorRamp, gravy: ColorR
 
 
 def draw_stew(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
-    draw_pieces_in_gravy(canvas, frame, cut_to_bite_size(plan.pieces), plan.colors.base)
+    draw_pieces_in_gravy(
+        canvas, frame, cut_to_bite_size([prepare_piece(piece, plan) for piece in plan.pieces]), plan.colors.base
+    )
     if plan.colors.crust:
         draw_dumplings(canvas, frame, plan.colors.crust, plan.colors.base)
     draw_sides(canvas, frame, plan.sides)

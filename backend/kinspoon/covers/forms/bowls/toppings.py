@@ -33,7 +33,8 @@ FANNED_SHAPES = frozenset(
 FAN_PIECE_COUNT = 5
 HERB_SHAPES = frozenset({PieceShape.LEAF_CLUSTER, PieceShape.SPRIG, PieceShape.FROND, PieceShape.LOBED_LEAF})
 CLUSTER_POSITIONS = ((-0.42, -0.05), (0.44, 0.05), (-0.18, 0.35), (0.18, 0.42))
-CLUSTER_RADIUS_RANGE = (28, 70)
+CLUSTER_RADIUS_RANGE = (28, 88)
+MAX_REPEATED_RADIUS = 60
 
 
 def draw_topping_group(canvas: Canvas, frame: Frame, piece: Piece) -> None:
@@ -65,7 +66,7 @@ def draw_topping_cluster(canvas: Canvas, frame: Frame, pieces: Sequence[Piece]) 
     if herb := find_piece(pieces, HERB_SHAPES):
         draw_pieces_at(canvas, frame.map_points([(0.25, -0.5)]), herb, scale=0.9)
     # Small fruits repeat until every position is taken; a large slice appears once.
-    repeated = [piece for piece in solids if get_piece_radius(piece) < CLUSTER_RADIUS_RANGE[1]]
+    repeated = [piece for piece in solids if get_piece_radius(piece) <= MAX_REPEATED_RADIUS]
     for center, piece in zip(frame.map_points(CLUSTER_POSITIONS), chain(solids, cycle(repeated)), strict=False):
         scale = float(np.clip(get_piece_radius(piece) * 1.35, *CLUSTER_RADIUS_RANGE)) / get_piece_radius(piece)
         draw_pieces_at(canvas, center[None] - (0, 14), piece, scale=scale, y_scale=0.7)
