@@ -13,16 +13,14 @@ from kinspoon.api import create_api
 from kinspoon.context import ApiContext
 from kinspoon.database import connect_database
 from kinspoon.enums import IdentityProvider
+from kinspoon.settings import Settings
 
 # End-to-end tests send everything from one address.
 GENEROUS_RATES = dict.fromkeys(RateLimit, "100000 per minute")
 
 
-def create_app() -> FastAPI:
-    settings = load_settings()
-    inbox = SmtpInbox()
-    inbox.start_server()
-    context = ApiContext(
+def create_context(settings: Settings, inbox: SmtpInbox) -> ApiContext:
+    return ApiContext(
         settings=settings,
         database=connect_database(settings),
         media_store=DirectoryMediaStore(settings.media_directory),
@@ -32,7 +30,12 @@ def create_app() -> FastAPI:
         google_verifier=FakeIdentityVerifier(IdentityProvider.GOOGLE),
         receipt_verifier=FakeReceiptVerifier(),
     )
-    app = create_api(context)
+
+
+def create_app() -> FastAPI:
+    inbox = SmtpInbox()
+    inbox.start_server()
+    app = create_api(create_context(load_settings(), inbox))
     app.include_router(create_dev_router(inbox))
     # The app's browser build is served from another port.
     app.add_middleware(

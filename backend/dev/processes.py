@@ -21,6 +21,11 @@ def find_free_port() -> int:
         return int(server.getsockname()[1])
 
 
+def is_port_open(port: int) -> bool:
+    with socket.socket() as client:
+        return client.connect_ex((LOOPBACK_ADDRESS, port)) == 0
+
+
 def build_api_command(port: int, host: str = LOOPBACK_ADDRESS) -> list[str]:
     options = [f"--host={host}", f"--port={port}", "--log-level=warning", "--timeout-graceful-shutdown=1"]
     return ["uvicorn", "--factory", "dev.main:create_app", *options]

@@ -15,6 +15,7 @@ from kinspoon.schemas.accounts import SessionToken, SignInResult
 from kinspoon.services import people
 
 ALGORITHM = "HS256"
+REQUIRED_CLAIMS = ["sub", "sid", "exp"]
 
 
 @dataclass(frozen=True)
@@ -26,7 +27,8 @@ class Principal:
 def issue_token(principal: Principal, secret_key: str) -> SessionToken:
     expires_at = get_current_time() + limits.SESSION_LIFETIME
     claims = {"sub": str(principal.user_id), "sid": str(principal.session_id), "exp": expires_at}
-    return SessionToken(token=jwt.encode(claims, secret_key, ALGORITHM), expires_at=expires_at)
+    token = jwt.encode(claims, jwt.Key.load(secret_key, ALGORITHM))
+    return SessionToken(token=token, expires_at=expires_at)
 
 
 def start_session(session: Session, *, user: models.User, secret_key: str) -> SignInResult:
@@ -38,7 +40,7 @@ def start_session(session: Session, *, user: models.User, secret_key: str) -> Si
 
 def authenticate_token(session: Session, *, token: str, secret_key: str) -> Principal:
     try:
-        claims = jwt.decode(token, secret_key, [ALGORITHM], options={"require": ["sub", "sid", "exp"]})
+        claims = jwt.decode(token, jwt.Key.load(secret_key, ALGORITHM), [ALGORITHM], {"require": REQUIRED_CLAIMS})
     except jwt.InvalidTokenError as error:
         raise ApiError(ErrorCode.UNAUTHENTICATED) from error
     session_id = UUID(claims["sid"])

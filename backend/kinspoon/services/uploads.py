@@ -67,8 +67,8 @@ def normalize_image(file: BinaryIO, image_format: str) -> bytes:
             raise Image.DecompressionBombError(f"pixel count {pixel_count} exceeds {limits.MAX_IMAGE_PIXELS}")
         scale = math.sqrt(MAX_STORED_IMAGE_PIXELS / pixel_count)
         image.thumbnail((math.ceil(image.width * scale), math.ceil(image.height * scale)), Image.Resampling.LANCZOS)
-        ImageOps.exif_transpose(image, in_place=True)
-        image.info = {name: image.info[name] for name in RETAINED_IMAGE_METADATA if name in image.info}
-        output = BytesIO()
-        image.save(output, image_format, quality=STORED_IMAGE_QUALITY)
-        return output.getvalue()
+        upright_image = ImageOps.exif_transpose(image)
+    upright_image.info = {name: value for name, value in upright_image.info.items() if name in RETAINED_IMAGE_METADATA}
+    output = BytesIO()
+    upright_image.save(output, image_format, quality=STORED_IMAGE_QUALITY)
+    return output.getvalue()

@@ -1,0 +1,12 @@
+import time
+from collections.abc import Callable
+
+POLL_INTERVAL_SECONDS = 0.02
+
+
+def wait_until(condition: Callable[[], object], timeout_seconds: float = 90) -> None:
+    deadline = time.monotonic() + timeout_seconds
+    while not condition():
+        if time.monotonic() > deadline:
+            raise TimeoutError(f"condition was not met within {timeout_seconds} seconds")
+        time.sleep(POLL_INTERVAL_SECONDS)
