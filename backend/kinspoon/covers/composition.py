@@ -70,7 +70,7 @@ def compose_cover(plan: CoverPlan, seed: int) -> Composition:
     )
     rng = np.random.default_rng([plan_hash, seed])
     layout = select_option(list_layouts(plan), layout_index)
-    background = select_option(list_backgrounds(plan), background_index)
+    background = select_background(plan, background_index)
     # The dish moves away from open_side, which leaves room there for props.
     open_side = int(rng.choice((-1, 1)))
     dishes = place_dishes(rng, plan, layout, background, -open_side)
@@ -104,12 +104,18 @@ def compute_food_contrast(plan: CoverPlan, color: ColorRamp) -> float:
     return min(compute_contrast(color, outer_color) for outer_color in outer_colors if outer_color)
 
 
-def list_backgrounds(plan: CoverPlan) -> list[Background]:
-    return filter_by_contrast(
-        load_palette().backgrounds,
-        lambda background: min(compute_food_contrast(plan, color) for color in (background.table, background.wall)),
-        min_count=MIN_BACKGROUND_COUNT,
+def select_background(plan: CoverPlan, index: int) -> Background:
+    """Return the background at index among those whose table contrasts with the food, with a wall that does too."""
+    backgrounds = load_palette().backgrounds
+    distinct = filter_by_contrast(
+        backgrounds, lambda option: compute_food_contrast(plan, option.table), MIN_BACKGROUND_COUNT
     )
+    background = select_option(distinct, index)
+    walls = filter_by_contrast(
+        [option.wall for option in (background, *backgrounds)],
+        lambda wall: min(compute_food_contrast(plan, wall), compute_contrast(background.table, wall)),
+    )
+    return background.model_copy(update={"wall": walls[0]})
 
 
 def list_finishes(plan: CoverPlan, layout: Layout, background: Background) -> list[Finish]:

@@ -5,7 +5,6 @@ from math import cos, pi, sin, tau
 
 import numpy as np
 
-from kinspoon.covers.color_ramps import derive_color_ramp, format_color
 from kinspoon.covers.layout import Layout, Vessel
 from kinspoon.covers.painting.canvas import HEIGHT, WIDTH, Canvas
 from kinspoon.covers.painting.geometry import (
@@ -41,8 +40,7 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
 
 def draw_still_life(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     frame = frame.reset_angle()
-    wall_color = derive_color_ramp(format_color(canvas.pixels[HEIGHT // 3, WIDTH // 2] / 255))
-    finish = select_finish(canvas.rng, wall_color, "enamel")
+    finish = select_finish(canvas.rng, canvas.sample_color_ramp(WIDTH / 2, HEIGHT / 4), "enamel")
     base = replace(frame.create_child(v=-0.04), size=POT_RADIUS)
     rim = base.shift_origin(0, -base.size * POT_HEIGHT)
     draw_pot_body(canvas, base, rim, finish)

@@ -6,6 +6,7 @@ from contextlib import contextmanager
 import cv2
 import numpy as np
 
+from kinspoon.covers.color_ramps import ColorRamp, derive_color_ramp, format_color
 from kinspoon.covers.painting.fields import blur_field, rasterize_outlines
 from kinspoon.covers.painting.geometry import Array, Outlines, rotate_points
 from kinspoon.covers.painting.textures import (
@@ -60,6 +61,10 @@ class Canvas:
         x = dx + np.arange(field.shape[1], dtype=np.float32)
         y = dy + np.arange(field.shape[0], dtype=np.float32)[:, None]
         return blur_field(cv2.remap(field, x, y, cv2.INTER_NEAREST, borderMode=cv2.BORDER_REPLICATE), sigma=0.6)
+
+    def sample_color_ramp(self, x: float, y: float) -> ColorRamp:
+        """Return a ramp of the color painted at (x, y), so that a container can contrast with what is behind it."""
+        return derive_color_ramp(format_color(self.pixels[int(y), int(x)] / 255))
 
     def clip_region(self, left: int, top: int, shape: tuple[int, ...]) -> tuple[Array, tuple[slice, slice]]:
         """Return the visible pixel view of a region and the matching slices in the region's coordinates."""

@@ -103,6 +103,7 @@ def draw_inclusions(layer: Layer, outlines: list[Array], color_ramp: ColorRamp, 
         draw_wash(layer, color_ramp, mask * 0.92, tone=0.6)
         return
     if shape in JUICY_SHAPES:
+        color_ramp = color_ramp.shift_tone(-0.1).replace_finish(gloss=0.6)
         stain = blur_field(mask, sigma=8) * (1 + 0.5 * layer.sample_texture(20, "fractal"))
         draw_wash(layer, color_ramp, apply_smoothstep(stain, 0.08, 0.5) * 0.55, tone=0.5)
     draw_occlusion(layer, np.minimum(blur_field(mask, sigma=3.5) * 1.1, 0.7))

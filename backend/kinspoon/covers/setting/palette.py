@@ -16,8 +16,10 @@ from kinspoon.covers.plan import FrozenModel
 VesselMaterial = Literal["ceramic", "enamel", "wood", "iron", "metal", "paper"]
 Option = TypeVar("Option")
 
-# The CIE76 difference at which two adjacent areas stay distinct in a thumbnail.
-MIN_CONTRAST = 24
+# The contrast at which two adjacent areas stay distinct in a thumbnail.
+MIN_CONTRAST = 22
+# Weights of the CIELAB axes; lightness separates small shapes better than hue does.
+LAB_WEIGHTS = (1, 0.65, 0.65)
 
 
 class Background(FrozenModel):
@@ -42,9 +44,9 @@ def load_palette() -> Palette:
 
 
 def compute_contrast(first: ColorRamp, second: ColorRamp) -> float:
-    """Return the CIE76 color difference between the middle tones of first and second."""
+    """Return the weighted CIELAB distance between the middle tones of first and second."""
     colors = cv2.cvtColor(np.array([[first.get_color(), second.get_color()]]), cv2.COLOR_RGB2Lab)[0]
-    return float(np.linalg.norm(colors[0] - colors[1]))
+    return float(np.linalg.norm((colors[0] - colors[1]) * LAB_WEIGHTS))
 
 
 def filter_by_contrast(

@@ -20,8 +20,9 @@ from kinspoon.covers.painting.geometry import (
     create_superellipse,
     resample_path,
 )
+from kinspoon.covers.painting.materials import DEEP_BROWNING
 from kinspoon.covers.painting.sampling import sample_disc
-from kinspoon.covers.painting.shading import draw_marks, draw_shape
+from kinspoon.covers.painting.shading import draw_shape
 from kinspoon.covers.plan import CoverPlan
 from kinspoon.covers.setting.deep_vessels import BAKING_DISH_EXPONENT
 
@@ -46,8 +47,15 @@ def draw_packed_batch(
     canvas: Canvas, frame: Frame, plan: CoverPlan, *, draw_item: DrawDish, centers: ArrayLike, scale: float
 ) -> None:
     """Draw a batch that has risen together in its pan, with shaded dough in the gaps."""
-    gaps = compute_hull(*(create_arc(scale * 0.8, count=20) + center for center in np.asarray(centers)))
-    draw_marks(canvas, frame.map_points(gaps), apply_browning(plan.colors.base, 1), tone=0.25, opacity=1.1)
+    gaps = compute_hull(*(create_arc(scale * 0.96, count=40) + center for center in np.asarray(centers)))
+    draw_shape(
+        canvas,
+        frame.map_points(gaps),
+        apply_browning(plan.colors.base, 1, DEEP_BROWNING),
+        bevel=10,
+        tone=-0.1,
+        shadow=4,
+    )
     draw_batch(canvas, frame, plan, draw_item=draw_item, centers=centers, scale=scale)
 
 

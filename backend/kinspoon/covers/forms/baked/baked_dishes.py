@@ -14,7 +14,7 @@ from kinspoon.covers.forms.baked.arrangements import (
     create_pan_opening,
     create_serving_layout,
 )
-from kinspoon.covers.forms.baked.finishes import draw_decorations, draw_streusel
+from kinspoon.covers.forms.baked.finishes import apply_browning, draw_decorations, draw_streusel
 from kinspoon.covers.forms.baked.pie_shells import draw_chunky_filling
 from kinspoon.covers.layout import Layout, Utensil, Vessel
 from kinspoon.covers.painting.canvas import Canvas
@@ -36,7 +36,7 @@ from kinspoon.covers.painting.layer import Layer, create_layer
 from kinspoon.covers.painting.materials import GOLDEN_BROWNING
 from kinspoon.covers.painting.sampling import sample_spaced_region, sort_back_to_front
 from kinspoon.covers.painting.shading import draw_layer, draw_shape
-from kinspoon.covers.painting.shadows import draw_occlusion
+from kinspoon.covers.painting.shadows import cast_shadow, draw_occlusion
 from kinspoon.covers.painting.toppings import draw_sauce_pool
 from kinspoon.covers.pieces.arrangement import scatter_pieces
 from kinspoon.covers.plan import CoverPlan
@@ -105,19 +105,20 @@ def draw_baked_dish(
     draw_utensil_prop(canvas, UtensilProp(spoon, Utensil.SPOON))
 
 
-def draw_bread_cubes(canvas: Canvas, region: Array, bread: ColorRamp) -> None:
+def draw_bread_cubes(canvas: Canvas, frame: Frame, region: Array, bread: ColorRamp) -> None:
     """Heap toasted cubes over the pixel outline region."""
-    radius = 52
+    radius = frame.size * 0.16
+    cast_shadow(create_layer(canvas, scale_outline(region, 0.95), bevel=0), length=6)
     for x, y in sort_back_to_front(
-        sample_spaced_region(canvas.rng, scale_outline(region, 0.94), ceil(compute_area(region) / (2.9 * radius**2)))
+        sample_spaced_region(canvas.rng, scale_outline(region, 0.94), ceil(compute_area(region) / (2.3 * radius**2)))
     ):
         cube = Frame(x, y, radius * canvas.rng.uniform(0.8, 1.1), canvas.rng.uniform(0, tau))
-        top = cube.map_points(interpolate_spline(canvas.rng.normal(UNIT_SQUARE * 0.78, 0.08), tension=0.18))
+        top = cube.map_points(interpolate_spline(canvas.rng.normal(UNIT_SQUARE * 0.78, 0.1), tension=0.25))
         layer = create_layer(canvas, compute_hull(top, top + (6, 20)), bevel=8, depth=0.7)
         face = layer.rasterize_mask(top, sigma=1.5)
-        layer.line_tone += canvas.rng.uniform(-0.3, 0.22) * face - 0.5 * face * (1 - blur_field(face, sigma=5))
+        layer.line_tone += canvas.rng.uniform(-0.3, 0.12) * face - 0.5 * face * (1 - blur_field(face, sigma=5))
         layer.add_pores(scale=5)
-        draw_layer(layer, bread.mix_with(GOLDEN_BROWNING, bread.luminance), tone=0.18, shadow=8, ink=0.5)
+        draw_layer(layer, apply_browning(bread.shift_tone(0.1), 0.9), tone=0.18, shadow=8, ink=0.5)
 
 
 def draw_crumb_topping(canvas: Canvas, region: Array, color_ramp: ColorRamp, radius: float) -> Layer:

@@ -50,7 +50,12 @@ def list_strata(plan: CoverPlan) -> list[Stratum]:
         thickness=0.7,
         pieces=tuple(piece for piece in pieces if piece not in chunks),
     )
-    filling = create_strata(colors.filling, Texture.GLOSSY if chunks else Texture.SMOOTH, thickness=1, pieces=chunks)
+    filling = create_strata(
+        colors.filling,
+        Texture.GLOSSY if chunks or plan.variant == "crumb_top" else Texture.SMOOTH,
+        thickness=1,
+        pieces=chunks,
+    )
     match plan.variant:
         case "brownie":
             return [*icing, Stratum(colors.base, Texture.BROWNIE, pieces=pieces)]
@@ -68,10 +73,10 @@ def draw_stacks(canvas: Canvas, frame: Frame, plan: CoverPlan, stacks: Sequence[
     frame, side = frame.reset_angle(), int(rng.choice((-1, 1)))
     draw_crumbs(canvas, frame.create_child(-side * 0.45, 0.72, scale=0.2), strata[-1].color)
     for u, v, count in stacks:
-        base = frame.create_child(u * side, v, scale=0.38, angle=rng.uniform(0.45, 1.1))
-        for _ in range(count * 2 if plan.variant == "toffee" else count):
+        base = frame.create_child(u * side, v, scale=0.38, angle=rng.uniform(0.4, 0.8))
+        for index in range(count * 2 if plan.variant == "toffee" else count):
             layer, top = draw_block(canvas, base, HEIGHTS[plan.variant] * base.size, strata)
-            base = top.create_child(rng.normal(0, 0.07), scale=0.97, angle=rng.normal(0, 0.2))
+            base = top.create_child(rng.normal(0, 0.07), scale=0.95, angle=(-1) ** index * rng.uniform(0.3, 0.45))
         if plan.colors.glaze and strata[0].texture is Texture.GRANULAR:
             draw_drizzle(canvas, top, plan.colors.glaze, line_count=6, half_width=5)
         draw_decorations(layer, top.create_child(scale=0.85), plan)

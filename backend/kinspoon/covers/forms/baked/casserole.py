@@ -43,7 +43,7 @@ def draw_savory_topping(canvas: Canvas, frame: Frame, region: Array, plan: Cover
         case "mash":
             draw_forked_mash(canvas, frame, region, colors.cream or colors.crust or colors.base)
         case "bread_cubes":
-            draw_bread_cubes(canvas, region, colors.crust or colors.base)
+            draw_bread_cubes(canvas, frame, region, colors.crust or colors.base)
             scatter(coverage=0.12)
 
 

@@ -33,13 +33,15 @@ def draw_sweet_topping(canvas: Canvas, frame: Frame, region: Array, plan: CoverP
         case "biscuit_top":
             draw_biscuits(canvas, frame, region, apply_browning(colors.base, 0.85))
         case "bread_cubes":
-            draw_bread_cubes(canvas, region, colors.base)
+            draw_bread_cubes(canvas, frame, region, colors.base)
             scatter_pieces(canvas, scale_outline(region, 0.9), plan.pieces, coverage=0.08)
         case "sponge":
             layer = create_layer(canvas, region, bevel=50, depth=0.6, merge_radius=8)
             layer.height += layer.sample_texture(80) * 6
-            layer.line_tone -= 0.28 * compute_crack_field(layer, frame, cell_count=10, width=0.016)
-            draw_layer(layer, apply_browning(colors.base, 0.7), tone=0.1 + compute_coat_tone(colors.base), shadow=12)
+            layer.line_tone -= 0.34 * compute_crack_field(layer, frame, cell_count=14, width=0.028)
+            draw_layer(
+                layer, apply_browning(colors.base, 0.7), tone=0.06 + 2 * compute_coat_tone(colors.base), shadow=12
+            )
     if colors.cream:
         scoop = Frame(frame.x, frame.y - 50, frame.size * 0.34).map_points(
             create_blob(canvas.rng, jitter=0.025, harmonic_count=14)

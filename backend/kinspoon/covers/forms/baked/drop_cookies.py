@@ -20,7 +20,8 @@ from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep, shift_field
 from kinspoon.covers.painting.geometry import Frame, create_arc, create_blob, create_stroke, scale_outline
 from kinspoon.covers.painting.layer import Layer, create_layer
-from kinspoon.covers.painting.shading import draw_layer, draw_shape, draw_wash
+from kinspoon.covers.painting.materials import GOLDEN_BROWNING
+from kinspoon.covers.painting.shading import draw_layer, draw_shape
 from kinspoon.covers.painting.shadows import cast_shadow, draw_occlusion
 from kinspoon.covers.painting.solids import create_stack_frames, draw_side_wall, sweep_outline
 from kinspoon.covers.painting.toppings import draw_drizzle, draw_dusting, draw_rosette, draw_sear
@@ -103,11 +104,11 @@ def draw_dough(canvas: Canvas, frame: Frame, plan: CoverPlan) -> Layer:
     else:
         add_cracks(layer, frame)
     if plan.variant == "chips" and not plan.pieces:
-        crackle = compute_crack_field(layer, frame, cell_count=14, width=0.03) * apply_smoothstep(radius, 0.9, 0.6)
+        crackle = compute_crack_field(layer, frame, cell_count=14, width=0.045) * apply_smoothstep(radius, 0.9, 0.6)
         layer.line_tone += 0.16 * shift_field(crackle, 3, 4) - 0.34 * crackle
     cast_shadow(create_layer(canvas, scale_outline(silhouette[-1], 1.02), bevel=0), length=13)
-    draw_layer(layer, dough, tone=compute_coat_tone(dough), ink=0.8)
-    draw_wash(layer, apply_browning(dough, 0.8), apply_smoothstep(radius, 0.65, 1.05) * 0.4, tone=0.46)
+    draw_layer(layer, dough, tone=compute_coat_tone(dough) - 0.02, ink=0.8)
+    layer.multiply_color(GOLDEN_BROWNING.get_color(0.66), layer.mask * apply_smoothstep(radius, 0.6, 1.05) * 0.4)
     embed_pieces(layer, plan.pieces, coverage=0.18 if plan.variant == "chips" else 0.07, scale=frame.size / 145)
     return layer
 

@@ -119,5 +119,9 @@ def draw_decorations(layer: Layer, frame: Frame, plan: CoverPlan, scale: float =
     """Add the plan's dusting to the drawn layer and its garnish to the unit disc of frame."""
     if plan.colors.dusting:
         radius, _ = layer.compute_polar_coordinates(frame)
-        draw_dusting(layer, plan.colors.dusting, density=0.55 * apply_smoothstep(radius, 2.4, 0.8))
+        draw_dusting(
+            layer,
+            plan.colors.dusting,
+            density=(0.3 + 0.26 * plan.colors.dusting.luminance) * apply_smoothstep(radius, 2.4, 0.8),
+        )
     draw_garnish(layer.canvas, frame, plan.garnish, scale)

@@ -37,7 +37,7 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
             Layout(draw_coil, Vessel.PLATE, radius=520, y_scale=0.66, center_y=520, food_height=380),
         ]
     draw_buns = partial(draw_packed_batch, draw_item=partial(draw_bun, wall_height=0))
-    draw_in_pan = partial(draw_buns, centers=PAN_CENTERS, scale=0.49)
+    draw_in_pan = partial(draw_buns, centers=PAN_CENTERS, scale=0.51)
     return [
         create_pan_layout(draw_in_pan, y_scale=1),
         Layout(
@@ -59,7 +59,7 @@ def draw_bun(
     dough = apply_browning(colors.base, 0.92).replace_finish(gloss=0.2, bump_slope=0.05, bump_scale=16)
     height = compute_visible_thickness(frame, wall_height)
     frame = frame.shift_origin(0, -height)
-    outline = frame.map_points(create_blob(canvas.rng, jitter=0.018))
+    outline = frame.map_points(create_blob(canvas.rng, jitter=0.022))
     if height:
         bulge = compute_hull(outline, scale_outline(outline, 1.09) + (0, height / 2), outline + (0, height))
         wall = create_layer(canvas, bulge, bevel=height / 2, depth=0.6, merge_radius=14)
@@ -73,7 +73,9 @@ def draw_bun(
     layer.tone += 0.2 * seam
     draw_layer(layer, dough, tone=0.02, shadow=0 if height else 10)
     filling = colors.filling or apply_browning(colors.base, 1, DEEP_BROWNING)
-    draw_wash(layer, filling, apply_smoothstep(seam + 0.06 * layer.sample_texture(12, "fractal"), 0.62, 0.8), tone=0.36)
+    ooze = seam + 0.07 * layer.sample_texture(16, "fractal")
+    draw_wash(layer, filling, apply_smoothstep(ooze, 0.45, 0.75) * 0.85)
+    draw_wash(layer, filling, apply_smoothstep(ooze, 0.76, 0.94), tone=0.2)
     draw_icing(layer, frame, seam, plan)
     is_sticky = plan.variant == "sticky_nut"
     scatter_pieces(

@@ -27,6 +27,7 @@ from kinspoon.covers.painting.geometry import (
     scale_outline,
 )
 from kinspoon.covers.painting.layer import Layer, create_layer
+from kinspoon.covers.painting.materials import IVORY
 from kinspoon.covers.painting.shading import draw_layer, draw_wash
 from kinspoon.covers.painting.shadows import cast_shadow, draw_occlusion
 from kinspoon.covers.painting.solids import compute_drop, compute_front_edge, shade_faces, sweep_outline
@@ -89,7 +90,9 @@ def draw_section(layer: Layer, outline: Array, stratum: Stratum) -> None:
     match stratum.texture:
         case Texture.CRUMB | Texture.BROWNIE:
             layer.add_pores()
-            layer.tone -= 0.1 * apply_smoothstep(layer.distance, 22, 0)
+            rim = apply_smoothstep(layer.distance, 26, 0)
+            # A cake browns at its edges, whereas a brownie is darkest in its moist center.
+            layer.tone -= 0.16 * (1 - rim) if stratum.texture is Texture.BROWNIE else 0.1 * rim
             draw_layer(
                 layer,
                 stratum.color.replace_finish(gloss=0, bump_slope=0.18, bump_scale=7),
@@ -128,8 +131,8 @@ def draw_top_surface(canvas: Canvas, outline: Array, frame: Frame, stratum: Stra
     layer = create_layer(canvas, outline, bevel=9, depth=0.7)
     color = stratum.color
     if stratum.texture is Texture.BROWNIE:
-        color = color.shift_tone(0.24 * (1 - color.luminance)).replace_finish(gloss=0.3)
-        cracks = compute_crack_field(layer, frame, cell_count=20, width=0.022)
+        color = color.shift_tone(0.26 * (1 - color.luminance)).mix_with(IVORY, 0.1).replace_finish(gloss=0.3)
+        cracks = compute_crack_field(layer, frame, cell_count=20, width=0.03)
         layer.line_tone += 0.16 * shift_field(cracks, 0, 3) * (1 - cracks) - 0.5 * cracks
         layer.tone += 0.04 + 0.12 * apply_smoothstep(layer.sample_texture(46, "fractal", stretch=2), 0, 1)
     elif stratum.texture in (Texture.SMOOTH, Texture.BAKED_CUSTARD):
@@ -147,7 +150,7 @@ def draw_top_surface(canvas: Canvas, outline: Array, frame: Frame, stratum: Stra
         draw_wash(layer, apply_browning(color, 1), browning * 0.75)
     if stratum.texture is Texture.GRANULAR:
         draw_streusel(canvas, scale_outline(outline, 0.96), stratum.color, radius=12)
-    embed_pieces(layer, stratum.pieces, coverage=0.09, scale=0.85)
+    embed_pieces(layer, stratum.pieces, coverage=0.06, scale=0.85)
     return layer
 
 
