@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { Header } from '@/components/common/Header';
 import { Screen, useBottomPadding } from '@/components/common/Screen';
 import { loadNextPage, PagingFooter } from '@/components/sync/PagingFooter';
+import { TimerFooter } from '@/components/timers/TimerFooter';
 import { buildFeedItems } from '@/domain/cookbooks/activity';
 import { describeCookbook } from '@/domain/cookbooks/contributors';
 import { useActivity, useReadPosition } from '@/hooks/useActivity';
@@ -51,7 +52,7 @@ export function CookbookActivity({ cookbook, segments }: { cookbook: Cookbook; s
     />
   );
   return (
-    <Screen background="surfaceRaised" header={header}>
+    <Screen background="surfaceRaised" footer={<TimerFooter />} header={header}>
       <View style={styles.segments}>{segments}</View>
       <FlashList
         {...refreshProps}

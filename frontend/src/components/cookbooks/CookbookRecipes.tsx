@@ -12,6 +12,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen, useBottomPadding } from '@/components/common/Screen';
 import { Text } from '@/components/common/Text';
+import { TimerFooter } from '@/components/timers/TimerFooter';
 import { describeCookbook, listContributors } from '@/domain/cookbooks/contributors';
 import { useCoverScroll } from '@/hooks/useCoverScroll';
 import { useCookbookRecipes, type LocalRecipe } from '@/hooks/useRecipes';
@@ -107,7 +108,7 @@ export function CookbookRecipes({ cookbook, segments }: { cookbook: Cookbook; se
       <View style={styles.page}>
         <CookbookHeading cookbook={cookbook} onAddRecipe={openCapture} />
         {segments}
-        <CaptureJobRows />
+        <CaptureJobRows cookbookId={cookbook.id} />
       </View>
       {cookbook.kind === 'family' && recipes.length > 0 && <ContributorFilter {...filter} />}
     </>
@@ -121,7 +122,7 @@ export function CookbookRecipes({ cookbook, segments }: { cookbook: Cookbook; se
     />
   );
   return (
-    <Screen background="surfaceRaised" isEdgeToEdge hasLightStatusBar={!isCollapsed}>
+    <Screen background="surfaceRaised" footer={<TimerFooter />} isEdgeToEdge hasLightStatusBar={!isCollapsed}>
       <FlashList
         {...refreshProps}
         data={visibleRecipes}

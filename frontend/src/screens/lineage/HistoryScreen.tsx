@@ -7,6 +7,7 @@ import { RecipeThumbnail } from '@/components/lineage/RecipeThumbnail';
 import { RevisionRow } from '@/components/lineage/RevisionRow';
 import { loadNextPage, PagingFooter } from '@/components/sync/PagingFooter';
 import { MissingRecipe } from '@/components/recipe/MissingRecipe';
+import { TimerFooter } from '@/components/timers/TimerFooter';
 import { formatCount } from '@/domain/formatting';
 import { useRecipe, type LocalRecipe } from '@/hooks/useRecipes';
 import { usePendingRevisions, useRevisions } from '@/hooks/useRevisions';
@@ -39,6 +40,7 @@ function History({ recipe }: { recipe: LocalRecipe }): ReactNode {
   return (
     <Screen
       background="surfaceRaised"
+      footer={<TimerFooter />}
       header={<Header title="History" subtitle={subtitle} trailing={<RecipeThumbnail recipe={recipe} />} hasDivider />}
     >
       <FlashList
