@@ -1,0 +1,110 @@
+import pytest
+
+from kinspoon.covers.classification.classifier import Classification, classify_recipe
+from kinspoon.covers.classification.vocabulary import FormRule
+from kinspoon.covers.recipe import CoverIngredient, CoverRecipe
+
+
+def build_recipe(title, ingredient_names="", step=""):
+    return CoverRecipe(title, tuple(map(CoverIngredient, ingredient_names.split(", "))), (step,))
+
+
+@pytest.mark.parametrize(
+    ("title", "expected_form"),
+    [
+        ("Chicken pot pie", "covered_pie"),
+        ("Chicken pot pie soup", "chunky_soup"),
+        ("Crab cakes", "patties"),
+        ("Pizza sauce", "pouring_sauce"),
+        ("Apple pie bars", "bars"),
+        ("Cookies and cream fudge", "bars"),
+        ("Trout with dill sauce", "fish_fillet"),
+        ("Pork chops and gravy", "cutlets"),
+        ("Tacos de pollo", "tacos"),
+        ("Pancakes, egg free", "pancakes"),
+        ("Kjötsúpa (Icelandic lamb soup)", "chunky_soup"),
+        ("Friday cod (with rice)", "fish_fillet"),
+        ("BEST EVER BROWNIES!!! | Soup & Salad Blog", "bars"),
+    ],
+)
+def test_head_noun_selects_the_form(title, expected_form):
+    assert classify_recipe(build_recipe(title)).dish_form == expected_form
+
+
+@pytest.mark.parametrize(
+    ("step", "expected_form"),
+    [
+        ("Bake in a loaf pan.", "loaf"),
+        ("Bake in a 9-by-13-inch pan.", "sheet_cake"),
+        ("Pour into a Bundt pan.", "ring_cake"),
+        ("Spread frosting between the layers.", "layer_cake"),
+        ("Line a springform pan.", "single_layer_cake"),
+    ],
+)
+def test_pan_selects_the_form_of_a_cake(step, expected_form):
+    assert classify_recipe(build_recipe("Lemon cake", "flour, sugar, lemons", step)).dish_form == expected_form
+
+
+@pytest.mark.parametrize(
+    ("ingredient_name", "step", "expected_form"),
+    [
+        ("whole chicken", "Roast for an hour.", "roast_bird"),
+        ("chicken drumsticks", "Bake.", "chicken_pieces"),
+        ("chicken breasts", "Sear.", "cutlets"),
+        ("chicken breasts", "Toss in a hot wok.", "stir_fry"),
+        ("chicken breasts", "Thread onto skewers.", "skewers"),
+    ],
+)
+def test_cut_and_method_select_the_form_of_an_ingredient(ingredient_name, step, expected_form):
+    assert classify_recipe(build_recipe("Lemon chicken", ingredient_name, step)).dish_form == expected_form
+
+
+def test_method_selects_the_form_of_an_unnamed_dish():
+    recipe = build_recipe("Aunt Vi's favorites", "flour, sugar, butter", "Drop by spoonfuls and bake.")
+
+    assert classify_recipe(recipe).dish_form == "drop_cookies"
+
+
+def test_baked_sweet_named_after_a_flavor_follows_its_method():
+    recipe = build_recipe("Coffee dreams", "flour, sugar, coffee", "Bake and cut into bars.")
+
+    assert classify_recipe(recipe).dish_form == "bars"
+
+
+@pytest.mark.parametrize("title", ["", "Sunday special", "肉じゃが", "Mum's usual with tomato sauce"])
+def test_unknown_dish_falls_back_to_a_still_life(title):
+    assert classify_recipe(build_recipe(title, "onions")).dish_form == "still_life"
+
+
+@pytest.mark.parametrize(
+    ("recipe", "expected_variant"),
+    [
+        (build_recipe("Belgian waffles"), "waffle"),
+        (build_recipe("Dad's meat loaf"), "meatloaf"),
+        (build_recipe("Banana bread", "bananas, flour, baking soda"), "quick_bread"),
+        (build_recipe("Weeknight pasta", "fusilli"), "spirals"),
+        (build_recipe("Cherry pie", "cherries, sugar", "Weave a lattice."), "lattice"),
+    ],
+)
+def test_recipe_selects_the_variant(recipe, expected_variant):
+    assert classify_recipe(recipe).variant == expected_variant
+
+
+def test_chosen_form_overrides_the_title():
+    recipe = build_recipe("Belgian waffles", "flour", "Top with streusel.")
+
+    assert classify_recipe(recipe, "muffins") == Classification("muffins", "streusel")
+
+
+def test_choosing_the_detected_form_keeps_its_variant():
+    assert classify_recipe(build_recipe("Belgian waffles"), "pancakes").variant == "waffle"
+
+
+def test_unknown_chosen_form_raises_an_error():
+    with pytest.raises(ValueError, match="unknown dish_form_id 'haggis'"):
+        classify_recipe(build_recipe("Stew"), "haggis")
+
+
+def test_rule_rejects_a_variant_of_another_form():
+    with pytest.raises(ValueError, match="has no variant 'waffle'"):
+        FormRule(dish_form="stew", variant="waffle")
