@@ -56,7 +56,10 @@ def draw_pot_body(canvas: Canvas, base: Frame, rim: Frame, finish: Finish) -> No
     cast_shadow(create_layer(canvas, base.map_points(create_arc(0.92)), bevel=0), length=26)
     belly = base.shift_origin(0, -base.size * 0.16).map_points(create_arc(0.97))
     body = create_layer(
-        canvas, compute_hull(rim.map_points(create_arc()), belly, base.map_points(create_arc(0.86))), 60, 0.6
+        canvas,
+        compute_hull(rim.map_points(create_arc()), belly, base.map_points(create_arc(0.86))),
+        bevel=60,
+        depth=0.6,
     )
     body.tone -= 0.12 * body.compute_coordinates(base)[0]
     draw_layer(body, finish.body, tone=0.02, brush=0.02, angle=0, gloss=0.4)
@@ -73,11 +76,11 @@ def draw_pot_body(canvas: Canvas, base: Frame, rim: Frame, finish: Finish) -> No
 
 def draw_lid(canvas: Canvas, rim: Frame, finish: Finish) -> None:
     upright = rim.reset_y_scale()
-    draw_side_wall(canvas, rim.map_points(create_arc(1.04)), 16, finish.body, tone=0.06, shadow=8)
+    draw_side_wall(canvas, rim.map_points(create_arc(1.04)), height=16, color_ramp=finish.body, tone=0.06, shadow=8)
     crown = upright.map_points(create_arc(0.94, pi, tau) * (1, rim.y_scale + 0.12))
     dome = compute_hull(rim.map_points(create_arc(0.95)), crown)
     lid = draw_shape(canvas, dome, finish.body, depth=0.5, tone=0.08, brush=0.02, gloss=0.4)
     ring = create_ribbon(rim.shift_origin(0, -34).map_points(create_arc(0.68)), half_width=4, profile=(1, 1.3, 0.8, 1))
     draw_marks(canvas, ring, finish.accent, dryness=0.15, clip=lid)
-    knob = [create_superellipse(4) * (0.07, 0.08) - (0, 0.24), create_arc() * (0.17, 0.09) - (0, 0.33)]
+    knob = [create_superellipse(exponent=4) * (0.07, 0.08) - (0, 0.24), create_arc() * (0.17, 0.09) - (0, 0.33)]
     draw_shape(canvas, upright.map_outlines(knob), BRASS, shadow=10)

@@ -77,7 +77,7 @@ class Canvas:
         """Restore every pixel outside outlines when the context exits."""
         snapshot = self.pixels.copy()
         yield
-        blend_pixels(self.pixels, snapshot, 1 - rasterize_outlines(outlines, 0, 0, (HEIGHT, WIDTH)))
+        blend_pixels(self.pixels, snapshot, 1 - rasterize_outlines(outlines, left=0, top=0, shape=(HEIGHT, WIDTH)))
 
 
 def blend_pixels(destination: Array, source: Array, alpha: Array) -> None:

@@ -88,7 +88,7 @@ class Layer:
         """Add the air pockets of a crumb: dark holes of about scale pixels with a lit lower lip."""
         noise = self.sample_texture(scale, stretch=1.4) + 0.3 * self.sample_texture(scale * 4)
         pores = apply_smoothstep(noise, 1.2, 1.7)
-        self.line_tone += (shift_field(pores, 2, 3) * 0.6 - pores) * strength
+        self.line_tone += (shift_field(pores, dx=2, dy=3) * 0.6 - pores) * strength
 
     def blend_color(self, color: Array, alpha: Array) -> None:
         """Composite color, one unit RGB triple or an 8-bit image of the layer's shape, weighted by alpha."""

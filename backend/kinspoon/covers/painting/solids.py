@@ -50,7 +50,7 @@ def draw_side_wall(
     canvas: Canvas, top_outline: Array, height: float, color_ramp: ColorRamp, *, tone: float = -0.1, shadow: float = 12
 ) -> Layer:
     """Draw the solid that extends height pixels below top_outline; the caller then draws its top face."""
-    wall = create_layer(canvas, sweep_outline(top_outline, 0, height), bevel=min(height / 2, 12), depth=0.7)
+    wall = create_layer(canvas, sweep_outline(top_outline, dx=0, dy=height), bevel=min(height / 2, 12), depth=0.7)
     shade_faces(wall, compute_front_edge(top_outline))
     draw_layer(wall, color_ramp, tone=tone, shadow=shadow, angle=0, brush=0.025)
     return wall

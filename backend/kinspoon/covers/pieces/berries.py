@@ -52,7 +52,9 @@ def draw_strawberry_half(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
     layer = create_layer(canvas, frame.map_points(outline), bevel=frame.size * 0.16, depth=0.8)
     layer.tone += 0.3 * apply_smoothstep(layer.distance, frame.size * 0.1, frame.size * 0.6) - 0.05
     draw_piece_body(layer, frame, piece.color)
-    rays = [create_ribbon(np.linspace(point * (0.25, 0.45), point * 0.76, 5), 0.028) for point in outline[::8]]
+    rays = [
+        create_ribbon(np.linspace(point * (0.25, 0.45), point * 0.76, 5), half_width=0.028) for point in outline[::8]
+    ]
     core = create_ribbon(outline * (0.22, 0.5), half_width=0.05, profile=UNIFORM_PROFILE)
     draw_marks(canvas, frame.map_outlines([*rays, core]), IVORY, tone=0.7, opacity=0.65, clip=layer)
     return layer

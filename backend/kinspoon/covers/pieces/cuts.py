@@ -119,14 +119,14 @@ def draw_ball(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
 
 
 def draw_slab(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
-    outline = jitter_outline(canvas.rng, create_superellipse(5) * (1, 0.56), amplitude=0.025, harmonic_count=8)
+    outline = jitter_outline(canvas.rng, create_superellipse(exponent=5) * (1, 0.56), amplitude=0.025, harmonic_count=8)
     layer = create_layer(canvas, frame.map_points(outline), bevel=7, depth=0.8)
     layer.line_tone += 0.13 * apply_smoothstep(layer.sample_texture(8, angle=frame.angle + 0.9, stretch=9), 0.7, 1.3)
     return draw_piece_body(layer, frame, piece.color)
 
 
 def draw_triangle(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
-    corners = create_ring_points(3, radius=1.08) + canvas.rng.normal(0, 0.06, (3, 2))
+    corners = create_ring_points(count=3, radius=1.08) + canvas.rng.normal(0, 0.06, (3, 2))
     outline = jitter_outline(canvas.rng, interpolate_spline(corners, tension=0.14), amplitude=0.012)
     layer = create_layer(canvas, frame.map_points(outline), bevel=4)
     layer.height += layer.sample_texture(frame.size * 0.8) * frame.size * 0.06

@@ -114,7 +114,7 @@ def draw_frond(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
 
 
 def draw_cinnamon_stick(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
-    layer = create_layer(canvas, frame.map_points(create_superellipse(12) * (1, 0.13)))
+    layer = create_layer(canvas, frame.map_points(create_superellipse(exponent=12) * (1, 0.13)))
     seam = create_stroke([(-1, 0.02), (0, -0.01), (1, 0.03)], half_width=0.012, profile=UNIFORM_PROFILE)
     layer.add_grooves(frame.map_points(seam), sigma=3, depth=14, tone=-0.3)
     return draw_piece_body(layer, frame, piece.color)

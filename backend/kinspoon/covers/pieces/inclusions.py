@@ -91,7 +91,7 @@ def create_inclusion_outlines(rng: Generator, centers: Array, piece: Piece, scal
     radius = get_inclusion_radius(piece) * scale
     if piece.shape in ROUND_SHAPES:
         return create_dabs(rng, centers, radius, aspect=1.12, jitter=0.025, size_variation=0.14)
-    corners = create_ring_points(4) * (1.25, 1) + rng.normal(0, 0.18, (len(centers), 4, 2))
+    corners = create_ring_points(count=4) * (1.25, 1) + rng.normal(0, 0.18, (len(centers), 4, 2))
     chunks = np.array([interpolate_spline(knots, tension=rng.uniform(0.25, 0.7), step_count=5) for knots in corners])
     return distribute_outlines(rng, chunks * radius, centers, size_variation=0.22)
 
@@ -99,7 +99,7 @@ def create_inclusion_outlines(rng: Generator, centers: Array, piece: Piece, scal
 def draw_inclusions(layer: Layer, outlines: list[Array], color_ramp: ColorRamp, shape: PieceShape) -> None:
     mask = layer.rasterize_mask(outlines) * layer.mask
     if shape in THIN_SHAPES:
-        draw_occlusion(layer, shift_field(mask, 1, 2) * 0.45)
+        draw_occlusion(layer, shift_field(mask, dx=1, dy=2) * 0.45)
         draw_wash(layer, color_ramp, mask * 0.92, tone=0.6)
         return
     if shape in JUICY_SHAPES:

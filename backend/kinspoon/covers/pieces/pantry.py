@@ -33,7 +33,8 @@ def draw_walnut(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
     layer = create_layer(canvas, frame.map_points(get_outline("walnut")), depth=0.6)
     grooves = [
         create_stroke(
-            np.column_stack([canvas.rng.normal(u, abs(u) * 0.2, 6), np.linspace(abs(u) - 0.95, 0.8, 6)]), 0.06
+            np.column_stack([canvas.rng.normal(u, abs(u) * 0.2, 6), np.linspace(abs(u) - 0.95, 0.8, 6)]),
+            half_width=0.06,
         )
         for u in (-0.4, 0, 0.4)
     ]
@@ -59,14 +60,14 @@ def draw_cashew(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
 def draw_marshmallow(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
     end = create_arc(count=40) * (0.74, 0.42)
     layer = create_layer(
-        canvas, frame.map_points(compute_hull(end - (0, 0.45), end + (0, 0.45))), frame.size * 0.3, 0.6
+        canvas, frame.map_points(compute_hull(end - (0, 0.45), end + (0, 0.45))), frame.size * 0.3, depth=0.6
     )
     layer.line_tone += 0.2 * layer.rasterize_mask(frame.map_points(end * 0.94 - (0, 0.45)), sigma=1.5) - 0.1
     return draw_piece_body(layer, frame, piece.color, gloss=0)
 
 
 def draw_popcorn(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
-    centers = frame.map_points(create_ring_points(4, radius=0.5) + canvas.rng.normal(0, 0.1, (4, 2)))
+    centers = frame.map_points(create_ring_points(count=4, radius=0.5) + canvas.rng.normal(0, 0.1, (4, 2)))
     puffs = create_dabs(canvas.rng, centers, frame.size * 0.46, aspect=1.1, jitter=0.03, size_variation=0.16)
     layer = draw_piece_body(create_layer(canvas, puffs, bevel=frame.size * 0.4, depth=0.8), frame, piece.color)
     draw_marks(canvas, frame.map_points(create_arc(0.24) + (0.2, 0.2)), DEEP_BROWNING, tone=0.6, clip=layer)
@@ -94,8 +95,10 @@ def draw_bread_slice(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
 
 
 def draw_cracker(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
-    layer = create_layer(canvas, frame.map_points(create_scalloped_circle(16, amplitude=0.03)), bevel=7, depth=0.7)
-    holes = [create_arc(0.045, count=10) + point for point in (np.zeros(2), *create_ring_points(6, radius=0.5))]
+    layer = create_layer(
+        canvas, frame.map_points(create_scalloped_circle(lobe_count=16, amplitude=0.03)), bevel=7, depth=0.7
+    )
+    holes = [create_arc(0.045, count=10) + point for point in (np.zeros(2), *create_ring_points(count=6, radius=0.5))]
     layer.add_grooves(frame.map_outlines(holes), sigma=3, depth=8, tone=-0.35)
     layer.tone += 0.14 * apply_smoothstep(layer.distance, 0, frame.size * 0.4) - 0.05
     return draw_piece_body(layer, frame, piece.color, gloss=0)

@@ -38,7 +38,7 @@ def draw_opening(layer: Layer, outline: Array, piece: Piece) -> None:
 
 
 def draw_tube(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
-    end = rotate_points(create_arc(count=24) * (0.17, 0.4), 0.65)
+    end = rotate_points(create_arc(count=24) * (0.17, 0.4), angle=0.65)
     layer = create_layer(canvas, frame.map_points(compute_hull(end - (0.72, 0), end + (0.72, 0))), depth=0.8)
     add_ridges(layer, layer.compute_coordinates(frame)[1], frequency=42)
     draw_piece_body(layer, frame, piece.color)
@@ -68,8 +68,8 @@ def draw_shell(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
 
 
 def draw_spiral(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
-    fin = rotate_points(create_arc(count=20) * (0.17, 0.43), 0.45)
-    core = frame.map_points(create_superellipse(3) * (0.9, 0.22))
+    fin = rotate_points(create_arc(count=20) * (0.17, 0.43), angle=0.45)
+    core = frame.map_points(create_superellipse(exponent=3) * (0.9, 0.22))
     draw_shape(canvas, core, piece.color, tone=-0.18, ink=0.3)
     fins = frame.map_outlines([fin + (u, 0) for u in np.linspace(-0.8, 0.8, 5)])
     return draw_piece_body(create_layer(canvas, fins, depth=0.8), frame, piece.color)
@@ -85,9 +85,13 @@ def draw_bow_tie(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
 
 
 def draw_gnocchi(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
-    outline = jitter_outline(canvas.rng, create_superellipse(2.8) * (1, 0.7), amplitude=0.025, harmonic_count=5)
+    outline = jitter_outline(
+        canvas.rng, create_superellipse(exponent=2.8) * (1, 0.7), amplitude=0.025, harmonic_count=5
+    )
     layer = create_layer(canvas, frame.map_points(outline), depth=0.8)
-    grooves = [create_stroke([(u, -0.55), (u + 0.07, 0), (u, 0.55)], 0.04) for u in np.linspace(-0.55, 0.5, 4)]
+    grooves = [
+        create_stroke([(u, -0.55), (u + 0.07, 0), (u, 0.55)], half_width=0.04) for u in np.linspace(-0.55, 0.5, 4)
+    ]
     layer.add_grooves(frame.map_outlines(grooves), sigma=2, depth=6, tone=-0.12)
     return draw_piece_body(layer, frame, piece.color)
 
@@ -101,7 +105,7 @@ def draw_tortellini(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
 
 
 def draw_ravioli(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
-    square = resample_path(create_superellipse(10), count=280) * 0.8
+    square = resample_path(create_superellipse(exponent=10), count=280) * 0.8
     outline = square * (1 + 0.03 * np.sin(np.linspace(0, tau * 28, len(square))))[:, None]
     layer = create_layer(canvas, frame.map_points(outline), bevel=4)
     radius, angle = layer.compute_polar_coordinates(frame)

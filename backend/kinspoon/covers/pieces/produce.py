@@ -115,9 +115,11 @@ def draw_whole_banana(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
     path -= path[-1]
     outline = create_ribbon(path, half_width=0.2, profile=BANANA_PROFILE)
     for angle in (0.22, -0.14):
-        finger = frame.create_child(-0.9, -0.35, angle=angle)
+        finger = frame.create_child(u=-0.9, v=-0.35, angle=angle)
         layer = create_layer(canvas, finger.map_points(outline), depth=0.7)
-        layer.line_tone -= 0.11 * layer.rasterize_mask(finger.map_points(create_ribbon(path + (0, 0.13), 0.1)))
+        layer.line_tone -= 0.11 * layer.rasterize_mask(
+            finger.map_points(create_ribbon(path + (0, 0.13), half_width=0.1))
+        )
         draw_piece_body(layer, frame, piece.color.replace_finish(gloss=0.1))
         tips = [create_arc(0.08) + path[0], create_arc(0.12) + path[-1]]
         freckles = create_dabs(canvas.rng, path + canvas.rng.normal(0, 0.08, path.shape), radius=0.007)
@@ -126,7 +128,7 @@ def draw_whole_banana(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
 
 
 def draw_whole_mushroom(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
-    stem = create_layer(canvas, frame.map_points(create_superellipse(3.5) * (0.33, 0.5) + (0, 0.42)))
+    stem = create_layer(canvas, frame.map_points(create_superellipse(exponent=3.5) * (0.33, 0.5) + (0, 0.42)))
     draw_piece_body(stem, frame, piece.color.mix_with(IVORY, 0.7))
     outline = get_outline("mushroom")
     cap = compute_hull(outline[outline[:, 1] < 0.25], create_arc() * (0.9, 0.36))

@@ -40,7 +40,9 @@ def draw_shrimp(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
     offsets = compute_normals(path) * 0.34
     joints = frame.map_outlines(
         [
-            create_stroke([path[index] - offsets[index], path[index + 1], path[index] + offsets[index]], 0.02)
+            create_stroke(
+                [path[index] - offsets[index], path[index + 1], path[index] + offsets[index]], half_width=0.02
+            )
             for index in SHRIMP_JOINT_INDICES
         ]
     )
@@ -67,7 +69,12 @@ def draw_mussel(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
     layer = draw_piece_body(create_layer(canvas, frame.map_points(outline), bevel=5), frame, shell_color)
     draw_shape(canvas, frame.map_points(outline * 0.84), shell_color.mix_with(PORCELAIN, 0.55), depth=-0.5, ink=0)
     meat = create_layer(canvas, frame.map_points(outline * 0.6 + (0.14, 0)), depth=0.7)
-    meat.add_grooves(frame.map_points(create_stroke([(-0.3, 0), (0.2, -0.08), (0.66, 0)], 0.03)), 2, depth=5, tone=-0.3)
+    meat.add_grooves(
+        frame.map_points(create_stroke([(-0.3, 0), (0.2, -0.08), (0.66, 0)], half_width=0.03)),
+        sigma=2,
+        depth=5,
+        tone=-0.3,
+    )
     draw_layer(meat, piece.color, tone=0.08, shadow=3, gloss=0.8)
     return layer
 
@@ -76,11 +83,17 @@ def draw_bacon(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
     along = np.linspace(-1, 1, 50)
     phase = canvas.rng.uniform(0, tau)
     path = np.column_stack([along, 0.045 * np.sin(along * 9 + phase)])
-    layer = create_layer(canvas, frame.map_points(create_ribbon(path, 0.21, canvas.rng.uniform(0.85, 1.1, 9))), bevel=5)
+    layer = create_layer(
+        canvas,
+        frame.map_points(create_ribbon(path, half_width=0.21, profile=canvas.rng.uniform(0.85, 1.1, 9))),
+        bevel=5,
+    )
     layer.height += np.sin(layer.compute_coordinates(frame)[0] * 9 + phase) * frame.size * 0.05
     layer.add_browning(strength=0.2, scale=18)
     draw_piece_body(layer, frame, piece.color, gloss=0.7)
-    fat = [create_ribbon(path + (0, v), 0.036, canvas.rng.uniform(0.3, 1.4, 9)) for v in (-0.08, 0.09)]
+    fat = [
+        create_ribbon(path + (0, v), half_width=0.036, profile=canvas.rng.uniform(0.3, 1.4, 9)) for v in (-0.08, 0.09)
+    ]
     draw_marks(canvas, frame.map_outlines(fat), piece.color.mix_with(IVORY, 0.7), opacity=0.8, clip=layer)
     return layer
 
@@ -88,9 +101,9 @@ def draw_bacon(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
 def draw_whole_egg(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
     """Draw an egg behind a cracked one; the yolk tells it from a potato or a stone."""
     shell, outline = piece.color.replace_finish(gloss=0.3), get_outline("whole_egg")
-    whole = frame.create_child(-0.34, -0.22, scale=0.7, angle=-0.4)
+    whole = frame.create_child(u=-0.34, v=-0.22, scale=0.7, angle=-0.4)
     layer = draw_shape(canvas, whole.map_points(outline), shell, tone=0.06, shadow=12, brush=0.012)
-    cracked = frame.create_child(0.36, 0.2, scale=0.72, angle=0.15)
+    cracked = frame.create_child(u=0.36, v=0.2, scale=0.72, angle=0.15)
     draw_shape(canvas, cracked.map_points(create_arc(0.76, 0, pi) * (1, 1.2)), shell, shadow=10, brush=0.012)
     opening = create_arc(0.76 + 0.05 * (-1) ** np.arange(25), count=25) * (1, 0.64)
     draw_shape(canvas, cracked.map_points(opening), IVORY, bevel=12, depth=-0.5, tone=0.05, brush=0.012)

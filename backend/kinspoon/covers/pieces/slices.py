@@ -69,7 +69,7 @@ def draw_tomato_slice(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
 
 def draw_cucumber_slice(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
     layer = draw_slice(canvas, frame, piece)
-    chambers = create_segments(3, tau, radii=(0.12, 0.58), gap=0.16, tension=0.5)
+    chambers = create_segments(count=3, sweep=tau, radii=(0.12, 0.58), gap=0.16, tension=0.5)
     draw_marks(canvas, frame.map_outlines(chambers), piece.color, tone=0.4, opacity=0.7, clip=layer)
     draw_seed_ring(layer, frame, IVORY, count=9, radius=0.38, tone=0.6)
     return layer
@@ -77,7 +77,7 @@ def draw_cucumber_slice(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
 
 def draw_banana_slice(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
     layer = draw_slice(canvas, frame, piece)
-    rays = create_segments(6, tau, radii=(0.05, 0.62), gap=0.36, tension=0.5)
+    rays = create_segments(count=6, sweep=tau, radii=(0.05, 0.62), gap=0.36, tension=0.5)
     draw_marks(canvas, frame.map_outlines(rays), piece.color, tone=0.35, opacity=0.5, clip=layer)
     draw_seed_ring(layer, frame.create_child(scale=0.6), BARK, count=6, radius=0.4, tone=0.25)
     return layer
@@ -86,14 +86,14 @@ def draw_banana_slice(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
 def draw_pineapple_ring(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
     outline = create_blob(canvas.rng, jitter=0.012, harmonic_count=12)
     layer = create_layer(canvas, frame.map_points(outline), bevel=9, depth=0.8, holes=frame.map_points(outline * 0.34))
-    fibers = create_segments(22, tau, radii=(0.4, 0.94), gap=0.11, tension=0.2)
+    fibers = create_segments(count=22, sweep=tau, radii=(0.4, 0.94), gap=0.11, tension=0.2)
     layer.add_grooves(frame.map_outlines(fibers), sigma=1.5, depth=2, tone=-0.12)
     return draw_piece_body(layer, frame, piece.color)
 
 
 def draw_citrus_section(canvas: Canvas, frame: Frame, piece: Piece, sweep: float) -> Layer:
     outline = create_arc(1, 0, sweep, count=60)
-    rind = create_layer(canvas, sweep_outline(frame.map_points(outline), 2, frame.size * 0.09), bevel=6)
+    rind = create_layer(canvas, sweep_outline(frame.map_points(outline), dx=2, dy=frame.size * 0.09), bevel=6)
     draw_piece_body(rind, frame, piece.skin_color or piece.color)
     draw_marks(canvas, frame.map_points(outline * 0.9), piece.color.mix_with(IVORY, 0.75), tone=0.7, opacity=1.1)
     count = round(CITRUS_SEGMENT_COUNT * sweep / tau)
@@ -114,7 +114,9 @@ def draw_citrus_wedge(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
 def draw_mushroom_slice(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
     outline = jitter_outline(canvas.rng, get_outline("mushroom"), amplitude=0.025, harmonic_count=6)
     layer = draw_piece_body(create_layer(canvas, frame.map_points(outline), bevel=6, depth=0.7), frame, piece.color)
-    cap = create_ribbon(create_arc(0.97, pi - 0.2, tau + 0.2, count=30) * (1, 0.86), 0.13, UNIFORM_PROFILE)
+    cap = create_ribbon(
+        create_arc(0.97, pi - 0.2, tau + 0.2, count=30) * (1, 0.86), half_width=0.13, profile=UNIFORM_PROFILE
+    )
     gills = [create_arc(count=16) * (0.24, 0.14) + (side * 0.52, 0.08) for side in (-1, 1)]
     draw_marks(canvas, frame.map_outlines([cap, *gills]), piece.skin_color or BARK, tone=0.36, opacity=0.8, clip=layer)
     return layer
@@ -123,14 +125,14 @@ def draw_mushroom_slice(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
 def draw_sausage_slice(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
     layer = draw_slice(canvas, frame, piece)
     for tone in (0.3, 0.92):
-        specks = create_dabs(canvas.rng, frame.map_points(sample_disc(canvas.rng, 16) * 0.76), frame.size * 0.055)
+        specks = create_dabs(canvas.rng, frame.map_points(sample_disc(canvas.rng, count=16) * 0.76), frame.size * 0.055)
         draw_marks(canvas, specks, piece.color, tone=tone, opacity=0.75, clip=layer)
     return layer
 
 
 def draw_avocado_half(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
     outline = get_outline("whole_pear")
-    skin = create_layer(canvas, sweep_outline(frame.map_points(outline), 4, frame.size * 0.08), bevel=8)
+    skin = create_layer(canvas, sweep_outline(frame.map_points(outline), dx=4, dy=frame.size * 0.08), bevel=8)
     skin.tone -= 0.25
     draw_piece_body(skin, frame, piece.skin_color or FOLIAGE)
     flesh = create_layer(canvas, frame.map_points(outline * 0.92), bevel=3, depth=0.3)

@@ -41,7 +41,7 @@ def draw_floret(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
     centers = [scale_outline(lobe, 0.66) for lobe in lobes]
     crown.height += crown.rasterize_mask(centers, sigma=frame.size * 0.08) * frame.size * 0.2
     buds = apply_smoothstep(crown.sample_texture(5), 0.4, 1.0)
-    crown.line_tone += 0.17 * buds - 0.13 * shift_field(buds, 2, 3) - 0.05
+    crown.line_tone += 0.17 * buds - 0.13 * shift_field(buds, dx=2, dy=3) - 0.05
     return draw_piece_body(crown, frame, piece.color, gloss=0.1)
 
 
@@ -73,7 +73,7 @@ def draw_pod(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
 
 
 def draw_corn_cob(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
-    outline = create_superellipse(3.4) * (1, 0.3)
+    outline = create_superellipse(exponent=3.4) * (1, 0.3)
     outline[:, 1] *= 1 - 0.14 * outline[:, 0]
     layer = create_layer(canvas, frame.map_points(outline), depth=0.8)
     u, v = layer.compute_coordinates(frame)

@@ -73,7 +73,9 @@ def compute_dye_density(pattern: ClothPattern, x: Array, y: Array, half_width: f
 
 def draw_cloth(canvas: Canvas, cloth: Cloth) -> None:
     frame = cloth.frame
-    outline = jitter_outline(canvas.rng, frame.map_points(create_superellipse(30)), amplitude=5, harmonic_count=12)
+    outline = jitter_outline(
+        canvas.rng, frame.map_points(create_superellipse(exponent=30)), amplitude=5, harmonic_count=12
+    )
     layer = create_layer(canvas, outline, bevel=0)
     cast_shadow(layer, length=7)
     folds = layer.sample_texture(75, angle=frame.angle + 0.5, stretch=5)

@@ -61,11 +61,11 @@ def draw_outer_wall(canvas: Canvas, frame: Frame, rim: Array, depth: float, colo
     wall.line_tone += shade_faces(wall, edge).tone - 0.14 * rim_shadow + 0.018 * wall.sample_texture(20, "brush")
     cast_shadow(wall, length=20)
     draw_glazed_surface(wall, color_ramp, tone=-0.05)
-    draw_marks(canvas, extrude_edge(edge, -2, 10), color_ramp, tone=0.5, opacity=1.1)
+    draw_marks(canvas, extrude_edge(edge, start=-2, end=10), color_ramp, tone=0.5, opacity=1.1)
 
 
 def draw_loop_handles(canvas: Canvas, frame: Frame, positions: Sequence[float], color_ramp: ColorRamp) -> None:
-    loop = create_superellipse(3.2) * (0.19, 0.27)
+    loop = create_superellipse(exponent=3.2) * (0.19, 0.27)
     for u in positions:
         handle = frame.create_child(u=u)
         layer = create_layer(canvas, handle.map_points(loop), holes=handle.map_points(loop * 0.58))
@@ -86,12 +86,14 @@ def draw_bowl_body(canvas: Canvas, frame: Frame, aspect: float, finish: Finish) 
         return frame.shift_origin(0, frame.size * drop * (depth - frame.y_scale) * 2.6).map_points(arc)
 
     lines = [create_ribbon(map_band(drop, count=60), half_width=3, profile=(1, 1.3, 0.8, 1)) for drop in (0.09, 0.25)]
-    dots = create_dabs(canvas.rng, map_band(0.17, count=23), frame.size * 0.017, 1.1, jitter=0.05, size_variation=0.08)
+    dots = create_dabs(
+        canvas.rng, map_band(drop=0.17, count=23), frame.size * 0.017, aspect=1.1, jitter=0.05, size_variation=0.08
+    )
     draw_marks(canvas, lines + dots, finish.accent, clip=body)
 
 
 def draw_bowl(canvas: Canvas, frame: Frame, aspect: float, finish: Finish) -> None:
-    rim = create_superellipse(2, aspect)
+    rim = create_superellipse(exponent=2, aspect=aspect)
     if frame.y_scale == 1:
         draw_outer_wall(canvas, frame, rim, BOWL_DEPTH, finish.body)
     else:
@@ -102,7 +104,7 @@ def draw_bowl(canvas: Canvas, frame: Frame, aspect: float, finish: Finish) -> No
 
 
 def draw_pot(canvas: Canvas, frame: Frame, aspect: float, finish: Finish) -> None:
-    rim = create_superellipse(2, aspect)
+    rim = create_superellipse(exponent=2, aspect=aspect)
     draw_outer_wall(canvas, frame, rim, POT_DEPTH, finish.body)
     draw_loop_handles(canvas, frame, (-aspect, aspect), finish.body)
     draw_enamel_interior(canvas, frame, rim, aspect, finish)
@@ -118,11 +120,11 @@ def draw_enamel_interior(canvas: Canvas, frame: Frame, rim: Array, aspect: float
 
 
 def draw_skillet(canvas: Canvas, frame: Frame, aspect: float, finish: Finish) -> None:
-    rim = create_superellipse(2, aspect)
+    rim = create_superellipse(exponent=2, aspect=aspect)
     draw_outer_wall(canvas, frame, rim, SKILLET_DEPTH, finish.body)
     neck = create_stroke([(aspect - 0.1, 0), (aspect + 0.25, 0)], half_width=0.07, profile=(1.8, 1, 1))
     draw_shape(canvas, frame.map_points(neck), finish.body, bevel=12, shadow=14)
-    grip = create_superellipse(5) * (0.36, 0.095) + (aspect + 0.5, 0)
+    grip = create_superellipse(exponent=5) * (0.36, 0.095) + (aspect + 0.5, 0)
     draw_shape(canvas, frame.map_points(grip), finish.accent, shadow=16)
     draw_loop_handles(canvas, frame, (0.05 - aspect,), finish.body)
     draw_interior(canvas, frame, rim, rim * 0.96, finish.body)
@@ -132,12 +134,12 @@ def draw_baking_dish(canvas: Canvas, frame: Frame, aspect: float, finish: Finish
     rim = create_superellipse(BAKING_DISH_EXPONENT, aspect)
     draw_outer_wall(canvas, frame, rim, DISH_DEPTH, finish.body)
     for side in (-1, 1):
-        tab = frame.map_points(create_superellipse(4) * (0.17, 0.42) + (side * aspect, 0))
+        tab = frame.map_points(create_superellipse(exponent=4) * (0.17, 0.42) + (side * aspect, 0))
         draw_shape(canvas, tab, finish.body, bevel=9, tone=0.04, shadow=10, brush=0.015)
     draw_enamel_interior(canvas, frame, rim, aspect, finish)
 
 
 def draw_round_dish(canvas: Canvas, frame: Frame, aspect: float, finish: Finish) -> None:
-    rim = create_superellipse(2, aspect)
+    rim = create_superellipse(exponent=2, aspect=aspect)
     draw_outer_wall(canvas, frame, rim, ROUND_DISH_DEPTH, finish.body)
     draw_enamel_interior(canvas, frame, rim, aspect, finish)

@@ -38,7 +38,7 @@ RACK_WIRE_COUNT = 21
 def draw_glazed_surface(layer: Layer, color_ramp: ColorRamp, tone: float = 0.03) -> None:
     """Draw a large smooth surface from its line_tone and a lit edge, at a third of the cost of draw_layer."""
     edge = blur_field(layer.mask, sigma=2.5)
-    lighting = (shift_field(edge, -3, -3) - edge) * 0.5 - (1 - edge) * 0.6
+    lighting = (shift_field(edge, dx=-3, dy=-3) - edge) * 0.5 - (1 - edge) * 0.6
     noise = layer.canvas.slice_texture(edge.shape, scale=14, name="fractal")
     value = layer.line_tone + lighting + noise * 0.006 + (MID_TONE + tone)
     layer.blend_color(map_tone_to_color(layer, value, color_ramp), layer.mask)
@@ -47,7 +47,7 @@ def draw_glazed_surface(layer: Layer, color_ramp: ColorRamp, tone: float = 0.03)
 def draw_underside(canvas: Canvas, outlines: list[Array], thickness: float, color_ramp: ColorRamp) -> None:
     """Draw the edge that shows thickness pixels below outlines, and the vessel's shadow."""
     layer = create_layer(
-        canvas, [copy for outline in outlines for copy in sweep_outline(outline, 0, thickness)], bevel=0
+        canvas, [copy for outline in outlines for copy in sweep_outline(outline, dx=0, dy=thickness)], bevel=0
     )
     cast_shadow(layer, length=19)
     draw_wash(layer, color_ramp, layer.mask, tone=0.27)
@@ -89,7 +89,7 @@ def draw_cake_stand(canvas: Canvas, frame: Frame, aspect: float, finish: Finish)
 
 
 def draw_board(canvas: Canvas, frame: Frame, aspect: float, finish: Finish, exponent: float = 9) -> None:
-    handle = create_superellipse(3, aspect=2.2) * 0.14 + (aspect + 0.1, 0)
+    handle = create_superellipse(exponent=3, aspect=2.2) * 0.14 + (aspect + 0.1, 0)
     parts = frame.map_outlines([create_superellipse(exponent, aspect), handle])
     outlines = [jitter_outline(canvas.rng, part, amplitude=1.0) for part in parts]
     draw_underside(canvas, outlines, compute_visible_thickness(frame, BOARD_THICKNESS), finish.body)
@@ -108,16 +108,18 @@ def draw_rack(canvas: Canvas, frame: Frame, aspect: float, finish: Finish) -> No
     wires += [
         create_stroke([(-aspect, v), (aspect, v)], half_width=0.01, profile=UNIFORM_PROFILE) for v in (-0.55, 0.55)
     ]
-    wires.append(create_ribbon(create_superellipse(16, aspect), half_width=0.016, profile=UNIFORM_PROFILE))
+    wires.append(
+        create_ribbon(create_superellipse(exponent=16, aspect=aspect), half_width=0.016, profile=UNIFORM_PROFILE)
+    )
     draw_shape(canvas, frame.map_outlines(wires), finish.body, bevel=4, shadow=6, ink=0.3)
 
 
 def draw_tray(canvas: Canvas, frame: Frame, aspect: float, finish: Finish) -> None:
-    outline = frame.map_points(create_superellipse(14, aspect))
+    outline = frame.map_points(create_superellipse(exponent=14, aspect=aspect))
     draw_underside(canvas, [outline], compute_visible_thickness(frame, BOARD_THICKNESS), finish.body)
     pan = create_layer(canvas, outline, bevel=0)
-    floor = pan.rasterize_mask(frame.map_points(create_superellipse(14) * (aspect - 0.045, 0.955)))
-    pan.line_tone += 0.1 - floor * (0.3 - 0.2 * shift_field(floor, 9, 11))
+    floor = pan.rasterize_mask(frame.map_points(create_superellipse(exponent=14) * (aspect - 0.045, 0.955)))
+    pan.line_tone += 0.1 - floor * (0.3 - 0.2 * shift_field(floor, dx=9, dy=11))
     draw_glazed_surface(pan, finish.body)
     corners = frame.create_child(angle=0.025).map_points(UNIT_SQUARE * (aspect - 0.11, 0.88))
     parchment = create_layer(canvas, jitter_outline(canvas.rng, corners, amplitude=1.6), bevel=0)

@@ -81,7 +81,11 @@ def create_utensil_head(utensil: Utensil) -> list[Array]:
     if utensil is Utensil.SPOON:
         return [create_arc() * (0.29, 0.19) - (0.7, 0)]
     if utensil is Utensil.KNIFE:
-        return [create_stroke([(0.05, 0.02), (-0.5, 0.04), (-1, 0)], 0.095, profile=(0.5, 1, 1, 1, 0.95, 0.75, 0.15))]
+        return [
+            create_stroke(
+                [(0.05, 0.02), (-0.5, 0.04), (-1, 0)], half_width=0.095, profile=(0.5, 1, 1, 1, 0.95, 0.75, 0.15)
+            )
+        ]
     tines = [
         create_stroke([(-0.58, v), (-0.8, v), (-1.02, v * 0.9)], half_width=0.022, profile=(1, 1, 0.85, 0.3))
         for v in np.linspace(-0.104, 0.104, 4)

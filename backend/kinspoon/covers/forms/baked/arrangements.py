@@ -51,7 +51,7 @@ def draw_packed_batch(
     draw_shape(
         canvas,
         frame.map_points(gaps),
-        apply_browning(plan.colors.base, 1, DEEP_BROWNING),
+        apply_browning(plan.colors.base, weight=1, browning=DEEP_BROWNING),
         bevel=10,
         tone=-0.1,
         shadow=4,
@@ -81,7 +81,7 @@ def list_overhead_batch_layouts(draw_item: DrawDish, may_overlap: bool = True) -
 
 def draw_crumbs(canvas: Canvas, frame: Frame, color_ramp: ColorRamp) -> None:
     """Scatter a few crumbs over the unit disc of frame."""
-    crumbs = create_dabs(canvas.rng, frame.map_points(sample_disc(canvas.rng, 16)), radius=5)
+    crumbs = create_dabs(canvas.rng, frame.map_points(sample_disc(canvas.rng, count=16)), radius=5)
     draw_shape(canvas, crumbs, color_ramp, bevel=4, depth=0.6, tone=0.03, shadow=3, ink=0.2)
 
 

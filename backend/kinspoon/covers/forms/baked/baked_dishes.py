@@ -57,7 +57,7 @@ def list_baked_dish_layouts(filling: ColorRamp, draw_topping: DrawTopping) -> li
     return [
         create_pan_layout(draw_in_pan, y_scale=1),
         Layout(
-            partial(draw, opening=create_superellipse(2, OVAL_ASPECT)),
+            partial(draw, opening=create_superellipse(exponent=2, aspect=OVAL_ASPECT)),
             Vessel.ROUND_DISH,
             radius=405,
             aspect=OVAL_ASPECT,
@@ -99,9 +99,9 @@ def draw_baked_dish(
     region = jitter_outline(canvas.rng, frame.map_points(remainder), amplitude=4)
     topping = create_layer(canvas, region, bevel=0)
     draw_topping(canvas, frame, region, plan)
-    draw_decorations(topping, frame.create_child(-0.2 * cos(scoop_angle), -0.15, scale=0.75), plan)
+    draw_decorations(topping, frame.create_child(-0.2 * cos(scoop_angle), v=-0.15, scale=0.75), plan)
     # The handle leaves by the middle of the front rim, where no prop fits.
-    spoon = frame.create_child(0.62 * cos(scoop_angle), 1.1, scale=0.75, angle=pi / 2 + 0.5 * cos(scoop_angle))
+    spoon = frame.create_child(0.62 * cos(scoop_angle), v=1.1, scale=0.75, angle=pi / 2 + 0.5 * cos(scoop_angle))
     draw_utensil_prop(canvas, UtensilProp(spoon, Utensil.SPOON))
 
 
@@ -118,7 +118,7 @@ def draw_bread_cubes(canvas: Canvas, frame: Frame, region: Array, bread: ColorRa
         face = layer.rasterize_mask(top, sigma=1.5)
         layer.line_tone += canvas.rng.uniform(-0.3, 0.12) * face - 0.5 * face * (1 - blur_field(face, sigma=5))
         layer.add_pores(scale=5)
-        draw_layer(layer, apply_browning(bread.shift_tone(0.1), 0.9), tone=0.18, shadow=8, ink=0.5)
+        draw_layer(layer, apply_browning(bread.shift_tone(0.1), weight=0.9), tone=0.18, shadow=8, ink=0.5)
 
 
 def draw_crumb_topping(canvas: Canvas, region: Array, color_ramp: ColorRamp, radius: float) -> Layer:

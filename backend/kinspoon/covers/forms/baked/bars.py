@@ -71,7 +71,7 @@ def list_strata(plan: CoverPlan) -> list[Stratum]:
 def draw_stacks(canvas: Canvas, frame: Frame, plan: CoverPlan, stacks: Sequence[tuple[float, float, int]]) -> None:
     rng, strata = canvas.rng, list_strata(plan)
     frame, side = frame.reset_angle(), int(rng.choice((-1, 1)))
-    draw_crumbs(canvas, frame.create_child(-side * 0.45, 0.72, scale=0.2), strata[-1].color)
+    draw_crumbs(canvas, frame.create_child(-side * 0.45, v=0.72, scale=0.2), strata[-1].color)
     for u, v, count in stacks:
         base = frame.create_child(u * side, v, scale=0.38, angle=rng.uniform(0.4, 0.8))
         for index in range(count * 2 if plan.variant == "toffee" else count):

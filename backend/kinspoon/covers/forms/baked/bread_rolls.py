@@ -80,7 +80,7 @@ def draw_roll_crust(layer: Layer, crown: Frame, plan: CoverPlan) -> None:
             apply_smoothstep(layer.distance, 60, 0) if plan.variant == "long" else apply_smoothstep(radius, 0.7, 1.7)
         )
         layer.tone += 0.36 * paleness
-        crust = colors.crust or apply_browning(colors.base, 1)
+        crust = colors.crust or apply_browning(colors.base, weight=1)
         draw_layer(layer, crust.replace_finish(gloss=0.4), tone=-0.04, shadow=13, brush=0.025)
     embed_pieces(layer, plan.pieces, coverage=0.06, scale=0.8)
     if plan.variant == "crossed":
@@ -97,7 +97,7 @@ def draw_roll_crust(layer: Layer, crown: Frame, plan: CoverPlan) -> None:
 
 def draw_pan_roll(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     frame = replace(frame, angle=canvas.rng.normal(0, 0.1))
-    outline = jitter_outline(canvas.rng, create_superellipse(2.5), amplitude=0.015, harmonic_count=5)
+    outline = jitter_outline(canvas.rng, create_superellipse(exponent=2.5), amplitude=0.015, harmonic_count=5)
     draw_roll_crust(create_layer(canvas, frame.map_points(outline), depth=0.7), frame.create_child(scale=0.65), plan)
 
 
@@ -116,19 +116,21 @@ def draw_pile(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
 def draw_long_rolls(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     for v in (-0.62, 0, 0.62):
         roll = frame.create_child(canvas.rng.normal(0, 0.04), v, angle=canvas.rng.normal(0, 0.04))
-        layer = create_layer(canvas, roll.map_points(create_superellipse(2.8) * (1.02, 0.29)), depth=0.75)
+        layer = create_layer(canvas, roll.map_points(create_superellipse(exponent=2.8) * (1.02, 0.29)), depth=0.75)
         slashes = [create_stroke([(u - 0.2, 0.13), (u + 0.2, -0.13)], half_width=0.05) for u in (-0.5, 0, 0.5)]
         layer.add_grooves(roll.map_outlines(slashes), sigma=3, depth=9, tone=0.32)
         draw_roll_crust(layer, replace(roll.create_child(scale=0.8), y_scale=0.22), plan)
 
 
 def draw_crescent(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
-    crust = (plan.colors.crust or apply_browning(plan.colors.base, 1)).replace_finish(gloss=0.5)
+    crust = (plan.colors.crust or apply_browning(plan.colors.base, weight=1)).replace_finish(gloss=0.5)
     frame = replace(frame, angle=canvas.rng.normal(-pi / 2, 0.3))
     for offset, half_length in CRESCENT_BANDS:
         for angle in sorted({-offset, offset}):
             band = frame.create_child(u=-0.55, angle=angle).create_child(u=0.78)
-            layer = create_layer(canvas, band.map_points(create_superellipse(2.5) * (half_length, 0.29)), depth=0.7)
+            layer = create_layer(
+                canvas, band.map_points(create_superellipse(exponent=2.5) * (half_length, 0.29)), depth=0.7
+            )
             layer.tone += 0.3 * apply_smoothstep(layer.distance, 30, 0)
             layer.line_tone += 0.035 * layer.sample_texture(5, angle=band.angle, stretch=14)
             draw_layer(layer, crust, shadow=8, angle=band.angle)

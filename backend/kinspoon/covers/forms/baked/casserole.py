@@ -34,7 +34,7 @@ def draw_savory_topping(canvas: Canvas, frame: Frame, region: Array, plan: Cover
             draw_melted_cheese(canvas, region, colors.cheese or colors.base, coverage=0.82, blister_size=34)
             scatter(coverage=0.12, scale=0.85)
         case "crumbs":
-            draw_crumb_topping(canvas, region, colors.crumb or apply_browning(colors.base, 1), radius=11)
+            draw_crumb_topping(canvas, region, colors.crumb or apply_browning(colors.base, weight=1), radius=11)
             scatter(coverage=0.08, scale=0.85)
         case "sliced_potato":
             draw_potato_slices(canvas, frame, region, colors.crust or colors.base)

@@ -40,7 +40,7 @@ def list_strata(plan: CoverPlan) -> list[Stratum]:
         return [
             Stratum(burnt, Texture.CRUMB, thickness=0.08),
             body,
-            Stratum(apply_browning(colors.base, 1), Texture.CRUMB, thickness=0.08),
+            Stratum(apply_browning(colors.base, weight=1), Texture.CRUMB, thickness=0.08),
         ]
     fruit = tuple(piece for piece in plan.garnish if plan.variant == "fruit_top" and not is_particle(piece))
     topping = create_strata(
@@ -65,7 +65,7 @@ def draw_minis(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
 
 def draw_flan(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     colors = plan.colors
-    caramel = colors.sauce or colors.glaze or apply_browning(colors.base, 1, DEEP_BROWNING)
+    caramel = colors.sauce or colors.glaze or apply_browning(colors.base, weight=1, browning=DEEP_BROWNING)
     draw_sauce_pool(canvas, frame.create_child(v=0.05), caramel)
     height = frame.size * 0.46
     top = frame.shift_origin(0, -height).create_child(scale=0.72)

@@ -31,7 +31,7 @@ def draw_sweet_topping(canvas: Canvas, frame: Frame, region: Array, plan: CoverP
             draw_bubbling_juice(layer, colors.filling or colors.base)
             embed_pieces(layer, plan.pieces, coverage=0.03, scale=1.2)
         case "biscuit_top":
-            draw_biscuits(canvas, frame, region, apply_browning(colors.base, 0.85))
+            draw_biscuits(canvas, frame, region, apply_browning(colors.base, weight=0.85))
         case "bread_cubes":
             draw_bread_cubes(canvas, frame, region, colors.base)
             scatter_pieces(canvas, scale_outline(region, 0.9), plan.pieces, coverage=0.08)
@@ -40,7 +40,10 @@ def draw_sweet_topping(canvas: Canvas, frame: Frame, region: Array, plan: CoverP
             layer.height += layer.sample_texture(80) * 6
             layer.line_tone -= 0.34 * compute_crack_field(layer, frame, cell_count=14, width=0.028)
             draw_layer(
-                layer, apply_browning(colors.base, 0.7), tone=0.06 + 2 * compute_coat_tone(colors.base), shadow=12
+                layer,
+                apply_browning(colors.base, weight=0.7),
+                tone=0.06 + 2 * compute_coat_tone(colors.base),
+                shadow=12,
             )
     if colors.cream:
         scoop = Frame(frame.x, frame.y - 50, frame.size * 0.34).map_points(

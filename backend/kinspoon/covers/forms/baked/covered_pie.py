@@ -56,7 +56,7 @@ def draw_cut_covered_pie(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         for angle in CUT_SECTOR:
             strata = [crust, Stratum(filling, Texture.GLOSSY, pieces=plan.pieces), crust]
             draw_radial_face(canvas, frame.create_child(scale=CRUST_OVERHANG), angle, frame.size * 0.32, strata)
-        spill = frame.create_child(0.1, 0.68, scale=0.36)
+        spill = frame.create_child(u=0.1, v=0.68, scale=0.36)
         draw_sauce_pool(canvas, spill, filling)
         scatter_pieces(canvas, spill.map_points(create_arc(0.85)), plan.pieces, coverage=0.9, scale=0.8, sauce=filling)
         cast_shadow(create_layer(canvas, frame.map_points(create_remainder(radius=1.1)), bevel=0), length=22)
@@ -90,7 +90,7 @@ def draw_lattice(canvas: Canvas, frame: Frame, pastry: ColorRamp) -> None:
     height = np.maximum(heights[0], heights[1])
     layer.mask *= apply_smoothstep(height, 0, 7)
     layer.height = blur_field(height, sigma=1.2)
-    layer.tone -= (blur_field(shift_field(height, 3, 4), sigma=5) - height).clip(0, 6) * 0.07
+    layer.tone -= (blur_field(shift_field(height, dx=3, dy=4), sigma=5) - height).clip(0, 6) * 0.07
     layer.tone -= apply_smoothstep(height, 21, 29) * (0.27 + 0.07 * layer.sample_texture(36, "fractal"))
     draw_layer(layer, pastry, tone=0.2, shadow=6, angle=frame.angle)
 

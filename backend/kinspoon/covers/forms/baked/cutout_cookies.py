@@ -64,7 +64,7 @@ def draw_flat_cookie(canvas: Canvas, outline: Array, plan: CoverPlan, imprints: 
     draw_shape(
         canvas,
         sweep_outline(outline, THICKNESS / 2, THICKNESS),
-        apply_browning(dough, 0.7),
+        apply_browning(dough, weight=0.7),
         bevel=5,
         tone=-0.14,
         shadow=10,
@@ -72,7 +72,7 @@ def draw_flat_cookie(canvas: Canvas, outline: Array, plan: CoverPlan, imprints: 
     layer = create_layer(canvas, outline, bevel=9, depth=0.7)
     layer.add_grooves(imprints, sigma=2.5, depth=9, tone=-0.2)
     draw_layer(layer, dough, tone=0.1, ink=0.3, brush=0.025)
-    draw_wash(layer, apply_browning(dough, 1), apply_smoothstep(layer.distance, 34, 0) * 0.55, tone=0.52)
+    draw_wash(layer, apply_browning(dough, weight=1), apply_smoothstep(layer.distance, 34, 0) * 0.55, tone=0.52)
     embed_pieces(layer, plan.pieces, coverage=0.12, scale=0.8)
     return layer
 
@@ -86,7 +86,10 @@ def draw_stamped_round(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         centers = np.vstack([create_ring_points(count, radius) for count, radius in ((1, 0), (6, 0.3), (12, 0.6))])
         imprints = [create_arc(0.035, count=10) + center for center in centers]
     layer = draw_flat_cookie(
-        canvas, frame.map_points(create_scalloped_circle(18, amplitude=0.03) * 0.96), plan, frame.map_outlines(imprints)
+        canvas,
+        frame.map_points(create_scalloped_circle(lobe_count=18, amplitude=0.03) * 0.96),
+        plan,
+        frame.map_outlines(imprints),
     )
     if icing := plan.colors.glaze or plan.colors.frosting:
         draw_drizzle(canvas, frame.create_child(scale=0.9), icing, line_count=6, half_width=5)
@@ -103,7 +106,7 @@ def draw_iced_shape(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     shapes = [
         get_outline("cookie_star"),
         get_outline("cookie_heart"),
-        create_scalloped_circle(6, amplitude=0.13) * 0.85,
+        create_scalloped_circle(lobe_count=6, amplitude=0.13) * 0.85,
     ]
     shape = get_outline("cookie_figure") if is_gingerbread else shapes[rng.integers(len(shapes))]
     layer = draw_flat_cookie(canvas, frame.map_points(shape), plan, imprints=[])
@@ -133,16 +136,18 @@ def create_figure_piping() -> list[Array]:
         create_arc(0.17, 0.5, pi - 0.5, count=12) - (0, 0.78), half_width=0.025, profile=UNIFORM_PROFILE
     )
     zigzag = create_stroke(
-        [(0.03 * (-1) ** index, v) for index, v in enumerate(np.linspace(-0.16, 0.16, 5))], 0.024, UNIFORM_PROFILE
+        [(0.03 * (-1) ** index, v) for index, v in enumerate(np.linspace(-0.16, 0.16, 5))],
+        half_width=0.024,
+        profile=UNIFORM_PROFILE,
     )
-    cuffs = [zigzag + (0.68, -0.26), rotate_points(zigzag, 1.05) + (0.44, 0.78)]
+    cuffs = [zigzag + (0.68, -0.26), rotate_points(zigzag, angle=1.05) + (0.44, 0.78)]
     return [*dots, smile, *cuffs, *(cuff * (-1, 1) for cuff in cuffs)]
 
 
 def draw_pinwheel(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     layer = draw_flat_cookie(canvas, frame.map_points(create_blob(canvas.rng, jitter=0.015) * 0.96), plan, imprints=[])
     stripe = apply_smoothstep(np.abs(layer.compute_spiral_phase(frame, turn_count=2.8) - 0.5), 0.25, 0.21)
-    second_dough = plan.colors.filling or apply_browning(plan.colors.base, 1, DEEP_BROWNING)
+    second_dough = plan.colors.filling or apply_browning(plan.colors.base, weight=1, browning=DEEP_BROWNING)
     draw_layer(layer, second_dough, ink=0, gloss=0, opacity=stripe * apply_smoothstep(layer.distance, 6, 10))
     draw_decorations(layer, frame.create_child(scale=0.8), plan, scale=0.75)
 
@@ -156,7 +161,10 @@ def draw_fingers(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
             layer = draw_flat_cookie(canvas, finger.map_points(get_outline("biscotti") * 1.1), plan, imprints=[])
         else:
             layer = draw_flat_cookie(
-                canvas, finger.map_points(create_superellipse(14) * (0.95, 0.25)), plan, finger.map_outlines(holes)
+                canvas,
+                finger.map_points(create_superellipse(exponent=14) * (0.95, 0.25)),
+                plan,
+                finger.map_outlines(holes),
             )
         if plan.colors.glaze:
             dipped = layer.mask * apply_smoothstep(layer.compute_coordinates(finger)[0], 0.3, 0.31)

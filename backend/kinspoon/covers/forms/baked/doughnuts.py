@@ -43,12 +43,12 @@ def draw_doughnut(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     outline = frame.map_points(create_blob(rng, jitter=0.012))
     thickness = compute_visible_thickness(frame, frame.size * 0.42)
     hole = [] if plan.variant == "filled" else [frame.map_points(create_blob(rng) * HOLE_RADIUS * (1, frame.y_scale))]
-    layer = create_layer(canvas, sweep_outline(outline, 0, thickness), depth=0.8, holes=hole)
+    layer = create_layer(canvas, sweep_outline(outline, dx=0, dy=thickness), depth=0.8, holes=hole)
     if thickness and hole:
-        draw_marks(canvas, scale_outline(hole[0], 1.2), apply_browning(colors.base, 1), tone=0.16, opacity=1.1)
+        draw_marks(canvas, scale_outline(hole[0], 1.2), apply_browning(colors.base, weight=1), tone=0.16, opacity=1.1)
     equator = compute_drop(layer, compute_front_edge(outline)) - thickness * 0.2
     layer.tone += 0.26 * apply_smoothstep(np.abs(equator), 20, 4)
-    fried = apply_browning(apply_browning(colors.base, 1), 0.25, DEEP_BROWNING).replace_finish(
+    fried = apply_browning(apply_browning(colors.base, weight=1), weight=0.25, browning=DEEP_BROWNING).replace_finish(
         gloss=0.5 if plan.variant == "bagel" else 0
     )
     draw_layer(layer, fried, tone=0.08, shadow=14)
@@ -67,7 +67,7 @@ def draw_doughnut(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     if plan.variant == "filled" and colors.filling:
         draw_shape(
             canvas,
-            frame.reset_angle().create_child(0.3, 0.72, scale=0.2).map_points(create_blob(rng, jitter=0.08)),
+            frame.reset_angle().create_child(u=0.3, v=0.72, scale=0.2).map_points(create_blob(rng, jitter=0.08)),
             colors.filling,
             shadow=4,
             gloss=1.2,

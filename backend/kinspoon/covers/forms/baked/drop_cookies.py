@@ -54,12 +54,12 @@ def draw_cookie_stack(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     draw_item, count, thickness = (
         (draw_sandwich, 3, THICKNESS * 2.3) if is_sandwiched else (draw_cookie, STACK_COUNT + 1, THICKNESS)
     )
-    draw_crumbs(canvas, frame.create_child(side * 0.4, 0.8, scale=0.25), plan.colors.base)
-    draw_item(canvas, frame.create_child(-side * 0.55, -0.55, scale=0.42), plan)
-    base = frame.create_child(side * 0.42, 0, scale=0.5)
+    draw_crumbs(canvas, frame.create_child(side * 0.4, v=0.8, scale=0.25), plan.colors.base)
+    draw_item(canvas, frame.create_child(-side * 0.55, v=-0.55, scale=0.42), plan)
+    base = frame.create_child(side * 0.42, v=0, scale=0.5)
     for top in create_stack_frames(rng, base, count, thickness * base.size, jitter=0.06):
         draw_item(canvas, top, plan)
-    draw_item(canvas, replace(frame.create_child(-side * 0.42, 0.1, scale=0.48), y_scale=0.68), plan)
+    draw_item(canvas, replace(frame.create_child(-side * 0.42, v=0.1, scale=0.48), y_scale=0.68), plan)
 
 
 def draw_sandwich(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
@@ -94,7 +94,7 @@ def draw_dough(canvas: Canvas, frame: Frame, plan: CoverPlan) -> Layer:
     outline = frame.map_points(
         create_blob(canvas.rng, jitter=0.022, harmonic_count=18, falloff=0.5 if has_flakes else 1.1)
     )
-    silhouette = sweep_outline(outline, 0, compute_visible_thickness(frame, THICKNESS * frame.size))
+    silhouette = sweep_outline(outline, dx=0, dy=compute_visible_thickness(frame, THICKNESS * frame.size))
     layer = create_layer(canvas, silhouette, bevel=frame.size * 0.25, depth=0.7)
     layer.height += layer.sample_texture(40) * 2.4
     radius, _ = layer.compute_polar_coordinates(frame)
@@ -105,7 +105,7 @@ def draw_dough(canvas: Canvas, frame: Frame, plan: CoverPlan) -> Layer:
         add_cracks(layer, frame)
     if plan.variant == "chips" and not plan.pieces:
         crackle = compute_crack_field(layer, frame, cell_count=14, width=0.045) * apply_smoothstep(radius, 0.9, 0.6)
-        layer.line_tone += 0.16 * shift_field(crackle, 3, 4) - 0.34 * crackle
+        layer.line_tone += 0.16 * shift_field(crackle, dx=3, dy=4) - 0.34 * crackle
     cast_shadow(create_layer(canvas, scale_outline(silhouette[-1], 1.02), bevel=0), length=13)
     draw_layer(layer, dough, tone=compute_coat_tone(dough) - 0.02, ink=0.8)
     layer.multiply_color(GOLDEN_BROWNING.get_color(0.66), layer.mask * apply_smoothstep(radius, 0.6, 1.05) * 0.4)
@@ -142,7 +142,7 @@ def draw_crinkles(layer: Layer, frame: Frame, plan: CoverPlan) -> None:
             dusting,
             density=(1 - cracks) * apply_smoothstep(layer.distance, -8, 22) * (0.82 if is_powdered_sugar else 0.5),
         )
-    draw_occlusion(layer, cracks * (0.75 - 0.55 * shift_field(cracks, 3, 4)))
+    draw_occlusion(layer, cracks * (0.75 - 0.55 * shift_field(cracks, dx=3, dy=4)))
 
 
 def draw_thumbprint(canvas: Canvas, frame: Frame, filling: ColorRamp) -> None:
@@ -156,7 +156,9 @@ def draw_peaked_cookie(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     shreds = [piece for piece in (*plan.pieces, *plan.garnish) if piece.shape is PieceShape.SHRED]
     if shreds:
         outline = frame.map_points(create_blob(canvas.rng, jitter=0.03) * 0.9)
-        layer = draw_shape(canvas, outline, apply_browning(plan.colors.base, 0.6), depth=0.9, tone=0.08, shadow=18)
+        layer = draw_shape(
+            canvas, outline, apply_browning(plan.colors.base, weight=0.6), depth=0.9, tone=0.08, shadow=18
+        )
         scatter_pieces(canvas, scale_outline(outline, 0.92), shreds, coverage=0.8, scale=0.8)
         draw_sear(layer, strength=0.7)
     else:

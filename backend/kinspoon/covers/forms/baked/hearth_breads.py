@@ -25,7 +25,7 @@ BRAID_LOBE_COUNT = 11
 def get_crust_color(plan: CoverPlan) -> ColorRamp:
     if plan.variant == "meatloaf":
         return plan.colors.base.shift_tone(-0.14)
-    crust = apply_browning(apply_browning(plan.colors.base, 1), 0.6, DEEP_BROWNING)
+    crust = apply_browning(apply_browning(plan.colors.base, weight=1), weight=0.6, browning=DEEP_BROWNING)
     if compute_contrast(crust, plan.colors.base) < MIN_CONTRAST:
         crust = crust.mix_with(DEEP_BROWNING, 0.3).shift_tone(-0.1)
     return crust.replace_finish(gloss=0.2, bump_slope=0.1, bump_scale=13)
@@ -71,7 +71,7 @@ def draw_hearth_loaf(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         outline = loaf.create_child(u * side, v, scale=0.85, angle=angle * side).map_points(
             get_outline("hearth_loaf_profile")
         )
-        draw_side_wall(canvas, outline, 30, crust)
+        draw_side_wall(canvas, outline, height=30, color_ramp=crust)
         draw_crumb_face(canvas, outline, plan)
 
 

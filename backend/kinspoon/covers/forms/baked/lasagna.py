@@ -49,7 +49,7 @@ def draw_lasagna_square(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     base = frame.create_child(v=0.08, scale=0.66, angle=canvas.rng.uniform(0.55, 1.0))
     height = base.size * (0.85 if plan.variant == "filo" else 1.1)
     top = base.shift_origin(0, -height)
-    outline = top.map_points(create_superellipse(12))
+    outline = top.map_points(create_superellipse(exponent=12))
     edge = compute_front_edge(outline)
     cast_shadow(create_layer(canvas, outline + (0, height), bevel=0), length=14)
     draw_layers(canvas, edge, height, plan, SERVING_LAYER_COUNT)
@@ -73,14 +73,16 @@ def draw_lasagna_pan(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
 def draw_layers(canvas: Canvas, edge: Array, height: float, plan: CoverPlan, layer_count: int) -> None:
     """Draw layer_count repeats of sauce with pieces, soft cheese and a sheet over height pixels below edge."""
     rng, colors, step = canvas.rng, plan.colors, height / layer_count
-    sauce = colors.sauce or (plan.pieces[0].color if plan.pieces else apply_browning(colors.base, 1))
+    sauce = colors.sauce or (plan.pieces[0].color if plan.pieces else apply_browning(colors.base, weight=1))
     if plan.variant == "filo":
         sheets = [Stratum(colors.base, Texture.CREAM, thickness=0.12)] * FILO_SHEET_COUNT
         draw_cut_face(canvas, edge, height, [*sheets, Stratum(sauce, Texture.GLOSSY, pieces=plan.pieces), *sheets])
         return
     draw_cut_face(canvas, edge, height, [Stratum(sauce, Texture.GLOSSY)])
     for index in reversed(range(layer_count)):
-        path = edge + np.outer(index * step + create_periodic_noise(rng, len(edge), 5) * step * 0.04, (0, 1))
+        path = edge + np.outer(
+            index * step + create_periodic_noise(rng, len(edge), harmonic_count=5) * step * 0.04, (0, 1)
+        )
         ruffle = 0.92 + 0.055 * np.sin(np.linspace(0, 56, len(edge)) + index * 2)
         ribbon = create_ribbon(path + np.outer(ruffle * step, (0, 1)), step * 0.15, profile=(0.7, 1, 1, 1, 1, 0.7))
         draw_layer(

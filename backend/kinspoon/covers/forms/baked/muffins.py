@@ -69,7 +69,9 @@ def draw_muffins(
     paper = select_finish(canvas.rng, plan.colors.base, "paper").body
     for u, v, scale in positions:
         muffin = frame.reset_angle().create_child(u * side, v, scale).reset_y_scale()
-        draw_case(canvas, muffin, apply_browning(plan.colors.base, 0.8) if plan.variant == "savory_cup" else paper)
+        draw_case(
+            canvas, muffin, apply_browning(plan.colors.base, weight=0.8) if plan.variant == "savory_cup" else paper
+        )
         if plan.variant in ("domed", "streusel"):
             draw_domed_top(canvas, muffin, plan)
         else:
@@ -100,13 +102,13 @@ def draw_domed_top(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     crown = replace(frame.create_child(v=-1.26, scale=0.72), y_scale=0.55)
     cracks = [
         create_stroke(np.column_stack([np.linspace(-0.4, 0.4, 4), rng.normal(0, 0.16, 4)]) + center, half_width=0.09)
-        for center in sample_spaced_disc(rng, 6) * 0.85
+        for center in sample_spaced_disc(rng, count=6) * 0.85
     ]
     dome.add_grooves(crown.map_outlines(cracks), sigma=2.5, depth=7, tone=0.18)
     dome.add_pores(scale=4)
     draw_layer(
         dome,
-        apply_browning(colors.base, 0.9).replace_finish(gloss=0, bump_slope=0.1, bump_scale=20),
+        apply_browning(colors.base, weight=0.9).replace_finish(gloss=0, bump_slope=0.1, bump_scale=20),
         tone=0.15,
         shadow=9,
         ink=0.8,
@@ -122,14 +124,16 @@ def draw_domed_top(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
 def draw_flat_top(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     top = replace(frame.create_child(v=-0.98, scale=0.95), y_scale=0.46)
     outline = top.map_points(create_blob(canvas.rng, jitter=0.015, harmonic_count=12))
-    layer = draw_shape(canvas, outline, apply_browning(plan.colors.base, 0.3), bevel=40, depth=0.7, tone=0.08, shadow=6)
+    layer = draw_shape(
+        canvas, outline, apply_browning(plan.colors.base, weight=0.3), bevel=40, depth=0.7, tone=0.08, shadow=6
+    )
     if plan.variant == "cupcake" and (frosting := plan.colors.frosting or plan.colors.cream):
         layer = draw_frosting_swirl(canvas, frame, frosting)
         crown = replace(frame.create_child(v=-1.42, scale=0.6), y_scale=0.75)
         draw_garnish(canvas, crown, [piece for piece in plan.garnish if is_particle(piece)])
         draw_garnish(
             canvas,
-            frame.create_child(0.12, -1.85, scale=0.08),
+            frame.create_child(u=0.12, v=-1.85, scale=0.08),
             [piece for piece in plan.garnish if not is_particle(piece)][:1],
             scale=1.3,
         )
@@ -144,7 +148,7 @@ def draw_flat_top(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
 def draw_frosting_swirl(canvas: Canvas, frame: Frame, frosting: ColorRamp) -> Layer:
     for half_width, v in SWIRL_COILS:
         coil = frame.create_child(v=v, angle=-0.09)
-        outline = create_superellipse(2.4) * (half_width, 0.17 + half_width * 0.17)
+        outline = create_superellipse(exponent=2.4) * (half_width, 0.17 + half_width * 0.17)
         layer = create_layer(canvas, coil.map_points(outline), depth=0.7)
         ridges = [
             create_stroke(

@@ -124,7 +124,9 @@ def draw_cut_pie(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         rings = [create_rim_points(count, radius) for count, radius in PEAK_RINGS[plan.variant]]
         draw_peaks(canvas, top.map_points(np.vstack(rings)), top.size * 0.21, topping, plan.variant == "meringue")
     if plan.variant == "cream" and plan.pieces and not plan.garnish:
-        draw_pieces_at(canvas, top.map_points(create_rim_points(7, radius=0.42)), plan.pieces[0], y_scale=top.y_scale)
+        draw_pieces_at(
+            canvas, top.map_points(create_rim_points(count=7, radius=0.42)), plan.pieces[0], y_scale=top.y_scale
+        )
     decorate_cut_top(layer, top, plan, piping=None if topping else plan.colors.cream)
 
 

@@ -67,7 +67,7 @@ def draw_stack(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     step = compute_visible_thickness(frame, thickness) * 1.08
     syrup = plan.colors.sauce
     if syrup:
-        draw_sauce_pool(canvas, frame.create_child(0.02, 0.14, scale=0.9), syrup)
+        draw_sauce_pool(canvas, frame.create_child(u=0.02, v=0.14, scale=0.9), syrup)
     tops = create_stack_frames(canvas.rng, frame.create_child(scale=0.8), count, step, jitter=0.03)
     for top in tops:
         face = draw_item(canvas, top, plan, step)
@@ -78,7 +78,7 @@ def draw_stack(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         )
     draw_toppings(face, tops[-1], plan)
     for u in (-0.85, 0.85):
-        region = frame.create_child(u, 0.55, scale=0.17).map_points(create_arc())
+        region = frame.create_child(u, v=0.55, scale=0.17).map_points(create_arc())
         scatter_pieces(
             canvas, region, [piece for piece in (*plan.garnish, *plan.sides) if not is_particle(piece)], coverage=1
         )
@@ -89,8 +89,8 @@ def draw_toppings(face: Layer, frame: Frame, plan: CoverPlan) -> None:
     if plan.colors.cream:
         draw_rosette(face.canvas, frame.create_child(v=-0.1, scale=0.27), plan.colors.cream)
     elif plan.colors.glaze and plan.variant != "crepes":
-        pat = frame.shift_origin(0, -34).create_child(scale=0.2, angle=0.6).map_points(create_superellipse(7))
-        draw_side_wall(face.canvas, pat, 30, plan.colors.glaze, tone=-0.04, shadow=6)
+        pat = frame.shift_origin(0, -34).create_child(scale=0.2, angle=0.6).map_points(create_superellipse(exponent=7))
+        draw_side_wall(face.canvas, pat, height=30, color_ramp=plan.colors.glaze, tone=-0.04, shadow=6)
         draw_shape(face.canvas, pat, plan.colors.glaze, bevel=6, tone=0.18, ink=0.1)
 
 
@@ -103,7 +103,12 @@ def draw_edge(canvas: Canvas, outline: Array, plan: CoverPlan, thickness: float)
     edge.add_pores(scale=4.5)
     draw_layer(shade_faces(edge, compute_front_edge(outline)), plan.colors.base, tone=0.14, shadow=10, angle=0)
     inset = edge.distance + edge.sample_texture(14, "fractal", stretch=2) * 3
-    draw_wash(edge, apply_browning(plan.colors.base, 0.8, DEEP_BROWNING), apply_smoothstep(inset, 15, 4), tone=0.5)
+    draw_wash(
+        edge,
+        apply_browning(plan.colors.base, weight=0.8, browning=DEEP_BROWNING),
+        apply_smoothstep(inset, 15, 4),
+        tone=0.5,
+    )
     embed_pieces(edge, plan.pieces, coverage=0.04, scale=0.7)
 
 
@@ -111,7 +116,9 @@ def draw_griddled_face(canvas: Canvas, outline: Array, batter: ColorRamp, mottli
     face = create_layer(canvas, [outline, outline + (0, 12)], bevel=40, depth=0.2)
     inset = face.distance + face.sample_texture(11, "fractal", stretch=2.2) * 4
     face.tone += 0.2 - 0.22 * apply_smoothstep(inset, 0, 22) + mottling * face.sample_texture(24, "fractal", stretch=2)
-    browned = apply_browning(apply_browning(batter, 0.9), 0.3, DEEP_BROWNING).replace_finish(gloss=0)
+    browned = apply_browning(apply_browning(batter, weight=0.9), weight=0.3, browning=DEEP_BROWNING).replace_finish(
+        gloss=0
+    )
     draw_layer(face, browned, ink=0, angle=0, opacity=apply_smoothstep(inset, -2, 8))
     return face
 
@@ -126,23 +133,29 @@ def draw_pancake(canvas: Canvas, frame: Frame, plan: CoverPlan, thickness: float
 
 def draw_toast(canvas: Canvas, frame: Frame, plan: CoverPlan, thickness: float) -> Layer:
     outline = frame.create_child(angle=canvas.rng.normal(0.6, 0.22)).map_points(get_outline("bread_slice"))
-    draw_side_wall(canvas, outline, thickness * 0.9, apply_browning(plan.colors.base, 0.7, DEEP_BROWNING), tone=0.02)
+    draw_side_wall(
+        canvas,
+        outline,
+        thickness * 0.9,
+        apply_browning(plan.colors.base, weight=0.7, browning=DEEP_BROWNING),
+        tone=0.02,
+    )
     draw_side_wall(canvas, outline, thickness * 0.3, plan.colors.base, tone=0.08, shadow=0)
     return draw_griddled_face(canvas, outline, plan.colors.base, mottling=0.13)
 
 
 def draw_waffle(canvas: Canvas, frame: Frame, plan: CoverPlan, thickness: float) -> Layer:
     frame = frame.create_child(scale=0.9, angle=canvas.rng.normal(0.7, 0.16))
-    outline = frame.map_points(create_superellipse(7))
+    outline = frame.map_points(create_superellipse(exponent=7))
     draw_edge(canvas, outline, plan, thickness)
-    face = create_layer(canvas, sweep_outline(outline, 0, 14), bevel=12, depth=0.6)
+    face = create_layer(canvas, sweep_outline(outline, dx=0, dy=14), bevel=12, depth=0.6)
     positions = np.linspace(-0.7, 0.7, WAFFLE_CELL_COUNT)
     pockets = face.rasterize_mask(
         [frame.map_points(UNIT_SQUARE * 0.125 + (u, v)) for u in positions for v in positions], sigma=1.5
     )
-    face.line_tone -= pockets * (0.42 - 0.26 * shift_field(pockets, 5, 17))
+    face.line_tone -= pockets * (0.42 - 0.26 * shift_field(pockets, dx=5, dy=17))
     face.add_browning(strength=0.1, scale=60)
-    draw_layer(face, apply_browning(plan.colors.base, 0.85), tone=0.14, ink=0.2, angle=0)
+    draw_layer(face, apply_browning(plan.colors.base, weight=0.85), tone=0.14, ink=0.2, angle=0)
     return face
 
 
@@ -171,11 +184,11 @@ def draw_crepes(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
             fold = create_layer(
                 canvas, jitter_outline(canvas.rng, sector, amplitude=2.5), bevel=22, depth=0.6, merge_radius=5
             )
-            draw_layer(fold, apply_browning(color_ramp, 0.4), tone=0.08, shadow=10, brush=0.025)
+            draw_layer(fold, apply_browning(color_ramp, weight=0.4), tone=0.08, shadow=10, brush=0.025)
         lace = apply_smoothstep(np.abs(fold.sample_texture(44, "fractal")), 0.7, 0.1) * apply_smoothstep(
             fold.distance, 0, 40
         )
-        draw_wash(fold, apply_browning(colors.base, 1, DEEP_BROWNING), lace * 0.6, tone=0.64)
+        draw_wash(fold, apply_browning(colors.base, weight=1, browning=DEEP_BROWNING), lace * 0.6, tone=0.64)
     if syrup := colors.sauce:
         draw_drizzle(canvas, frame.create_child(scale=0.7, angle=1.2), syrup)
-    draw_toppings(fold, frame.create_child(v=0.3, scale=0.8), plan)
+    draw_toppings(fold, frame.create_child(v=0.1, scale=1.3), plan)

@@ -69,7 +69,7 @@ def draw_docked_base(canvas: Canvas, frame: Frame, outline: Array, pastry: Color
     hole = create_arc(0.011, count=8)
     holes = [
         hole + center + (tine * 0.04, 0)
-        for center in sample_spaced_disc(canvas.rng, 14) * 0.52
+        for center in sample_spaced_disc(canvas.rng, count=14) * 0.52
         for tine in range(-2, 2)
     ]
     layer.add_grooves(frame.map_outlines(holes), sigma=2, depth=6, tone=-0.4)

@@ -32,18 +32,19 @@ CRUST_OVERHANG = 1.06
 
 
 def get_pastry_color(plan: CoverPlan) -> ColorRamp:
-    return plan.colors.crust or apply_browning(plan.colors.base, 1)
+    return plan.colors.crust or apply_browning(plan.colors.base, weight=1)
 
 
 def draw_crimped_rim(canvas: Canvas, frame: Frame, pastry: ColorRamp, crimp_count: int = CRIMP_COUNT) -> None:
     point_count = 600
     wave = np.cos(
-        np.linspace(0, tau * crimp_count, point_count) + 0.5 * create_periodic_noise(canvas.rng, point_count, 9)
+        np.linspace(0, tau * crimp_count, point_count)
+        + 0.5 * create_periodic_noise(canvas.rng, point_count, harmonic_count=9)
     )
     outer = frame.map_points(create_arc(1 + 0.024 * wave, count=point_count))
     inner = frame.map_points(create_arc(0.84 + 0.018 * wave, count=point_count))
     thickness = compute_visible_thickness(frame, frame.size * 0.05)
-    layer = create_layer(canvas, sweep_outline(outer, 0, thickness), depth=0.75, holes=inner)
+    layer = create_layer(canvas, sweep_outline(outer, dx=0, dy=thickness), depth=0.75, holes=inner)
     dent = create_stroke([(0.9, 0), (1.04, 0)], half_width=0.022)
     dents = [rotate_points(dent, (index + 0.5) * tau / crimp_count) for index in range(crimp_count)]
     layer.add_grooves(frame.map_outlines(dents), sigma=frame.size * 0.017, depth=frame.size * 0.04)

@@ -110,7 +110,9 @@ def draw_molded_ring(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         draw_wash(layer, IVORY, apply_smoothstep(tones, 0.165, 0.185) * 0.7, tone=0.9)
     else:
         layer.add_pores(scale=4, strength=0.1)
-        draw_layer(layer, apply_browning(colors.base, 0.9).replace_finish(gloss=0, bump_slope=0.08), angle=pi / 2)
+        draw_layer(
+            layer, apply_browning(colors.base, weight=0.9).replace_finish(gloss=0, bump_slope=0.08), angle=pi / 2
+        )
     embed_pieces(layer, plan.pieces, coverage=0.04, scale=0.85)
     if icing := colors.glaze or colors.frosting:
         glaze = layer.create_sublayer(
@@ -136,7 +138,7 @@ def garnish_crest(canvas: Canvas, crest: Frame, plan: CoverPlan) -> None:
 
 def draw_pull_apart_ring(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     rng, glaze = canvas.rng, plan.colors.glaze
-    dough = apply_browning(plan.colors.base, 1).replace_finish(gloss=0.9, bump_slope=0.06)
+    dough = apply_browning(plan.colors.base, weight=1).replace_finish(gloss=0.9, bump_slope=0.06)
     if glaze:
         draw_sauce_pool(canvas, frame.create_child(v=0.06), glaze)
     for radius, elevation, count in PULL_APART_RINGS:
@@ -146,6 +148,7 @@ def draw_pull_apart_ring(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
                     canvas, frame.shift_origin(0, -elevation * frame.size * 0.8).map_points(create_arc(0.6)), bevel=0
                 ),
                 length=10,
+                strength=0.6,
             )
         tier = frame.shift_origin(0, -elevation * frame.size * 0.9)
         for x, y in sort_back_to_front(

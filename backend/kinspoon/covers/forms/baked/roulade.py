@@ -54,7 +54,7 @@ def get_outer_color(plan: CoverPlan) -> ColorRamp:
     colors = plan.colors
     if plan.variant == "strudel":
         return colors.base
-    return colors.frosting or colors.glaze or apply_browning(colors.base, 0.6)
+    return colors.frosting or colors.glaze or apply_browning(colors.base, weight=0.6)
 
 
 def draw_roulade(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
@@ -66,7 +66,7 @@ def draw_roulade(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         face = replace(
             end.reset_y_scale().create_child(u * side, v, angle=canvas.rng.uniform(0, tau)), y_scale=0.66
         ).shift_origin(0, -40)
-        draw_side_wall(canvas, face.map_points(create_arc()), 46, get_outer_color(plan), tone=-0.04)
+        draw_side_wall(canvas, face.map_points(create_arc()), height=46, color_ramp=get_outer_color(plan), tone=-0.04)
         draw_cross_section(canvas, face, plan)
 
 
@@ -110,6 +110,9 @@ def draw_cross_section(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     )
     filling = face.create_sublayer(mask, bevel=7, depth=0.6)
     draw_layer(
-        filling, colors.filling or colors.frosting or apply_browning(colors.base, 1, DEEP_BROWNING), tone=0.06, ink=0.25
+        filling,
+        colors.filling or colors.frosting or apply_browning(colors.base, weight=1, browning=DEEP_BROWNING),
+        tone=0.06,
+        ink=0.25,
     )
     embed_pieces(filling, plan.pieces, coverage=0.6 if has_fruit_core else 0.2, scale=1 if has_fruit_core else 0.6)

@@ -89,13 +89,15 @@ def draw_cake_wall(canvas: Canvas, top: Frame, angles: tuple[float, float], heig
     edge = top.map_points(create_arc(1, *angles, count=80))
     if cake.coating is None:
         baked = [
-            replace(stratum, color=apply_browning(stratum.color, 0.9)) if stratum.texture is Texture.CRUMB else stratum
+            replace(stratum, color=apply_browning(stratum.color, weight=0.9))
+            if stratum.texture is Texture.CRUMB
+            else stratum
             for stratum in cake.strata
         ]
         draw_cut_face(canvas, edge, height, baked)
         return edge
     rng = canvas.rng
-    outline = jitter_outline(rng, extrude_edge(edge, -2, height), amplitude=1.6)
+    outline = jitter_outline(rng, extrude_edge(edge, start=-2, end=height), amplitude=1.6)
     wall = create_layer(canvas, [outline - (7, 0), outline + (7, 0)], bevel=9)
     knife_marks = [
         create_ribbon(
@@ -135,7 +137,7 @@ def draw_cut_cake(canvas: Canvas, base: Frame, cake: RoundCake) -> tuple[Layer, 
 
 
 def draw_decorated_cake(canvas: Canvas, frame: Frame, plan: CoverPlan, cake: RoundCake) -> None:
-    draw_crumbs(canvas, frame.create_child(0.1, 0.62, scale=0.26), cake.strata[-1].color)
+    draw_crumbs(canvas, frame.create_child(u=0.1, v=0.62, scale=0.26), cake.strata[-1].color)
     layer, top = draw_cut_cake(canvas, frame, cake)
     decorate_cut_top(layer, top, plan, cake.piping)
 
@@ -147,10 +149,12 @@ def decorate_cut_top(layer: Layer, top: Frame, plan: CoverPlan, piping: ColorRam
         sprinkled = tuple(piece for piece in plan.garnish if is_particle(piece))
         draw_decorations(layer, top.create_child(scale=0.9), plan.model_copy(update={"garnish": sprinkled}))
     if piping:
-        for x, y in sort_back_to_front(top.map_points(create_rim_points(11, radius=0.85))):
+        for x, y in sort_back_to_front(top.map_points(create_rim_points(count=11, radius=0.85))):
             draw_rosette(canvas, Frame(x, y, 46 * scale), piping)
     if placed := [piece for piece in plan.garnish if not is_particle(piece)]:
-        centers = top.map_points(create_rim_points(8, radius=0.48) if piping else create_rim_points(13, radius=0.74))
+        centers = top.map_points(
+            create_rim_points(count=8, radius=0.48) if piping else create_rim_points(count=13, radius=0.74)
+        )
         for index in np.argsort(centers[:, 1]):
             piece = placed[index % len(placed)]
             piece_scale = scale * float(np.clip(42 / get_piece_radius(piece), 0.7, 1.4))
@@ -159,11 +163,11 @@ def decorate_cut_top(layer: Layer, top: Frame, plan: CoverPlan, piping: ColorRam
 
 def draw_cake_slice(canvas: Canvas, frame: Frame, cake: RoundCake) -> tuple[Layer, Frame]:
     """Draw one wedge across the unit disc of frame; return its top's layer and the frame centered on its tip."""
-    base = frame.create_child(-0.9, 0.12, scale=1.7)
+    base = frame.create_child(u=-0.9, v=0.12, scale=1.7)
     height = frame.size * (0.28 + 0.66 * cake.height)
     tip = base.shift_origin(0, -height)
     wedge = create_sector(*SLICE_SECTOR)
-    draw_crumbs(canvas, frame.create_child(-0.35, 0.68, scale=0.24), cake.strata[-1].color)
+    draw_crumbs(canvas, frame.create_child(u=-0.35, v=0.68, scale=0.24), cake.strata[-1].color)
     cast_shadow(create_layer(canvas, base.map_points(wedge), bevel=0), length=16)
     draw_radial_face(canvas, tip, SLICE_SECTOR[1], height, cake.strata)
     edge = draw_cake_wall(canvas, tip, (SLICE_SECTOR[1], 0), height, cake)

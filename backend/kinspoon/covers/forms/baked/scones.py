@@ -6,7 +6,7 @@ from math import pi, sin, tau
 import numpy as np
 
 from kinspoon.covers.forms.baked.finishes import apply_browning, create_drips, draw_decorations, draw_glaze
-from kinspoon.covers.layout import Layout, Vessel
+from kinspoon.covers.layout import Layout, Utensil, Vessel
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep
 from kinspoon.covers.painting.geometry import (
@@ -41,6 +41,8 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
     else:
         draw_dish = draw_shortcakes if plan.variant == "filled" else draw_rounds
         plate = Layout(draw_dish, Vessel.PLATE, radius=530, y_scale=0.45, center_y=620, food_height=470)
+    if plan.variant == "gravy":
+        return [plate, replace(plate, y_scale=0.56, center_y=570, utensil=Utensil.FORK)]
     return [plate, replace(plate, vessel=Vessel.ROUND_BOARD, radius=480, y_scale=plate.y_scale + 0.06)]
 
 
@@ -55,7 +57,7 @@ def draw_scone(canvas: Canvas, footprint: Array, height: float, plan: CoverPlan)
     wall.height += wall.sample_texture(13, stretch=4) * 2.2
     wall.line_tone -= 0.24 * apply_smoothstep(np.abs(level - 0.5), 0.05, 0.01)
     draw_layer(shade_faces(wall, edge), dough, tone=0.18, shadow=14, angle=0)
-    draw_wash(wall, apply_browning(dough, 1), apply_smoothstep(level, 0.7, 1) * 0.8, tone=0.48)
+    draw_wash(wall, apply_browning(dough, weight=1), apply_smoothstep(level, 0.7, 1) * 0.8, tone=0.48)
     embed_pieces(wall, plan.pieces, coverage=0.08, scale=0.8)
     crown = create_layer(
         canvas,
@@ -65,7 +67,7 @@ def draw_scone(canvas: Canvas, footprint: Array, height: float, plan: CoverPlan)
     )
     crown.height += crown.sample_texture(30) * 2.8
     crown.tone -= 0.2 * apply_smoothstep(crown.distance + 8 * crown.sample_texture(24, "fractal"), 0, 40)
-    draw_layer(crown, apply_browning(dough, 0.85), tone=0.22, ink=0.25, angle=0)
+    draw_layer(crown, apply_browning(dough, weight=0.85), tone=0.22, ink=0.25, angle=0)
     embed_pieces(crown, plan.pieces, coverage=0.12, scale=0.85)
     return crown
 
@@ -127,10 +129,12 @@ def draw_shortcakes(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
                 y_scale=frame.y_scale,
             )
         if colors.cream:
-            cream = filling.shift_origin(0, -step * 1.05).map_points(create_scalloped_circle(11, amplitude=0.05) * 0.95)
+            cream = filling.shift_origin(0, -step * 1.05).map_points(
+                create_scalloped_circle(lobe_count=11, amplitude=0.05) * 0.95
+            )
             draw_shape(
                 canvas,
-                sweep_outline(cream, 0, step * 0.65),
+                sweep_outline(cream, dx=0, dy=step * 0.65),
                 colors.cream,
                 bevel=30,
                 depth=0.7,

@@ -53,7 +53,9 @@ def list_strata(plan: CoverPlan) -> list[Stratum]:
         case "cream_layers":
             cream = create_strata(colors.cream or colors.frosting, Texture.CREAM, thickness=0.9)
             base = Stratum(
-                colors.crust or apply_browning(colors.base, 0.6, DEEP_BROWNING), Texture.CRUMB, thickness=0.7
+                colors.crust or apply_browning(colors.base, weight=0.6, browning=DEEP_BROWNING),
+                Texture.CRUMB,
+                thickness=0.7,
             )
             if colors.crust and colors.filling:
                 return [Stratum(colors.filling, Texture.GLOSSY, pieces=plan.pieces), *cream, base]
@@ -72,7 +74,7 @@ def draw_topping(layer: Layer, top: Frame, plan: CoverPlan, scale: float) -> Non
 def draw_square(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     base = frame.create_child(v=0.08, scale=0.64, angle=canvas.rng.uniform(0.5, 1.05))
     strata = list_strata(plan)
-    draw_crumbs(canvas, frame.create_child(0.62, 0.62, scale=0.22), strata[-1].color)
+    draw_crumbs(canvas, frame.create_child(u=0.62, v=0.62, scale=0.22), strata[-1].color)
     layer, top = draw_block(canvas, base, base.size * (0.9 if len(strata) == 1 else 1.1), strata)
     if plan.colors.cream and plan.variant == "plain":
         draw_rosette(canvas, top.create_child(scale=0.45), plan.colors.cream)
@@ -89,5 +91,5 @@ def draw_pan_contents(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
             u, v = layer.compute_coordinates(frame)
             knife_distance = np.minimum(np.abs(np.abs(u * np.sign(frame.angle) + 0.1) - 0.4), np.abs(v - 0.05))
             draw_occlusion(layer, apply_smoothstep(knife_distance, 0.022, 0.006) * 0.8)
-        with canvas.clip_painting(sweep_outline(outline, 0, -12)):
+        with canvas.clip_painting(sweep_outline(outline, dx=0, dy=-12)):
             draw_topping(layer, frame, plan, scale=0.8)

@@ -29,7 +29,7 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
 def list_strata(plan: CoverPlan) -> list[Stratum]:
     colors = plan.colors
     if plan.variant == "fruit_top":
-        syrup = colors.filling or colors.glaze or apply_browning(colors.base, 1)
+        syrup = colors.filling or colors.glaze or apply_browning(colors.base, weight=1)
         return [Stratum(syrup, Texture.GLOSSY, thickness=0.2, pieces=plan.pieces), Stratum(colors.base, Texture.CRUMB)]
     toppings = {
         "frosted": create_strata(colors.frosting or colors.cream, Texture.CREAM, thickness=0.3),

@@ -56,7 +56,7 @@ def draw_bun(
 ) -> None:
     """Draw a bun that stands on the unit disc of frame; wall_height is its true height in pixels."""
     colors = plan.colors
-    dough = apply_browning(colors.base, 0.92).replace_finish(gloss=0.2, bump_slope=0.05, bump_scale=16)
+    dough = apply_browning(colors.base, weight=0.92).replace_finish(gloss=0.2, bump_slope=0.05, bump_scale=16)
     height = compute_visible_thickness(frame, wall_height)
     frame = frame.shift_origin(0, -height)
     outline = frame.map_points(create_blob(canvas.rng, jitter=0.022))
@@ -72,7 +72,7 @@ def draw_bun(
     layer.height += blur_field(np.sqrt(1 - seam**2), sigma=2) * frame.size / turn_count * 0.22
     layer.tone += 0.2 * seam
     draw_layer(layer, dough, tone=0.02, shadow=0 if height else 10)
-    filling = colors.filling or apply_browning(colors.base, 1, DEEP_BROWNING)
+    filling = colors.filling or apply_browning(colors.base, weight=1, browning=DEEP_BROWNING)
     ooze = seam + 0.07 * layer.sample_texture(16, "fractal")
     draw_wash(layer, filling, apply_smoothstep(ooze, 0.45, 0.75) * 0.85)
     draw_wash(layer, filling, apply_smoothstep(ooze, 0.76, 0.94), tone=0.2)

@@ -74,7 +74,11 @@ def draw_cut_face(canvas: Canvas, edge: Array, height: float, strata: Sequence[S
     rng = canvas.rng
     levels = np.cumsum([0, *(stratum.thickness for stratum in strata)])
     boundaries = [
-        edge + np.outer(level / levels[-1] * height + create_periodic_noise(rng, len(edge), 10, 0.6) * 1.8, (0, 1))
+        edge
+        + np.outer(
+            level / levels[-1] * height + create_periodic_noise(rng, len(edge), harmonic_count=10, falloff=0.6) * 1.8,
+            (0, 1),
+        )
         for level in levels
     ]
     for stratum, (upper, lower) in reversed(list(zip(strata, pairwise(boundaries), strict=True))):
@@ -114,7 +118,13 @@ def draw_section(layer: Layer, outline: Array, stratum: Stratum) -> None:
             )
         case Texture.GRANULAR:
             draw_layer(layer, stratum.color, tone=-0.12, ink=0.2)
-            draw_streusel(layer.canvas, outline, apply_browning(stratum.color, 0.7), CEREAL_CLUSTER_RADIUS)
+            with layer.canvas.clip_painting(outline):
+                draw_streusel(
+                    layer.canvas,
+                    outline,
+                    apply_browning(stratum.color, weight=0.7).shift_tone(-0.08),
+                    CEREAL_CLUSTER_RADIUS,
+                )
     embed_pieces(layer, stratum.pieces, coverage=0.3 if stratum.texture is Texture.GLOSSY else 0.09, scale=0.85)
 
 
@@ -125,33 +135,45 @@ def draw_top_surface(canvas: Canvas, outline: Array, frame: Frame, stratum: Stra
         return draw_frosting(canvas, outline, frame, stratum.color)
     if stratum.texture is Texture.GLOSSY:
         layer = draw_glaze(canvas, outline, stratum.color)
-        with canvas.clip_painting(sweep_outline(outline, 0, -16)):
-            scatter_pieces(canvas, scale_outline(outline, 0.86), stratum.pieces, coverage=1.0, y_scale=frame.y_scale)
+        with canvas.clip_painting(sweep_outline(outline, dx=0, dy=-16)):
+            scatter_pieces(canvas, scale_outline(outline, 0.86), stratum.pieces, coverage=1, y_scale=frame.y_scale)
         return layer
     layer = create_layer(canvas, outline, bevel=9, depth=0.7)
-    color = stratum.color
-    if stratum.texture is Texture.BROWNIE:
-        color = color.shift_tone(0.26 * (1 - color.luminance)).mix_with(IVORY, 0.1).replace_finish(gloss=0.3)
-        cracks = compute_crack_field(layer, frame, cell_count=20, width=0.03)
-        layer.line_tone += 0.16 * shift_field(cracks, 0, 3) * (1 - cracks) - 0.5 * cracks
-        layer.tone += 0.04 + 0.12 * apply_smoothstep(layer.sample_texture(46, "fractal", stretch=2), 0, 1)
-    elif stratum.texture in (Texture.SMOOTH, Texture.BAKED_CUSTARD):
-        color = color.replace_finish(gloss=0.3)
-        layer.tone += 0.08
-    else:
-        color = apply_browning(color, 0.8).replace_finish(gloss=0, bump_slope=0.12, bump_scale=16)
-        layer.tone += compute_coat_tone(color) + 0.04 - 0.16 * apply_smoothstep(layer.distance, 36, 0)
-        layer.add_browning(strength=0.1, scale=60)
-    draw_layer(layer, color, tone=0.04, ink=0.35, brush=0.028, angle=0)
-    if stratum.texture is Texture.BAKED_CUSTARD:
-        browning = apply_smoothstep(
-            layer.compute_polar_coordinates(frame)[0] + 0.1 * layer.sample_texture(50, "fractal"), 0.2, 1.1
-        )
-        draw_wash(layer, apply_browning(color, 1), browning * 0.75)
-    if stratum.texture is Texture.GRANULAR:
-        draw_streusel(canvas, scale_outline(outline, 0.96), stratum.color, radius=12)
+    match stratum.texture:
+        case Texture.BROWNIE:
+            draw_cracked_top(layer, frame, stratum.color)
+        case Texture.SMOOTH | Texture.BAKED_CUSTARD:
+            draw_smooth_top(layer, frame, stratum)
+        case Texture.CRUMB:
+            draw_browned_top(layer, stratum.color)
+        case Texture.GRANULAR:
+            draw_browned_top(layer, stratum.color)
+            draw_streusel(canvas, scale_outline(outline, 0.96), stratum.color, radius=12)
     embed_pieces(layer, stratum.pieces, coverage=0.06, scale=0.85)
     return layer
+
+
+def draw_cracked_top(layer: Layer, frame: Frame, batter: ColorRamp) -> None:
+    cracks = compute_crack_field(layer, frame, cell_count=20, width=0.03)
+    layer.line_tone += 0.16 * shift_field(cracks, dx=0, dy=3) * (1 - cracks) - 0.5 * cracks
+    layer.tone += 0.12 * apply_smoothstep(layer.sample_texture(46, "fractal", stretch=2), 0, 1)
+    crust = batter.shift_tone(0.26 * (1 - batter.luminance)).mix_with(IVORY, weight=0.1)
+    draw_layer(layer, crust.replace_finish(gloss=0.3), tone=0.04, ink=0.35, brush=0.028, angle=0)
+
+
+def draw_smooth_top(layer: Layer, frame: Frame, stratum: Stratum) -> None:
+    draw_layer(layer, stratum.color.replace_finish(gloss=0.3), tone=0.12, ink=0.35, brush=0.028, angle=0)
+    if stratum.texture is Texture.BAKED_CUSTARD:
+        radius, _ = layer.compute_polar_coordinates(frame)
+        browning = apply_smoothstep(radius + 0.1 * layer.sample_texture(50, "fractal"), 0.2, 1.1)
+        draw_wash(layer, apply_browning(stratum.color, weight=1), opacity=browning * 0.75)
+
+
+def draw_browned_top(layer: Layer, batter: ColorRamp) -> None:
+    crust = apply_browning(batter, weight=0.8).replace_finish(gloss=0, bump_slope=0.12, bump_scale=16)
+    layer.tone -= 0.16 * apply_smoothstep(layer.distance, 36, 0)
+    layer.add_browning(strength=0.1, scale=60)
+    draw_layer(layer, crust, tone=compute_coat_tone(crust) + 0.08, ink=0.35, brush=0.028, angle=0)
 
 
 def draw_block(canvas: Canvas, base: Frame, height: float, strata: Sequence[Stratum]) -> tuple[Layer, Frame]:
