@@ -1,7 +1,9 @@
+import type { Route } from '@playwright/test';
 import type { SyncPage } from '../../frontend/src/api/generated';
 import { fillField, findButton, findText, openTab, pressButton } from '../support/actions';
 import { callApi, createUser, signInSampleUser } from '../support/api';
 import { addRecipeToCart, findCartLine, searchAndOpenRecipe } from '../support/cart';
+import { API_URL } from '../support/environment';
 import { captureScreen } from '../support/screenshots';
 import { expect, test } from '../support/test';
 
@@ -61,4 +63,19 @@ test('cart without items', async ({ openApp }) => {
   await openTab(page, 'Cart');
   await expect(findText(page, 'Your cart is empty')).toBeVisible();
   await captureScreen(page, 'cart-empty');
+});
+
+test('cart before the first sync', async ({ openApp }) => {
+  const page = await openApp(await createUser('Nina'));
+  await expect(findText(page, 'Add your first recipe')).toBeVisible();
+  await page.addInitScript(() => {
+    for (const key of Object.keys(localStorage).filter((name) => name !== 'session')) localStorage.removeItem(key);
+  });
+  const syncRoute = new Promise<Route>((resolve) => void page.route(`${API_URL}/sync*`, resolve));
+  await page.reload();
+  await openTab(page, 'Cart');
+  await captureScreen(page, 'cart-loading');
+  await (await syncRoute).abort();
+  await expect(findButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'cart-error');
 });

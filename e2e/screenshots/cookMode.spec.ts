@@ -100,3 +100,13 @@ test('Cook Mode with long content and with no steps', async ({ openApp }) => {
   await pressButton(page, 'View cart');
   await captureScreen(page, 'cart-long-content');
 });
+
+test("Android's exact alarm prompt", async ({ openApp }) => {
+  const page = await openApp(await signInSampleUser('anna'));
+  await page.addInitScript(() =>
+    localStorage.setItem('timers', JSON.stringify({ version: 1, state: { exactAlarmPrompt: 'open' } })),
+  );
+  await page.reload();
+  await expect(findText(page, 'Let timers ring on time')).toBeVisible();
+  await captureScreen(page, 'timer-exact-alarms');
+});

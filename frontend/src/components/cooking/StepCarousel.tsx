@@ -1,8 +1,10 @@
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
+import { scheduleOnRN } from 'react-native-worklets';
 
-const SWIPE_ACTIVATION_DISTANCE = 12;
+const SWIPE_ACTIVATION_RANGE: [number, number] = [-12, 12];
 const SLIDE_ANIMATION = { type: 'timing', duration: 250 } as const;
 const RENDERED_PAGE_COUNT = 3;
 
@@ -13,12 +15,6 @@ interface StepCarouselProps {
   renderPage: (pageIndex: number) => ReactNode;
 }
 
-/** Leaves vertical drags to the page's scroll view. */
-function configurePanGesture(gesture: CarouselPanGesture): void {
-  const range: [number, number] = [-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE];
-  gesture.activeOffsetX(range).failOffsetY(range);
-}
-
 /** A controlled pager: it follows pageIndex and reports swipes through onPageChange. */
 export function StepCarousel({ pageCount, pageIndex, onPageChange, renderPage }: StepCarouselProps): ReactNode {
   const carouselRef = useRef<CarouselRef>(null);
@@ -26,12 +22,24 @@ export function StepCarousel({ pageCount, pageIndex, onPageChange, renderPage }:
   // Pages keep their first height unless the carousel has a numeric one, and the timer tray changes the height.
   const [height, setHeight] = useState<number>();
   const [initialIndex] = useState(pageIndex);
+  const scrollOffset = useSharedValue(-initialIndex * width);
   const pageIndexes = useMemo(() => Array.from({ length: pageCount }, (_, index) => index), [pageCount]);
 
-  useEffect(() => {
-    const carousel = carouselRef.current;
-    if (carousel?.getCurrentIndex() !== pageIndex) carousel?.scrollTo({ index: pageIndex, animated: true });
-  }, [pageIndex]);
+  useEffect(() => carouselRef.current?.scrollTo({ index: pageIndex, animated: true }), [pageIndex]);
+
+  /** Carousel returns to the same page after any drag that ends without velocity, however long the drag is. */
+  function completeLongDrag({ translationX }: { translationX: number }): void {
+    'worklet';
+    const targetIndex = pageIndex - Math.sign(translationX);
+    if (Math.abs(translationX) <= width / 2 || targetIndex < 0 || targetIndex >= pageCount) return;
+    scrollOffset.set(withTiming(-targetIndex * width, SLIDE_ANIMATION));
+    scheduleOnRN(onPageChange, targetIndex);
+  }
+
+  function configurePanGesture(gesture: CarouselPanGesture): void {
+    // failOffsetY leaves vertical drags to the page's scroll view.
+    gesture.activeOffsetX(SWIPE_ACTIVATION_RANGE).failOffsetY(SWIPE_ACTIVATION_RANGE).onEnd(completeLongDrag);
+  }
 
   return (
     <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)} style={styles.fill}>
@@ -39,6 +47,7 @@ export function StepCarousel({ pageCount, pageIndex, onPageChange, renderPage }:
         ref={carouselRef}
         data={pageIndexes}
         defaultIndex={initialIndex}
+        scrollOffsetValue={scrollOffset}
         loop={false}
         animation={SLIDE_ANIMATION}
         renderWindowSize={RENDERED_PAGE_COUNT}

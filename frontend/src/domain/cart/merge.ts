@@ -67,7 +67,7 @@ function getLineName(items: Group<CartItem>, amount: Amount | null): string {
 }
 
 function buildLine(items: Group<CartItem>): CartLine {
-  const [firstItem] = items;
+  const firstItem = items[0];
   const amount = computeTotalAmount(items);
   return {
     id: firstItem.id,
@@ -88,11 +88,13 @@ export function mergeLines(items: CartItem[]): CartLine[] {
 
 /** Merges the stored items for display. Aisles without a line are omitted. */
 export function mergeCart(items: CartItem[]): CartSection[] {
-  const foods = groupValues(mergeLines(items), ({ aisle, foodKey }) => `${aisle}|${foodKey}`);
-  foods.sort(([left], [right]) => (left.foodKey < right.foodKey ? -1 : 1));
-  return AISLES.map((aisle) => ({ aisle, foods: foods.filter(([line]) => line.aisle === aisle) })).filter(
-    (section) => section.foods.length > 0,
-  );
+  const lines = mergeLines(items);
+  return AISLES.flatMap((aisle) => {
+    const aisleLines = lines.filter((line) => line.aisle === aisle);
+    const foods = groupValues(aisleLines, (line) => line.foodKey);
+    foods.sort((left, right) => (left[0].foodKey < right[0].foodKey ? -1 : 1));
+    return foods.length > 0 ? { aisle, foods } : [];
+  });
 }
 
 /** Formats "2 cans (14 oz)". Empty for a line without an amount. */

@@ -47,9 +47,11 @@ export function getFoodKey(name: string): string {
 }
 
 /** Returns the first name without the descriptors that another name lacks: "large eggs" and "egg" give "eggs". */
-export function getSharedName([firstName = '', ...otherNames]: string[]): string {
+export function getSharedName(names: string[]): string {
+  const firstName = names[0] ?? '';
+  if (names.every((name) => name === firstName)) return firstName;
   const isUnshared = (word: string) =>
-    DESCRIPTORS.has(word) && otherNames.some((name) => !name.toLowerCase().includes(word));
+    DESCRIPTORS.has(word) && names.some((name) => !name.toLowerCase().includes(word));
   const sharedWords = firstName.split(' ').filter((word) => !isUnshared(word.toLowerCase().replace(/[,()]/g, '')));
   return sharedWords.join(' ').replace(/,$/, '') || firstName;
 }

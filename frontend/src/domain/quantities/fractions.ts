@@ -22,16 +22,16 @@ const GLYPH_TOLERANCE = 0.004;
 
 /** Rounds to the nearest whole number plus ⅛, ¼, ⅓, ½, ⅔ or ¾. Ties round up, and the result is at least ⅛. */
 export function roundToFraction(quantity: number): number {
-  const whole = Math.floor(quantity);
-  const getDistance = (target: number) => Math.abs(whole + target - quantity);
-  const nearest = ROUNDING_TARGETS.reduce((best, target) =>
-    getDistance(target) <= getDistance(best) + EPSILON ? target : best,
+  const fraction = quantity % 1;
+  const nearest = ROUNDING_TARGETS.reduce((lower, upper) =>
+    fraction + EPSILON >= (lower + upper) / 2 ? upper : lower,
   );
-  return Math.max(SMALLEST_FRACTION, whole + nearest);
+  return Math.max(SMALLEST_FRACTION, quantity - fraction + nearest);
 }
 
 export function findFractionGlyph(quantity: number): string | undefined {
-  return GLYPHS.find(({ value }) => Math.abs((quantity % 1) - value) < GLYPH_TOLERANCE)?.glyph;
+  const fraction = quantity % 1;
+  return GLYPHS.find(({ value }) => fraction > value - GLYPH_TOLERANCE && fraction < value + GLYPH_TOLERANCE)?.glyph;
 }
 
 /** Keeps three decimals, or three significant digits below 1 so that a positive quantity never displays as 0. */

@@ -76,6 +76,11 @@ test('does not merge an unchecked item into a checked one', () => {
   expect(formatLines(checkFirstItem(parseItems('2 eggs', '3 eggs')))).toEqual(['2 eggs', '3 eggs']);
 });
 
+test('keeps manual items that differ only in a "for" phrase separate', () => {
+  const names = ['card for Anna', 'card for Marco'];
+  expect(formatLines(names.map(buildManualItem).map(assignId))).toEqual(names);
+});
+
 test('names a manual item among the sources', () => {
   const items = [...parseItems('2 eggs'), assignId(buildManualItem('6 eggs'))];
   expect(mergeLines(items).map(formatLineSources)).toEqual(['Recipe 1, added by you']);
