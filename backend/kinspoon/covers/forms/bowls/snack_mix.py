@@ -1,6 +1,6 @@
 """A bowl of loose dry pieces, with a few spilled on the table."""
 
-from kinspoon.covers.forms.bowls.bite_sizes import stain_piece
+from kinspoon.covers.forms.bowls.bite_sizes import reshape_piece, stain_piece
 from kinspoon.covers.forms.bowls.layouts import create_bowl_layouts
 from kinspoon.covers.forms.bowls.mounds import GARNISH_SCALE, create_top_frame, draw_mound, is_low_view
 from kinspoon.covers.layout import Layout
@@ -11,6 +11,7 @@ from kinspoon.covers.pieces.arrangement import draw_garnish, scatter_pieces
 from kinspoon.covers.plan import CoverPlan, Piece
 
 PIECE_SCALE = 1.45
+CLUSTER_SHARE = 2.0
 
 
 def list_layouts(plan: CoverPlan) -> list[Layout]:
@@ -19,7 +20,9 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
 
 def list_snack_pieces(plan: CoverPlan) -> list[Piece]:
     if plan.variant == "granola" or not plan.pieces:
-        return [plan.create_body_piece(PieceShape.CRUMBLE, scale=1.4), *plan.pieces]
+        # The lumpy outline of popcorn also serves for a cluster of oats.
+        clusters = plan.create_body_piece(PieceShape.POPCORN).model_copy(update={"share": CLUSTER_SHARE})
+        return [clusters, *(reshape_piece(piece, piece.shape, size_factor=0.8) for piece in plan.pieces)]
     return list(plan.pieces)
 
 
