@@ -17,7 +17,8 @@ from kinspoon.extraction.vocabulary import build_word_pattern
 _APPROXIMATION = r"(?:about|approx\.?|approximately|around|roughly|up to|(?:an? )?(?:scant|generous|heaping|heaped))"
 _MODIFIER = rf"{build_word_pattern('unit_modifiers')}\.?"
 _NOT_A_COUNT = (
-    r"""[ -]?(?:%|°|"|''|(?:percent|inch|inches|cm|mm|degrees?|spice|grain|st|nd|rd|th)\b|in\.|x ?\d+[ -]?in)"""
+    r"""[ -]?(?:%|°|"|''|in\.|x ?\d+[ -]?in|(?:percent|inch|inches|cm|mm|degrees?|spice|grain|st|nd|rd|th)\b)"""
+    r"|(?<=\d{3})(?<!\.\d{3}) ?[cf]\b"
 )
 _PARENTHETICAL = r"\([^()]*\)"
 _LENGTH = rf'{QUANTITY}[ -]?(?:inch|in\.|cm|")'

@@ -20,7 +20,7 @@ _LEADING_PREPARATION = re.compile(
 )
 _TRAILING_COMMENT = re.compile(
     rf" (?=(?:or (?:more |less )?)?(?:to taste|as needed)|to serve|for |if |optional|plus "
-    rf"|(?:the )?size of|such as|at room|{PREPARATION}$)",
+    rf"|(?:the )?size of|such as|at room|{PREPARATION}(?:$| in | into | with ))",
     re.IGNORECASE,
 )
 _EDGE_PUNCTUATION = " ,;:.-–—*"

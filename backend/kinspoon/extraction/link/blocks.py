@@ -10,6 +10,7 @@ from kinspoon.extraction.ingredients.amounts import split_amount
 from kinspoon.extraction.normalization import normalize_line
 from kinspoon.extraction.source_line import SourceLine
 from kinspoon.extraction.text.classification import LineKind, classify_line
+from kinspoon.extraction.text.metadata import EMPTY_FIELD
 
 MAX_BLOCK_COUNT = 3000
 MAX_BLOCK_LENGTH = 4000
@@ -75,15 +76,19 @@ class TextBlock:
 def read_blocks(document: HtmlElement) -> list[TextBlock]:
     """Return the document's blocks in reading order, without navigation and readers' comments."""
     blocks: list[TextBlock] = []
-    amount_prefix = ""
+    prefix = ""
     for element, raw_text in _split_text(document)[:MAX_BLOCK_COUNT]:
-        text = normalize_line(f"{amount_prefix} {raw_text}")[:MAX_BLOCK_LENGTH]
-        amount, remainder = split_amount(text)
-        # Grid layouts put an amount and its ingredient in separate blocks.
-        amount_prefix = text if amount.quantity and not remainder and not amount_prefix else ""
-        if not amount_prefix:
+        text = normalize_line(f"{prefix} {raw_text}")[:MAX_BLOCK_LENGTH]
+        prefix = text if not prefix and _is_first_cell(text) else ""
+        if not prefix:
             blocks += _build_blocks(element, text)
     return blocks
+
+
+def _is_first_cell(text: str) -> bool:
+    """Grid layouts put an amount and its ingredient, or a label and its value, in separate blocks."""
+    amount, remainder = split_amount(text)
+    return bool((amount.quantity and not remainder) or EMPTY_FIELD.fullmatch(text))
 
 
 def _build_blocks(element: HtmlElement, text: str) -> list[TextBlock]:
@@ -144,8 +149,10 @@ def _is_single_row(element: HtmlElement) -> bool:
 
 def _is_spaced_by_style(element: HtmlElement) -> bool:
     """Return whether element is a span that CSS separates from the next one, or a step number before its text."""
-    if element.tag != "span" or element.tail:
-        return element.tag == "span" and element.tail[0].isupper()
+    if element.tag != "span":
+        return False
+    if element.tail:
+        return str(element.tail)[0].isupper()
     # Text pasted from a word processor is split inside words into spans that have inline styles.
     return "style" not in element.attrib
 

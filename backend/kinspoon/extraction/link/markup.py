@@ -85,8 +85,9 @@ def _read_ingredients(scraper: AbstractScraper) -> list[DraftIngredient]:
 def _read_steps(scraper: AbstractScraper) -> list[DraftStep]:
     """Use instruction_groups(), because instructions_list() returns section names as steps."""
     groups = _read_field(scraper.instruction_groups) or []
-    paragraphs = [step for group in groups for step in group["steps"]] or _read_field(scraper.instructions_list) or []
-    lines = _classify_texts("\n".join(paragraphs)[: limits.MAX_PASTED_TEXT_LENGTH].splitlines())
+    plain_text = _read_field(scraper.instructions)
+    text = "\n".join(step for group in groups for step in group["steps"]) or plain_text or ""
+    lines = _classify_texts(text[: limits.MAX_PASTED_TEXT_LENGTH].splitlines())
     texts = [line.source.text for line in lines if line.kind is not LineKind.SECTION_HEADING]
     return build_steps(texts)
 

@@ -4,10 +4,11 @@ import re
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import replace
-from itertools import groupby, pairwise
+from itertools import groupby
 
 import lxml.html
 import trafilatura
+from lxml.etree import ParserError
 from lxml.html import HtmlElement
 
 from kinspoon import limits
@@ -34,8 +35,10 @@ _SITE_NAME_SEPARATOR = re.compile(r" [|•·»–—-](?: |$)")
 def read_page_text(html: str) -> Draft:
     """Parse the page's ingredient list and steps or, if it has no list, its main text."""
     parser = lxml.html.HTMLParser(encoding="utf-8", remove_comments=True, remove_pis=True)
-    # The appended element keeps a page with no content from being a parse error.
-    document = lxml.html.document_fromstring(f"{html}<p>".encode(errors="replace"), parser)
+    try:
+        document = lxml.html.document_fromstring(html.encode(errors="replace"), parser)
+    except ParserError:
+        return RecipeMetadata().build_draft()
     blocks = read_blocks(document)
     ingredient_region = find_ingredient_region(blocks)
     ingredient_blocks = _select_ingredient_blocks([blocks[index] for index in ingredient_region])
@@ -103,14 +106,12 @@ def _select_unlisted_blocks(blocks: list[TextBlock], *, is_first: bool) -> list[
 
 
 def _read_metadata(blocks: Sequence[TextBlock], region: range) -> RecipeMetadata:
-    """Read the servings and times near region. A label and its value are often separate blocks."""
-    nearby_blocks = blocks[
-        max(0, region.start - METADATA_SEARCH_BLOCK_COUNT) : region.stop + METADATA_SEARCH_BLOCK_COUNT
-    ]
-    texts = [block.text if len(block.text) <= MAX_METADATA_LENGTH else "" for block in nearby_blocks]
+    """Read the servings and times in the short blocks near region."""
+    start_index = max(0, region.start - METADATA_SEARCH_BLOCK_COUNT)
     metadata = RecipeMetadata()
-    for text, next_text in pairwise([*texts, ""]):
-        metadata.consume_fields(text if re.search(r"\d", text) else f"{text} {next_text}".strip())
+    for block in blocks[start_index : region.stop + METADATA_SEARCH_BLOCK_COUNT]:
+        if len(block.text) <= MAX_METADATA_LENGTH:
+            metadata.consume_fields(block.text)
     return metadata
 
 

@@ -16,7 +16,8 @@ MAX_CORRECTED_WORD_COUNT = 10
 _HESITATION = re.compile(r"\b(?:um|uh|er|hmm|you know|let me think|let's see|i think|oh)(?!\S)")
 _NUMBER = re.compile(rf"(?<!\S){QUANTITY}(?!\S)")
 _ABBREVIATED_HUNDREDS = re.compile(
-    r"(?:(?<=\bat )|(?<=\boven to )|\b(?=\w+ \d\d (?:degrees|grams|milliliters)))(one|[2-5]) ([1-9]\d)\b(?! minute| ounce)"
+    r"(?:(?<=\bat )|(?<=\boven to )|\b(?=\w+ \d\d (?:degrees|grams|milliliters)))"
+    r"(one|[2-5]) ([1-9]\d)\b(?! minute| ounce)"
 )
 _CORRECTION_MARKER = re.compile(
     r"(?<= )(?:(?:no|wait|sorry|actually|i mean|i meant|make that|make it|or rather|scratch that) )+"

@@ -16,13 +16,12 @@ _TITLE_ANNOUNCEMENT = re.compile(
     r".*\b(?:recipe for|(?:how (?:i|we|you|to)|going to|gonna|let's|^to) (?:make|cook|bake)|making|is called)\b "
     r"|(?:this is|these are|here is|here's) "
 )
-_OWNER = re.compile(
-    rf"\b(?:(?:my|our) )?(?P<name>(?:great )?(?:{_RELATIVE} )?(?!(?:here|it|let|that|there|what|she|he|shepherd|devil)')\w+)'s "
-)
+_NOT_AN_OWNER = r"(?:here|it|let|that|there|what|she|he|shepherd|devil)'"
+_OWNER = re.compile(rf"\b(?:(?:my|our) )?(?P<name>(?:great )?(?:{_RELATIVE} )?(?!{_NOT_AN_OWNER})\w+)'s ")
 _SOURCE = re.compile(rf"\bfrom (?:my |our )?(?P<name>(?:great )?{_RELATIVE}(?: \w+$)?)")
 _SERVINGS = re.compile(
-    rf"\b(?:(?:(?:and )?(?:it|this|that) )?(?:serves|feeds)|(?:it's )?enough for|for(?= \S+(?: \w+ \S+)? people)) (?:about )?"
-    rf"(?P<count>{QUANTITY})(?:{RANGE_SEPARATOR}{QUANTITY})?(?: people)?"
+    rf"\b(?:(?:(?:and )?(?:it|this|that) )?(?:serves|feeds)|(?:it's )?enough for|for(?= \S+(?: \w+ \S+)? people)) "
+    rf"(?:about )?(?P<count>{QUANTITY})(?:{RANGE_SEPARATOR}{QUANTITY})?(?: people)?"
 )
 _TITLE_END = re.compile(r",| (?:from|for|that|which|it|you|we|i)\b")
 _DETERMINERS = re.compile(r"^(?:(?:my|our|the|an?|some|famous|favorite) )+")
@@ -50,7 +49,7 @@ def _find_title(text: str) -> str | None:
     announcement = _TITLE_ANNOUNCEMENT.match(text)
     subject = _DETERMINERS.sub("", _OWNER.sub("", text[announcement.end() if announcement else 0 :]))
     if not announcement:
-        is_step = is_instruction(text) and re.search(r" (?:the|it|them|for|at|in)\b", text)
+        is_step = re.search(r" (?:the|it|them)\b", text) or (is_instruction(text) and re.search(" (?:for|at) ", text))
         if is_step or len(subject.split()) > MAX_TITLE_WORD_COUNT or find_mentions(text):
             return None
     words = _TITLE_END.split(subject)[0].split()

@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Sequence
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 
 from kinspoon.extraction.draft import DraftIngredient
 from kinspoon.extraction.foods import contains_food, split_stems
@@ -17,6 +17,9 @@ from kinspoon.extraction.text.passages import Passage
 from kinspoon.extraction.text.steps import find_sentence_spans, split_paragraph
 
 MAX_UNSPLIT_PARAGRAPH_LENGTH = 280
+
+# "1 tsp soda dissolved in 1 cup water" lists two ingredients.
+_COMBINATION_NOTE = re.compile("(?:beaten|dissolved|mixed|sifted|soaked|softened) (?:in|with) ", re.IGNORECASE)
 
 
 @dataclass
@@ -120,6 +123,9 @@ class _Assembler:
         if self._is_step_open:
             separator = " " if self.body.step_texts[-1].endswith(":") else ", "
             self.body.step_texts[-1] += separator + ingredient.name
+        if ingredient.note and _COMBINATION_NOTE.match(ingredient.note):
+            for start_index, end_index in find_mentions(ingredient.note):
+                self._add_listed_ingredient(replace(line, text=ingredient.note[start_index:end_index]))
 
     def _add_step(self, passage: Passage, start_index: int) -> None:
         text = passage.text[start_index:]
@@ -127,13 +133,19 @@ class _Assembler:
         self.body.step_texts += split_paragraph(text) if is_long_paragraph else [text]
         self._is_step_open = text.endswith(":")
         self._follows_step = not self._is_step_open
-        if self._has_ingredients_heading:
+        if not self._has_ingredients_heading:
+            for mention_start, mention_end in find_mentions(text):
+                self._add_mention(passage.get_excerpt(start_index + mention_start, start_index + mention_end))
+
+    def _add_mention(self, line: SourceLine) -> None:
+        """Add an ingredient from a step. If the recipe has a list, add only what the list lacks, and flag it."""
+        ingredient = self._parse_line(line)
+        is_known_food = contains_food(ingredient.name)
+        is_listed = self._listed_stems.issuperset(split_stems(ingredient.name)[-1:])
+        if self._listed_stems and (is_listed or not is_known_food or not line.text[0].isnumeric()):
             return
-        for mention_start, mention_end in find_mentions(text):
-            ingredient = self._parse_line(passage.get_excerpt(start_index + mention_start, start_index + mention_end))
-            if not self._listed_stems.issuperset(split_stems(ingredient.name)[-1:]):
-                ingredient.needs_review |= not contains_food(ingredient.name)
-                self.body.ingredients.append(ingredient)
+        ingredient.needs_review |= bool(self._listed_stems) or not is_known_food
+        self.body.ingredients.append(ingredient)
 
     def _parse_line(self, line: SourceLine) -> DraftIngredient:
         ingredient = parse_ingredient(expand_abbreviations(line.text))

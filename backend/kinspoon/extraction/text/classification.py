@@ -57,9 +57,13 @@ _PART_HEADINGS = {
     for kind, name in _HEADING_CLASSES.items()
 }
 _MARKDOWN_HEADING = re.compile(r"#{1,6} (?P<text>.+)|\*\*(?P<bold_text>[^*]+)\*\*:?")
-_LEADING_PICTOGRAPHS = re.compile("^[\u2600-\u27bf\ufe0f\u200d\U0001f300-\U0001faff ]+")
+_KEYCAP = "\ufe0f\u20e3"
+_DECORATION = re.compile(
+    r"[\u2600-\u27bf\ufe0f\u200d\U0001f300-\U0001faff]|(?<!\S)#[a-z]\w+|\((?:over|cont'd|continued)\)", re.IGNORECASE
+)
 _SECTION_NAME = re.compile(
-    rf"(?:for|to make) (?:the )?[^\d.]+|to (?:serve|finish|garnish|decorate)|(?:the )?{build_word_pattern('components')}[ .-]*",
+    rf"(?:for|to make) (?:the )?[^\d.]+|to (?:serve|finish|garnish|decorate)"
+    rf"|(?:the )?{build_word_pattern('components')}[ .-]*",
     re.IGNORECASE,
 )
 _BARE_STEP_NUMBER = re.compile(r"\d{1,2}(?: [-–—])? (?=[A-Z]\S* [a-z\d])")
@@ -72,10 +76,10 @@ def classify_line(line: SourceLine) -> list[ClassifiedLine]:
     """Return line without its marker and with its kind. "Method: Mix well." yields a heading and an instruction."""
     markdown_heading = _MARKDOWN_HEADING.fullmatch(line.text)
     text = (markdown_heading["text"] or markdown_heading["bold_text"]) if markdown_heading else line.text
-    text, has_marker = remove_marker(_LEADING_PICTOGRAPHS.sub("", text.replace("**", "")))
+    text, has_marker = _remove_marker(text)
     for kind, pattern in _PART_HEADINGS.items():
         if heading := pattern.fullmatch(text):
-            content, has_marker = remove_marker(heading["content"] or "")
+            content, has_marker = _remove_marker(heading["content"] or "")
             content_line = ClassifiedLine(replace(line, text=content), classify_text(content), has_marker)
             return [ClassifiedLine(replace(line, text=""), kind), content_line]
     kind = classify_text(text)
@@ -84,12 +88,13 @@ def classify_line(line: SourceLine) -> list[ClassifiedLine]:
     return [ClassifiedLine(replace(line, text=text), kind, has_marker)]
 
 
-def remove_inline_emphasis(text: str) -> str:
-    """Remove Markdown's bold markers, unless they enclose the whole line and so mark a heading."""
+def remove_decoration(text: str) -> str:
+    """Remove emoji, hashtags, "(over)" and Markdown bold. Bold around a whole line stays, since it marks a heading."""
+    text = _DECORATION.sub(" ", text.replace(_KEYCAP, ". "))
     return text if _MARKDOWN_HEADING.fullmatch(text.strip()) and ": " not in text else text.replace("**", "")
 
 
-def remove_marker(text: str) -> tuple[str, bool]:
+def _remove_marker(text: str) -> tuple[str, bool]:
     """Return text without its bullet or step number, and whether it had one."""
     content = BULLET.sub("", text)
     if number := STEP_NUMBER.match(content):

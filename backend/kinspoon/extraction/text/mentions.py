@@ -119,6 +119,8 @@ def split_ingredient_list(sentence: str) -> tuple[list[Span], int]:
     start_index = 0
     for match in _LIST_SEPARATOR.finditer(sentence):
         item = sentence[start_index : match.start()]
+        if len(item) > MAX_MENTION_LENGTH:
+            break
         following_text = sentence[match.end() : match.end() + MAX_MENTION_LENGTH].rstrip()
         if not match["separator"] or _NOTE_START.match(following_text):
             continue
@@ -133,7 +135,9 @@ def split_ingredient_list(sentence: str) -> tuple[list[Span], int]:
 def _starts_item(previous_item: str, separator: str, text: str, *, is_in_list: bool) -> bool:
     has_punctuation = separator[0] in ",;"
     if not _measure_mention(text):
-        return is_in_list and has_punctuation and contains_food(re.split("[,;]", text)[0])
+        clause = re.split("[,;]", text)[0]
+        are_bare_foods = ends_with_food(previous_item) and ends_with_food(clause) and not find_mentions(previous_item)
+        return has_punctuation and (are_bare_foods or (is_in_list and contains_food(clause)))
     if not split_amount(previous_item)[1] or _CONNECTIVE.fullmatch(previous_item.rpartition(" ")[2]):
         return False
     return has_punctuation or (

@@ -61,7 +61,7 @@ _TITLE_LABEL = (
 _TITLE_FIELD = re.compile(rf"(?:{_TITLE_LABEL}){_LABEL_SEPARATOR}(?P<title>.*)", re.IGNORECASE)
 
 _PREPRINTED_LABEL = r"serves|servings|yield|makes|(?:prep|preparation|cook|cooking|total) time|oven temp\w*"
-_EMPTY_FIELD = re.compile(rf"\b(?:(?:{_PREPRINTED_LABEL})[ :._]*){{1,4}}$", re.IGNORECASE)
+EMPTY_FIELD = re.compile(rf"\b(?:(?:{_PREPRINTED_LABEL})[ :._]*){{1,4}}$", re.IGNORECASE)
 
 
 @dataclass
@@ -79,14 +79,14 @@ class RecipeMetadata:
         """Store the labelled facts in one line of text and return the rest of the line."""
         if text and self.follows_author_label:
             self.follows_author_label = False
-            if _is_person_name(text) and not _EMPTY_FIELD.search(text) and not _TITLE_FIELD.match(text):
+            if _is_person_name(text) and not EMPTY_FIELD.search(text) and not _TITLE_FIELD.match(text):
                 self.author = text
                 return ""
         remainder = _SERVINGS_FIELD.sub(self._store_yield, text)
         if _TIME_FIELD.search(remainder):
             # Alone, "Cook 20 min" is a step. Beside another time, it is a field.
             remainder = _TIME_FIELD.sub(self._store_time, _UNLABELLED_COOK_TIME.sub(r"\1 time ", remainder))
-        if (empty_field := _EMPTY_FIELD.search(remainder)) and (empty_field.start() == 0 or empty_field[0].istitle()):
+        if (empty_field := EMPTY_FIELD.search(remainder)) and (empty_field.start() == 0 or empty_field[0].istitle()):
             remainder = remainder[: empty_field.start()].rstrip()
         remainder = _AUTHOR_FIELD.sub(self._store_author, remainder)
         if title_field := _TITLE_FIELD.fullmatch(remainder):

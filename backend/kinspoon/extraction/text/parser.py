@@ -10,7 +10,7 @@ from kinspoon.extraction.normalization import normalize_line
 from kinspoon.extraction.source_line import SourceLine
 from kinspoon.extraction.text.assembly import assemble_body
 from kinspoon.extraction.text.cards import expand_ditto_marks
-from kinspoon.extraction.text.classification import classify_line, remove_inline_emphasis
+from kinspoon.extraction.text.classification import classify_line, remove_decoration
 from kinspoon.extraction.text.metadata import RecipeMetadata
 from kinspoon.extraction.text.passages import join_wrapped_lines
 from kinspoon.extraction.text.steps import build_steps
@@ -34,7 +34,7 @@ def parse_recipe_lines(lines: Sequence[SourceLine], known_metadata: RecipeMetada
     """Return the recipe in lines. The draft has no ingredients and no steps if lines hold no recipe."""
     metadata = replace(known_metadata) if known_metadata else RecipeMetadata()
     content_lines = [
-        replace(line, text=metadata.consume_fields(normalize_line(remove_inline_emphasis(line.text)))) for line in lines
+        replace(line, text=metadata.consume_fields(normalize_line(remove_decoration(line.text)))) for line in lines
     ]
     classified_lines = [part for line in expand_ditto_marks(content_lines) for part in classify_line(line)]
     if not metadata.title:

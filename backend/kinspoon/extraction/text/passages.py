@@ -1,7 +1,8 @@
 """Joining of wrapped lines into passages."""
 
+import math
 import re
-from collections.abc import Iterable
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 
 from kinspoon.extraction.draft import ImageRegion
@@ -12,10 +13,14 @@ from kinspoon.extraction.text.classification import PART_HEADING_KINDS, Classifi
 from kinspoon.extraction.vocabulary import build_word_pattern
 
 MIN_WRAPPED_LINE_LENGTH = 30
+FULL_LINE_COUNT = 3
+MIN_FULL_LINE_RATIO = 0.9
 MAX_PASSAGE_LENGTH = 2000
 
 _OPEN_ENDING = re.compile(rf"(?:{build_word_pattern('connectives')}|[,;]|\w-)$", re.IGNORECASE)
-_INGREDIENT_CONTINUATION = re.compile(rf"\(|(?!an? |the ){build_word_pattern('connectives')}", re.IGNORECASE)
+_INGREDIENT_CONTINUATION = re.compile(
+    rf"\((?![^)]*\) \w)|(?!an? |the ){build_word_pattern('connectives')}", re.IGNORECASE
+)
 _PREPARATION_START = re.compile(build_word_pattern("preparations", "preparation_adverbs"), re.IGNORECASE)
 _HYPHENATED_PREFIX = re.compile(
     r"(?:\d|\b(?:one|two|three|all|self|semi|extra|half|well|medium|low|non))-$", re.IGNORECASE
@@ -50,15 +55,16 @@ class Passage:
         )
 
 
-def join_wrapped_lines(lines: Iterable[ClassifiedLine]) -> list[Passage]:
+def join_wrapped_lines(lines: Sequence[ClassifiedLine]) -> list[Passage]:
     passages: list[Passage] = []
+    wrap_width = _estimate_wrap_width(lines)
     follows_blank = follows_bare_marker = False
     for line in lines:
         if line.kind is LineKind.BLANK:
             follows_blank, follows_bare_marker = True, follows_bare_marker or line.has_marker
             continue
         has_marker = line.has_marker or follows_bare_marker
-        if not passages or has_marker or not _continues_passage(passages[-1], line, follows_blank):
+        if not passages or has_marker or not _continues_passage(passages[-1], line, follows_blank, wrap_width):
             passages.append(Passage(line.kind, has_marker))
         passage = passages[-1]
         passage.append_line(line.source)
@@ -68,7 +74,15 @@ def join_wrapped_lines(lines: Iterable[ClassifiedLine]) -> list[Passage]:
     return passages
 
 
-def _continues_passage(passage: Passage, line: ClassifiedLine, follows_blank: bool) -> bool:
+def _estimate_wrap_width(lines: Sequence[ClassifiedLine]) -> float:
+    """Return the length at which lines wrap, or infinity if the longest lines differ too much for wrapped text."""
+    lengths = sorted((len(line.source.text) for line in lines), reverse=True)[:FULL_LINE_COUNT]
+    if len(lengths) < FULL_LINE_COUNT or lengths[-1] < max(MIN_WRAPPED_LINE_LENGTH, MIN_FULL_LINE_RATIO * lengths[0]):
+        return math.inf
+    return lengths[-1]
+
+
+def _continues_passage(passage: Passage, line: ClassifiedLine, follows_blank: bool, wrap_width: float) -> bool:
     is_heading = {passage.kind, line.kind} & PART_HEADING_KINDS or passage.kind is LineKind.SECTION_HEADING
     if is_heading or len(passage.text) > MAX_PASSAGE_LENGTH:
         return False
@@ -78,7 +92,9 @@ def _continues_passage(passage: Passage, line: ClassifiedLine, follows_blank: bo
         return False
     if passage.kind in _SENTENCE_KINDS or _is_paragraph(passage.text):
         return _continues_sentence(passage, line)
-    return _continues_ingredient(passage, line)
+    first_word = line.source.text.partition(" ")[0]
+    is_overflow = len(passage.line_spans[-1][2].text) + len(first_word) >= wrap_width and first_word[0].islower()
+    return (is_overflow and line.kind is not LineKind.MEASURED_INGREDIENT) or _continues_ingredient(passage, line)
 
 
 def _is_paragraph(text: str) -> bool:

@@ -1,6 +1,7 @@
 """Sentences and steps."""
 
 import re
+from itertools import groupby
 
 from kinspoon.extraction.draft import DraftStep
 from kinspoon.extraction.foods import ends_with_food
@@ -34,8 +35,8 @@ def is_instruction(text: str) -> bool:
     """Return whether text starts like a step. "Cream the butter" does; "Cream cheese" does not."""
     if _INSTRUCTION_START.match(text):
         return True
-    is_food_name = ends_with_food(text.partition(",")[0]) and len(text.partition(",")[0].split()) <= 2
-    return bool(_AMBIGUOUS_VERB_USE.match(text)) and not is_food_name
+    first_clause = text.partition(",")[0]
+    return bool(_AMBIGUOUS_VERB_USE.match(text)) and not (first_clause.count(" ") < 2 and ends_with_food(first_clause))
 
 
 def find_sentence_spans(text: str) -> list[tuple[int, int]]:
@@ -55,17 +56,17 @@ def find_sentence_spans(text: str) -> list[tuple[int, int]]:
 
 
 def split_paragraph(text: str) -> list[str]:
-    """Split a paragraph into steps. A remark or a very short sentence ("Mix well.") stays with the step before it."""
-    step_texts: list[str] = []
-    for start_index, end_index in find_sentence_spans(text):
-        sentence = text[start_index:end_index]
-        if STEP_NUMBER.fullmatch(sentence):
-            continue
-        starts_step = is_instruction(sentence) and len(sentence.split()) >= MIN_STEP_WORD_COUNT
-        if step_texts and not starts_step:
-            step_texts[-1] += f" {sentence}"
-        else:
+    """Split a paragraph at its step numbers or, if it has none, before each instruction longer than "Mix well."."""
+    sentences = [text[start_index:end_index] for start_index, end_index in find_sentence_spans(text)]
+    if any(map(STEP_NUMBER.fullmatch, sentences[:-1])):
+        groups = groupby(sentences, key=lambda sentence: bool(STEP_NUMBER.fullmatch(sentence)))
+        return [" ".join(group) for is_number, group in groups if not is_number]
+    step_texts = sentences[:1]
+    for sentence in sentences[1:]:
+        if is_instruction(sentence) and len(sentence.split()) >= MIN_STEP_WORD_COUNT:
             step_texts.append(sentence)
+        else:
+            step_texts[-1] += f" {sentence}"
     return step_texts
 
 

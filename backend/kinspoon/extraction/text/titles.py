@@ -10,6 +10,7 @@ MAX_TITLE_WORD_COUNT = 12
 MAX_AMBIGUOUS_TITLE_WORD_COUNT = 6
 
 _LEGIBLE_WORD = re.compile(r"[^\W\d_]{3}")
+_LOWER_CASE_WORD = re.compile(r" (?!with|from)[a-z]{4}")
 _STEP_WORDING = re.compile(r" \d|:$|\b(?:the|together|well|until|oven|into)\b", re.IGNORECASE)
 _WRAPPED_TITLE_JOINT = re.compile(r"(?:\b(?:with|and|in)|&)\n|\n(?:with|and|&) ", re.IGNORECASE)
 
@@ -34,17 +35,18 @@ def _is_title(line: ClassifiedLine) -> bool:
         return False
     if line.kind in (LineKind.PHRASE, LineKind.SECTION_HEADING):
         return True
-    if line.has_marker or word_count > MAX_AMBIGUOUS_TITLE_WORD_COUNT:
+    if line.has_marker:
         return False
-    if line.kind is LineKind.INSTRUCTION:
-        # "Roast Chicken", "Drop Cookies", "5 Minute Fudge"
-        return not _STEP_WORDING.search(text) and (ends_with_dish(text) or ends_with_food(text))
-    # "Three Bean Salad", "7 Layer Dip"
-    amount, remainder = split_amount(text)
-    return (
-        not amount.unit
-        and len(remainder.split()) > 1
-        and ends_with_dish(remainder)
-        and (text.istitle() or text.isupper())
-        and not ends_with_word_class(remainder, "countable_nouns")
-    )
+    is_title_case = not _LOWER_CASE_WORD.search(text)
+    if line.kind is LineKind.MEASURED_INGREDIENT:
+        return is_title_case and _is_numbered_dish_name(text)
+    # "Roast chicken" and "5 Minute Fudge" start like instructions.
+    names_dish = word_count <= MAX_AMBIGUOUS_TITLE_WORD_COUNT and (ends_with_dish(text) or ends_with_food(text))
+    return not _STEP_WORDING.search(text) and (names_dish or (is_title_case and not text.isupper()))
+
+
+def _is_numbered_dish_name(text: str) -> bool:
+    """Return True for "Three Bean Salad" and False for "3 Pork Chops"."""
+    amount, name = split_amount(text)
+    is_dish = ends_with_dish(name) and not ends_with_word_class(name, "countable_nouns")
+    return not amount.unit and " " in name and is_dish

@@ -129,7 +129,8 @@ def test_keeps_similar_list_in_other_section():
 
 
 def test_reads_recipe_written_as_prose():
-    page = "<html><title>Rice</title><body><article><p>Boil two cups of water, add one cup of rice and simmer for 15 minutes.</p></article></body></html>"
+    text = "Boil two cups of water, add one cup of rice and simmer for 15 minutes."
+    page = f"<html><title>Rice</title><body><article><p>{text}</p></article></body></html>"
     assert [item.name for item in extract_page(page).ingredients] == ["water", "rice"]
 
 
@@ -154,6 +155,7 @@ def test_reads_page_variant_as_same_draft(page_bytes):
     "page_bytes",
     [
         b"",
+        b"<!--",
         b"\x89PNG\r\n\x00\x00",
         b"<h1>Council news</h1><ul><li>3 new roads<li>2 schools</ul><p>Check back for more news soon.</p>",
     ],

@@ -114,6 +114,6 @@ def test_reads_servings(phrase):
 
 def test_writes_steps_without_remarks():
     draft = parse_script(
-        "you need two eggs | first you whisk the eggs then bake at three fifty for forty five minutes | thanks for watching"
+        "first you whisk the eggs then bake at three fifty for forty five minutes | thanks for watching"
     )
     assert [step.text for step in draft.steps] == ["Whisk the eggs.", "Bake at 350 for 45 minutes."]

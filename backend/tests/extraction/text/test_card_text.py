@@ -53,6 +53,11 @@ def test_splits_two_columns_read_as_one_line():
     assert [item.name for item in extract_from_text("Cake\n1 cup sugar   2 eggs").ingredients] == ["sugar", "eggs"]
 
 
+def test_lists_liquid_that_dissolves_ingredient():
+    ingredients = extract_from_text("Cake\n1 tsp. soda dissolved in\n1 c. boiling water\n(over)").ingredients
+    assert [(item.unit, item.name) for item in ingredients] == [("tsp", "soda"), ("cup", "boiling water")]
+
+
 def test_completes_step_with_ingredients_below_it():
     draft = extract_from_text("Cake\nSift together:\n2 c. flour\n1 t. salt\nBake 1 hr.")
     assert [step.text for step in draft.steps] == ["Sift together: flour, salt", "Bake 1 hr."]

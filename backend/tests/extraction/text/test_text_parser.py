@@ -79,6 +79,9 @@ def test_keeps_introduction_and_tips_as_notes():
         pytest.param(RECIPE_TEXT.replace(" ", " \xa0").replace("\n", " \n\t"), id="stray spaces"),
         pytest.param(RECIPE_TEXT.replace("- ", "• "), id="other bullets"),
         pytest.param(RECIPE_TEXT.replace("- ", ""), id="no bullets"),
+        pytest.param(
+            RECIPE_TEXT.replace("- ", "🍐 ").replace("2. ", "2\ufe0f\u20e3") + "#tart #easy", id="social post"
+        ),
         pytest.param(RECIPE_TEXT.replace("Ingredients\n", "").replace("Method\n", ""), id="no headings"),
         pytest.param(RECIPE_TEXT.replace("1. ", "Step 1\n").replace("2. ", "Step 2\n"), id="step labels"),
         pytest.param("# " + RECIPE_TEXT.replace("Method", "## Method").replace("Serves", "**Serves:**"), id="Markdown"),
@@ -99,7 +102,16 @@ def test_distinguishes_foods_from_verbs():
 
 
 @pytest.mark.parametrize(
-    "title", ["Roast Chicken", "Three Bean Salad", "7 Layer Dip", "Pound Cake", "5 Minute Fudge", "Frosting"]
+    "title",
+    [
+        "Roast Chicken",
+        "Three Bean Salad",
+        "7 Layer Dip",
+        "Pound Cake",
+        "5 Minute Fudge",
+        "Frosting",
+        "Dump Cake - Jean B",
+    ],
 )
 def test_reads_title_that_resembles_other_line(title):
     assert extract_from_text(f"{title}\n1 cup sugar\nMix well.").title == title
@@ -129,12 +141,23 @@ def test_reads_servings(line, expected):
 
 
 def test_splits_run_on_ingredient_paragraph():
-    text = "SPONGE CAKE.\nOne cup of sugar, three eggs, well beaten, one-half cup of but-\nter, two teaspoonfuls of\nbaking powder; beat well. Bake half an hour."
+    text = (
+        "SPONGE CAKE.\nOne cup of sugar, three eggs, well beaten, one-half cup of but-\n"
+        "ter, two teaspoonfuls of\nbaking powder; beat well. Bake half an hour."
+    )
     assert list_ingredients(text) == [
         (1, "cup", "sugar"),
         (3, None, "eggs"),
         (0.5, "cup", "butter"),
         (2, "tsp", "baking powder"),
+    ]
+
+
+def test_splits_list_without_amounts():
+    assert [name for _, _, name in list_ingredients("Ingredients: eggs, butter, chives")] == [
+        "eggs",
+        "butter",
+        "chives",
     ]
 
 
@@ -147,6 +170,22 @@ def test_finds_ingredients_inside_steps():
 
 def test_does_not_repeat_listed_ingredient_from_step():
     assert list_ingredients("Syrup\n2 cups sugar\nMelt 1 cup sugar.") == [(2, "cup", "sugar")]
+
+
+def test_flags_step_ingredient_missing_from_list():
+    ingredients = extract_from_text("Syrup\n2 cups sugar\nAdd 1 cup water and heat to 110 C briefly.").ingredients
+    assert [(item.name, item.needs_review) for item in ingredients] == [("sugar", False), ("water", True)]
+
+
+def test_joins_ingredient_wrapped_at_column_width():
+    lines = [
+        "3/4 cup (128 grams) semisweet chocolate",
+        "chips",
+        "salt",
+        "Melt the chocolate in a bowl over a pan",
+        "of hot water, stir in the salt and chill.",
+    ]
+    assert [name for _, _, name in list_ingredients("\n".join(lines))] == ["semisweet chocolate chips", "salt"]
 
 
 def test_splits_single_paragraph_into_steps():
