@@ -16,7 +16,7 @@ from kinspoon.errors import ApiError, ErrorCode
 from kinspoon.routes.dependencies import Context
 from kinspoon.schemas.accounts import DisplayName, EmailAddress, SignInResult
 from kinspoon.schemas.base import Schema
-from kinspoon.services import accounts, sessions
+from kinspoon.services import accounts, people, sessions
 
 PAGE_PATHS_BY_NAME = {path.stem: path for path in (Path(__file__).parent / "pages").glob("*.html")}
 
@@ -37,7 +37,7 @@ def list_logins(context: Context) -> list[SampleLogin]:
     sample_emails = [member.email for member in read_family().members]
     statement = select(models.User).where(models.User.email.in_(sample_emails)).order_by(models.User.created_at)
     with context.database.begin_transaction() as session:
-        return [SampleLogin.model_validate(user) for user in session.scalars(statement)]
+        return [SampleLogin.model_validate(people.build_profile(user)) for user in session.scalars(statement)]
 
 
 def start_test_session(body: LoginRequest, context: Context) -> SignInResult:

@@ -109,13 +109,14 @@ class Activity(Base):
     """An entry of a cookbook's feed: a revision or a member's joining."""
 
     __tablename__ = "activities"
-    __table_args__ = (Index(None, "cookbook_id", "id"),)
 
+    cookbook_id: Mapped[UUID] = mapped_column(ForeignKey("cookbooks.id", ondelete="CASCADE"), primary_key=True)
     id: Mapped[SerialPrimaryKey]
-    cookbook_id: Mapped[UUID] = mapped_column(ForeignKey("cookbooks.id", ondelete="CASCADE"))
     kind: Mapped[ActivityKind]
     actor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     revision_id: Mapped[UUID | None] = mapped_column(ForeignKey("revisions.id", ondelete="CASCADE"), index=True)
+    # True while the recipe is deleted or in another cookbook. As a join condition, this would scan the whole feed.
+    is_hidden: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreationTime]
 
     revision: Mapped[Revision | None] = relationship()

@@ -6,11 +6,11 @@ from pydantic import AfterValidator, EmailStr, Field
 
 from kinspoon import limits
 from kinspoon.enums import AvatarColor
-from kinspoon.schemas.base import STORABLE, Schema
+from kinspoon.schemas.base import RequestBody, Schema
 
-DisplayName = Annotated[str, Field(min_length=1, max_length=limits.MAX_DISPLAY_NAME_LENGTH), STORABLE]
+DisplayName = Annotated[str, Field(min_length=1, max_length=limits.MAX_DISPLAY_NAME_LENGTH)]
 EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
-OpaqueToken = Annotated[str, Field(min_length=1, max_length=100_000), STORABLE]
+OpaqueToken = Annotated[str, Field(min_length=1, max_length=100_000)]
 
 
 class Person(Schema):
@@ -34,20 +34,20 @@ class Profile(Schema):
     premium_until: datetime | None
 
 
-class ProfileUpdate(Schema):
+class ProfileUpdate(RequestBody):
     display_name: DisplayName
 
 
-class SignInCodeRequest(Schema):
+class SignInCodeRequest(RequestBody):
     email: EmailAddress
 
 
-class SignInCodeVerification(Schema):
+class SignInCodeVerification(RequestBody):
     email: EmailAddress
     code: Annotated[str, Field(pattern=r"^[0-9]{6}$")]
 
 
-class AppleSignIn(Schema):
+class AppleSignIn(RequestBody):
     id_token: OpaqueToken
     nonce: OpaqueToken
     """The raw nonce. The app passes its SHA-256 hex digest to Apple."""
@@ -55,7 +55,7 @@ class AppleSignIn(Schema):
     """Apple reports the name only to the app, and only at the first sign-in."""
 
 
-class GoogleSignIn(Schema):
+class GoogleSignIn(RequestBody):
     id_token: OpaqueToken
 
 
@@ -68,5 +68,5 @@ class SignInResult(SessionToken):
     profile: Profile
 
 
-class ReceiptSubmission(Schema):
+class ReceiptSubmission(RequestBody):
     receipt: OpaqueToken

@@ -6,17 +6,17 @@ from pydantic import Field, model_validator
 
 from kinspoon import limits
 from kinspoon.enums import CaptureStatus, SourceKind
-from kinspoon.schemas.base import STORABLE, Schema
+from kinspoon.schemas.base import RequestBody, Schema
 from kinspoon.schemas.media import MediaKey
 
 
-class CaptureJobCreation(Schema):
+class CaptureJobCreation(RequestBody):
     id: UUID
     kind: SourceKind
     cookbook_id: UUID | None = None
-    url: Annotated[str, Field(min_length=1, max_length=limits.MAX_URL_LENGTH), STORABLE] | None = None
+    url: Annotated[str, Field(min_length=1, max_length=limits.MAX_URL_LENGTH)] | None = None
     """Kind link: a URL, with or without a scheme, or text that contains one."""
-    text: Annotated[str, Field(max_length=limits.MAX_PASTED_TEXT_LENGTH), STORABLE] | None = None
+    text: Annotated[str, Field(max_length=limits.MAX_PASTED_TEXT_LENGTH)] | None = None
     """Kind manual: a pasted recipe. Without it the job is done at once, with an empty draft."""
     target_draft_id: UUID | None = None
     """Kind voice: an existing draft that receives the result."""
@@ -32,7 +32,7 @@ class CaptureJobCreation(Schema):
         return self
 
 
-class CaptureSubmission(Schema):
+class CaptureSubmission(RequestBody):
     media_keys: Annotated[list[MediaKey], Field(min_length=1, max_length=limits.MAX_SCAN_PAGE_COUNT)]
     """In page order."""
 

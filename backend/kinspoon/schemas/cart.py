@@ -4,14 +4,14 @@ from uuid import UUID
 from pydantic import Field
 
 from kinspoon import limits
-from kinspoon.schemas.base import STORABLE, Schema
+from kinspoon.schemas.base import RequestBody, Schema
 from kinspoon.schemas.content import IngredientName, Title, Unit
 
 MAX_SCALED_QUANTITY = limits.MAX_QUANTITY * limits.MAX_SERVINGS
 
 CartQuantity = Annotated[float, Field(ge=-MAX_SCALED_QUANTITY, le=MAX_SCALED_QUANTITY)]
-PackageSize = Annotated[str, Field(max_length=limits.MAX_INGREDIENT_NOTE_LENGTH), STORABLE]
-Category = Annotated[str, Field(min_length=1, max_length=limits.MAX_TAG_LENGTH), STORABLE]
+PackageSize = Annotated[str, Field(max_length=limits.MAX_INGREDIENT_NOTE_LENGTH)]
+Category = Annotated[str, Field(min_length=1, max_length=limits.MAX_TAG_LENGTH)]
 
 
 class CartItem(Schema):
@@ -40,7 +40,7 @@ class CartItemUpdate(Schema):
     checked: bool | None = None
 
 
-class CartChanges(Schema):
+class CartChanges(RequestBody):
     """Applied in one transaction, in the order created, updated, deleted_ids."""
 
     created: Annotated[list[CartItem], Field(max_length=limits.MAX_CART_ITEM_COUNT)]

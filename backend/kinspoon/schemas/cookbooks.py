@@ -7,10 +7,10 @@ from pydantic import Field
 from kinspoon import limits
 from kinspoon.enums import CookbookKind, MemberRole
 from kinspoon.schemas.accounts import Person
-from kinspoon.schemas.base import STORABLE, Schema
+from kinspoon.schemas.base import RequestBody, Schema
 from kinspoon.schemas.history import ActivitySummary
 
-CookbookName = Annotated[str, Field(min_length=1, max_length=limits.MAX_COOKBOOK_NAME_LENGTH), STORABLE]
+CookbookName = Annotated[str, Field(min_length=1, max_length=limits.MAX_COOKBOOK_NAME_LENGTH)]
 
 
 class Member(Schema):
@@ -38,16 +38,16 @@ class Cookbook(Schema):
     latest_activity: ActivitySummary | None
 
 
-class CookbookCreation(Schema):
+class CookbookCreation(RequestBody):
     name: CookbookName
     kind: CookbookKind
 
 
-class CookbookUpdate(Schema):
+class CookbookUpdate(RequestBody):
     name: CookbookName
 
 
-class OwnershipTransfer(Schema):
+class OwnershipTransfer(RequestBody):
     user_id: UUID
 
 

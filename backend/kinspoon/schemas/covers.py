@@ -3,7 +3,7 @@ from typing import Annotated
 from pydantic import Field
 
 from kinspoon.enums import CoverKind, CoverState
-from kinspoon.schemas.base import Schema
+from kinspoon.schemas.base import RequestBody, Schema
 from kinspoon.schemas.media import MediaKey
 
 DishFormId = Annotated[str, Field(pattern=r"^[a-z_]{1,40}$")]
@@ -28,12 +28,12 @@ class CoverStatus(Schema):
     regenerations_left: int
 
 
-class CoverRegeneration(Schema):
+class CoverRegeneration(RequestBody):
     dish_form: DishFormId | None = None
     """Omit to keep the remembered choice. Null returns to automatic classification."""
 
 
-class CoverPhoto(Schema):
+class CoverPhoto(RequestBody):
     media_key: MediaKey
 
 

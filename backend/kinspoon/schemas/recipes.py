@@ -7,12 +7,12 @@ from pydantic import Field
 from kinspoon import limits
 from kinspoon.enums import RevisionKind, SourceKind
 from kinspoon.extraction.draft import ImageRegion
-from kinspoon.schemas.base import STORABLE, Schema
-from kinspoon.schemas.content import Ingredient, RecipeContent, Step
+from kinspoon.schemas.base import RequestBody, Schema
+from kinspoon.schemas.content import Ingredient, RecipeContent, Step, SubmittedContent
 from kinspoon.schemas.covers import Cover
 from kinspoon.schemas.media import MediaKey, MediaReference
 
-Reason = Annotated[str, Field(max_length=limits.MAX_REASON_LENGTH), STORABLE]
+Reason = Annotated[str, Field(max_length=limits.MAX_REASON_LENGTH)]
 RevisionNumber = Annotated[int, Field(ge=0, le=2**31 - 1)]
 
 
@@ -75,22 +75,22 @@ class Recipe(Schema):
     review: DraftReview | None
 
 
-class RecipeCreation(Schema):
+class RecipeCreation(RequestBody):
     id: UUID
     revision_id: UUID
     cookbook_id: UUID
-    content: RecipeContent
+    content: SubmittedContent
     reason: Reason | None = None
 
 
-class RecipeSave(Schema):
+class RecipeSave(RequestBody):
     revision_id: UUID
     """The id of the revision that this save writes."""
     current_revision: RevisionNumber
     """The number of the revision on which the edit is based; 0 for a draft."""
     current_revision_id: UUID | None
     """The id of the revision on which the edit is based; null for a draft."""
-    content: RecipeContent
+    content: SubmittedContent
     reason: Reason | None = None
     cookbook_id: UUID | None = None
     """Required for the first save of a draft and ignored afterwards."""
@@ -99,13 +99,13 @@ class RecipeSave(Schema):
     restored_from_revision: RevisionNumber | None = None
 
 
-class RecipeMove(Schema):
+class RecipeMove(RequestBody):
     cookbook_id: UUID
     include_original_media: bool
     """False removes the original card or recording from the recipe."""
 
 
-class RecipeCopy(Schema):
+class RecipeCopy(RequestBody):
     id: UUID
     """The id of the new recipe."""
     cookbook_id: UUID

@@ -1,12 +1,13 @@
 """Authorization and row locks.
 
 Every writer locks rows in the order user, cookbooks (by id), recipe, job, and checks membership under the lock.
+If a race still ends in a deadlock, PostgreSQL aborts one transaction, and its request gets a 503 that the app retries.
 """
 
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import BindParameter, Select, bindparam, select
 from sqlalchemy.orm import Session, immediateload, joinedload, selectinload
 
 from kinspoon import models
@@ -19,9 +20,13 @@ RECIPE_LOAD_OPTIONS = (
 )
 
 
-def select_cookbook_ids(user_id: UUID) -> Select[UUID]:
+def select_cookbook_ids(user_id: UUID | BindParameter[UUID]) -> Select[UUID]:
     """Select the ids of the cookbooks that user_id belongs to."""
     return select(models.Membership.cookbook_id).where(models.Membership.user_id == user_id).correlate(None)
+
+
+# For the statements of every sync. Building one costs more than running it, so they are module constants.
+USER_COOKBOOK_IDS = select_cookbook_ids(bindparam("user_id"))
 
 
 def select_recipes() -> Select[models.Recipe]:
@@ -73,6 +78,7 @@ def lock_recipe(session: Session, *, recipe_id: UUID, other_cookbook_id: UUID | 
     """Lock the recipe's cookbook, other_cookbook_id and the recipe, without authorization."""
     cookbook_id_query = select(models.Recipe.cookbook_id).where(models.Recipe.id == recipe_id)
     cookbook_id = session.scalar(cookbook_id_query)
+    # The session holds objects weakly. This variable keeps the cookbooks loaded until the recipe refers to its own.
     cookbooks = lock_cookbooks(session, cookbook_ids=[cookbook_id, other_cookbook_id])
     current_cookbook_id = session.scalar(cookbook_id_query.with_for_update(key_share=True))
     if current_cookbook_id != cookbook_id:

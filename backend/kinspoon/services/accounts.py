@@ -31,7 +31,9 @@ def create_user(session: Session, *, email: str | None) -> models.User:
 
 def get_or_create_user(session: Session, *, email: str) -> models.User:
     acquire_advisory_lock(session, email)
-    return session.scalar(select(models.User).filter_by(email=email)) or create_user(session, email=email)
+    # The row lock makes a sign-in wait for a simultaneous deletion, which clears the address.
+    user = session.scalar(select(models.User).filter_by(email=email).with_for_update(key_share=True))
+    return user or create_user(session, email=email)
 
 
 def resolve_identity(session: Session, *, identity: VerifiedIdentity, suggested_name: str | None) -> models.User:
@@ -39,7 +41,7 @@ def resolve_identity(session: Session, *, identity: VerifiedIdentity, suggested_
     acquire_advisory_lock(session, f"{identity.provider}:{identity.subject}")
     known_identity = session.get(models.Identity, (identity.provider, identity.subject))
     if known_identity is not None:
-        return session.get_one(models.User, known_identity.user_id)
+        return access.lock_user(session, user_id=known_identity.user_id)
 
     if identity.verified_email is None:
         user = create_user(session, email=None)

@@ -1,9 +1,8 @@
 """A cookbook's activity feed. Entries for recipes that were deleted or moved elsewhere are hidden."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, func, select, true
+from sqlalchemy import bindparam, func, select, true, update
 from sqlalchemy.orm import Session
 
 from kinspoon import models
@@ -13,37 +12,51 @@ from kinspoon.services import access
 PAGE_SIZE = 20
 
 
-def select_visible_activity() -> Select[*tuple[Any, ...]]:
-    """Select the columns of ActivitySummary, newest first."""
-    is_live_recipe = (models.Recipe.cookbook_id == models.Activity.cookbook_id) & models.Recipe.deleted_at.is_(None)
-    return (
-        select(
-            models.Activity.id,
-            models.Activity.cookbook_id,
-            models.Activity.kind,
-            models.Activity.actor_id,
-            models.Activity.created_at,
-            models.Recipe.id.label("recipe_id"),
-            func.jsonb_extract_path_text(models.Recipe.content, "title").label("recipe_title"),
-            models.Recipe.source_kind,
-        )
-        .select_from(models.Activity)
-        .outerjoin(models.Revision, models.Revision.id == models.Activity.revision_id)
-        .outerjoin(models.Recipe, models.Recipe.id == models.Revision.recipe_id)
-        .where(models.Activity.revision_id.is_(None) | is_live_recipe)
-        .order_by(models.Activity.id.desc())
+# The columns of ActivitySummary, newest first.
+VISIBLE_ACTIVITY = (
+    select(
+        models.Activity.id,
+        models.Activity.cookbook_id,
+        models.Activity.kind,
+        models.Activity.actor_id,
+        models.Activity.created_at,
+        models.Recipe.id.label("recipe_id"),
+        func.jsonb_extract_path_text(models.Recipe.content, "title").label("recipe_title"),
+        models.Recipe.source_kind,
+    )
+    .select_from(models.Activity)
+    .outerjoin(models.Revision, models.Revision.id == models.Activity.revision_id)
+    .outerjoin(models.Recipe, models.Recipe.id == models.Revision.recipe_id)
+    .where(~models.Activity.is_hidden)
+    .order_by(models.Activity.id.desc())
+)
+
+
+LATEST_ENTRY = VISIBLE_ACTIVITY.where(models.Activity.cookbook_id == models.Cookbook.id).limit(1).lateral()
+LATEST_ACTIVITY_QUERY = (
+    select(LATEST_ENTRY)
+    .join_from(models.Cookbook, LATEST_ENTRY, true())
+    .where(models.Cookbook.id.in_(bindparam("cookbook_ids")))
+)
+
+
+def update_visibility(session: Session, *, recipe: models.Recipe) -> None:
+    """Show the recipe's entries only in its current cookbook, and nowhere while it is deleted."""
+    is_hidden = true() if recipe.deleted_at else models.Activity.cookbook_id != recipe.cookbook_id
+    revision_ids = select(models.Revision.id).where(models.Revision.recipe_id == recipe.id)
+    session.execute(
+        update(models.Activity).where(models.Activity.revision_id.in_(revision_ids)).values(is_hidden=is_hidden)
     )
 
 
 def get_latest_activities(session: Session, *, cookbook_ids: list[UUID]) -> dict[UUID, ActivitySummary]:
-    latest = select_visible_activity().where(models.Activity.cookbook_id == models.Cookbook.id).limit(1).lateral()
-    statement = select(latest).join_from(models.Cookbook, latest, true()).where(models.Cookbook.id.in_(cookbook_ids))
-    return {row.cookbook_id: ActivitySummary.model_validate(row) for row in session.execute(statement)}
+    rows = session.execute(LATEST_ACTIVITY_QUERY, {"cookbook_ids": cookbook_ids})
+    return {row.cookbook_id: ActivitySummary.model_validate(row) for row in rows}
 
 
 def list_activity(session: Session, *, user_id: UUID, cookbook_id: UUID, cursor: int | None) -> ActivityPage:
     access.check_membership(session, user_id=user_id, cookbook_id=cookbook_id)
-    statement = select_visible_activity().add_columns(models.Revision).where(models.Activity.cookbook_id == cookbook_id)
+    statement = VISIBLE_ACTIVITY.add_columns(models.Revision).where(models.Activity.cookbook_id == cookbook_id)
     if cursor is not None:
         statement = statement.where(models.Activity.id < cursor)
     rows = session.execute(statement.limit(PAGE_SIZE + 1)).mappings().all()

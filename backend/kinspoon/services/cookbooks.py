@@ -11,15 +11,16 @@ from kinspoon.errors import ApiError, ErrorCode
 from kinspoon.schemas.cookbooks import Cookbook, Member
 from kinspoon.services import access, activity
 
+USER_COOKBOOKS_QUERY = (
+    select(models.Cookbook)
+    .where(models.Cookbook.id.in_(access.USER_COOKBOOK_IDS))
+    .options(joinedload(models.Cookbook.memberships))
+    .order_by(models.Cookbook.is_default.desc(), models.Cookbook.created_at)
+)
+
 
 def load_cookbooks(session: Session, *, user_id: UUID) -> Sequence[models.Cookbook]:
-    statement = (
-        select(models.Cookbook)
-        .where(models.Cookbook.id.in_(access.select_cookbook_ids(user_id)))
-        .options(joinedload(models.Cookbook.memberships))
-        .order_by(models.Cookbook.is_default.desc(), models.Cookbook.created_at)
-    )
-    return session.scalars(statement).unique().all()
+    return session.scalars(USER_COOKBOOKS_QUERY, {"user_id": user_id}).unique().all()
 
 
 def build_cookbooks(session: Session, *, cookbooks: Sequence[models.Cookbook]) -> list[Cookbook]:

@@ -56,19 +56,18 @@ def refresh_cover(session: DatabaseSession, *, recipe: models.Recipe, previous_c
     has_same_input = build_cover_recipe(recipe.content) == build_cover_recipe(previous_content)
     if cover.kind == CoverKind.PHOTO or (has_same_input and cover.state != CoverState.NONE):
         return
-    if cover.state == CoverState.READY:
-        # Only the worker can tell whether the dish looks different, so the cover stays ready meanwhile.
-        enqueue_cover_job(session, recipe_id=recipe.id)
-    else:
+    if cover.state in (CoverState.NONE, CoverState.FAILED):
         start_painting(session, recipe=recipe)
+    else:
+        # Only the worker can tell whether the dish looks different, so the state stays as it is meanwhile.
+        enqueue_cover_job(session, recipe_id=recipe.id)
 
 
 def copy_cover(session: DatabaseSession, *, source: models.Cover, recipe: models.Recipe) -> None:
     for column in models.Cover.__table__.columns:
         if not column.primary_key:
             setattr(recipe.cover, column.name, getattr(source, column.name))
-    if source.state != CoverState.FAILED:
-        # The source may have a job in progress. If its picture is up to date, this job changes nothing.
+    if source.state in (CoverState.NONE, CoverState.GENERATING):
         enqueue_cover_job(session, recipe_id=recipe.id)
 
 

@@ -13,6 +13,12 @@ from kinspoon.services import access
 DEFAULT_DISPLAY_NAME = "New cook"
 DELETED_DISPLAY_NAME = "Former member"
 
+PERSON_IDS = union(
+    select(models.Membership.user_id).where(models.Membership.cookbook_id.in_(access.USER_COOKBOOK_IDS)),
+    select(models.Revision.author_id).where(models.Revision.cookbook_id.in_(access.USER_COOKBOOK_IDS)),
+)
+PEOPLE_QUERY = select(models.User).where(models.User.id.in_(PERSON_IDS)).order_by(models.User.created_at)
+
 
 def get_display_name(user: models.User) -> str:
     if user.deleted_requested_at is not None:
@@ -43,13 +49,7 @@ def build_profile(user: models.User) -> Profile:
 
 def list_people(session: Session, *, user_id: UUID) -> list[Person]:
     """List the members of the user's cookbooks and the authors of all revisions that the user may read."""
-    cookbook_ids = access.select_cookbook_ids(user_id)
-    person_ids = union(
-        select(models.Membership.user_id).where(models.Membership.cookbook_id.in_(cookbook_ids)),
-        select(models.Revision.author_id).where(models.Revision.cookbook_id.in_(cookbook_ids)),
-    )
-    users = session.scalars(select(models.User).where(models.User.id.in_(person_ids)).order_by(models.User.created_at))
-    return [build_person(user) for user in users]
+    return [build_person(user) for user in session.scalars(PEOPLE_QUERY, {"user_id": user_id})]
 
 
 def notify_viewers(session: DatabaseSession, *, user_id: UUID) -> None:

@@ -9,7 +9,7 @@ from kinspoon.clock import get_current_time
 from kinspoon.database import DatabaseSession
 from kinspoon.errors import ApiError, ErrorCode
 from kinspoon.schemas.recipes import DeletedRecipe, Recipe
-from kinspoon.services import access, changes
+from kinspoon.services import access, activity, changes
 
 
 def lock_deletable_recipe(session: DatabaseSession, *, user_id: UUID, recipe_id: UUID) -> models.Recipe:
@@ -28,11 +28,13 @@ def delete_recipe(session: DatabaseSession, *, user_id: UUID, recipe_id: UUID) -
         session.delete(recipe)
     elif recipe.deleted_at is None:
         recipe.deleted_at = get_current_time()
+        activity.update_visibility(session, recipe=recipe)
 
 
 def undelete_recipe(session: DatabaseSession, *, user_id: UUID, recipe_id: UUID) -> Recipe:
     recipe = lock_deletable_recipe(session, user_id=user_id, recipe_id=recipe_id)
     recipe.deleted_at = None
+    activity.update_visibility(session, recipe=recipe)
     changes.mark_recipe_changed(session, recipe=recipe)
     return Recipe.model_validate(recipe)
 

@@ -6,7 +6,7 @@ from kinspoon.database import DatabaseSession
 from kinspoon.enums import RevisionKind
 from kinspoon.errors import ApiError, ErrorCode
 from kinspoon.schemas.recipes import Recipe, RecipeCopy, RecipeMove
-from kinspoon.services import access, changes, covers, recipes, revisions
+from kinspoon.services import access, activity, changes, covers, recipes, revisions
 from kinspoon.services.revisions import NewRevision
 
 
@@ -25,6 +25,7 @@ def move_recipe(session: DatabaseSession, *, user_id: UUID, recipe_id: UUID, mov
             recipe.original_media = []
         new_revision = NewRevision(uuid4(), RevisionKind.MOVED, user_id, recipe.content)
         revisions.append_revision(session, recipe=recipe, cookbook=destination, new_revision=new_revision)
+        activity.update_visibility(session, recipe=recipe)
     return Recipe.model_validate(recipe)
 
 

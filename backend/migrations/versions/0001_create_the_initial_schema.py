@@ -362,8 +362,8 @@ def upgrade() -> None:
     op.create_index(op.f("ix_revisions_cookbook_id_author_id"), "revisions", ["cookbook_id", "author_id"], unique=False)
     op.create_table(
         "activities",
-        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("cookbook_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column(
             "kind",
             sa.Enum("added", "edited", "restored", "joined", name="activitykind", native_enum=False, length=20),
@@ -371,6 +371,7 @@ def upgrade() -> None:
         ),
         sa.Column("actor_id", sa.Uuid(), nullable=False),
         sa.Column("revision_id", sa.Uuid(), nullable=True),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_activities_actor_id")),
         sa.ForeignKeyConstraint(
@@ -379,15 +380,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["revision_id"], ["revisions.id"], name=op.f("fk_activities_revision_id"), ondelete="CASCADE"
         ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_activities")),
+        sa.PrimaryKeyConstraint("cookbook_id", "id", name=op.f("pk_activities")),
     )
-    op.create_index(op.f("ix_activities_cookbook_id_id"), "activities", ["cookbook_id", "id"], unique=False)
     op.create_index(op.f("ix_activities_revision_id"), "activities", ["revision_id"], unique=False)
 
 
 def downgrade() -> None:
     op.drop_index(op.f("ix_activities_revision_id"), table_name="activities")
-    op.drop_index(op.f("ix_activities_cookbook_id_id"), table_name="activities")
     op.drop_table("activities")
     op.drop_index(op.f("ix_revisions_cookbook_id_author_id"), table_name="revisions")
     op.drop_index(op.f("ix_revisions_author_id"), table_name="revisions")

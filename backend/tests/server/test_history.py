@@ -69,6 +69,14 @@ def test_activity_hides_a_deleted_recipe(owner, recipe, cookbook_id):
     assert get_values(list_activity(owner, cookbook_id), "kind") == ["joined"]
 
 
+def test_activity_shows_an_undeleted_recipe_again(owner, recipe, cookbook_id):
+    owner.request_json("DELETE", f"/recipes/{recipe['id']}")
+
+    owner.request_json("POST", f"/recipes/{recipe['id']}/undelete")
+
+    assert get_values(list_activity(owner, cookbook_id), "kind") == ["added", "joined"]
+
+
 def test_activity_hides_a_recipe_that_moved_away(owner, member, recipe, cookbook_id):
     move_recipe(member, recipe, member.get_default_cookbook_id())
 
