@@ -20,6 +20,8 @@ Option = TypeVar("Option")
 MIN_CONTRAST = 22
 # Weights of the CIELAB axes; lightness separates small shapes better than hue does.
 LAB_WEIGHTS = (1, 0.65, 0.65)
+# Two colors that are both darker than this CIELAB lightness merge in a thumbnail, whatever their hues.
+FULL_CONTRAST_LIGHTNESS = 62
 
 
 class Background(FrozenModel):
@@ -46,7 +48,8 @@ def load_palette() -> Palette:
 def compute_contrast(first: ColorRamp, second: ColorRamp) -> float:
     """Return the weighted CIELAB distance between the middle tones of first and second."""
     colors = cv2.cvtColor(np.array([[first.get_color(), second.get_color()]]), cv2.COLOR_RGB2Lab)[0]
-    return float(np.linalg.norm((colors[0] - colors[1]) * LAB_WEIGHTS))
+    visibility = min(1, colors[:, 0].max() / FULL_CONTRAST_LIGHTNESS)
+    return float(np.linalg.norm((colors[0] - colors[1]) * LAB_WEIGHTS) * visibility)
 
 
 def filter_by_contrast(

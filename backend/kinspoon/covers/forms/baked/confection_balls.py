@@ -7,7 +7,7 @@ import numpy as np
 
 from kinspoon.covers.color_ramps import ColorRamp
 from kinspoon.covers.forms.baked.arrangements import list_overhead_batch_layouts
-from kinspoon.covers.forms.baked.finishes import draw_streusel
+from kinspoon.covers.forms.baked.finishes import compute_coat_tone, draw_streusel
 from kinspoon.covers.layout import Layout, Vessel
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep
@@ -85,7 +85,7 @@ def draw_confection(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     finish = (
         shell.replace_finish(gloss=0.8) if is_smooth else shell.replace_finish(gloss=0, bump_slope=0.2, bump_scale=9)
     )
-    layer = draw_shape(canvas, outline, finish, tone=0.1, shadow=14, brush=0.025)
+    layer = draw_shape(canvas, outline, finish, tone=compute_coat_tone(shell) + 0.02, shadow=14, brush=0.025)
     coating = [piece for piece in plan.garnish if get_piece_radius(piece) < ACCENT_MIN_RADIUS]
     if plan.variant in ("rolled", "large"):
         if plan.colors.crumb:
