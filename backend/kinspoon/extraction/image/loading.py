@@ -25,8 +25,9 @@ def load_grayscale(path: Path) -> MatLike:
                 raise ExtractionError(OVERSIZED_IMAGE_MESSAGE)
             image.draft("L", (MAX_WORKING_SIDE, MAX_WORKING_SIDE))
             gray = _convert_to_grayscale(image)
-        gray.thumbnail((MAX_WORKING_SIDE, MAX_WORKING_SIDE))
-        return np.asarray(ImageOps.exif_transpose(gray))
+        scale = min(1, MAX_WORKING_SIDE / max(gray.size))
+        width, height = (max(1, round(side * scale)) for side in gray.size)
+        return np.asarray(ImageOps.exif_transpose(gray.resize((width, height))))
     except Image.DecompressionBombError as error:
         raise ExtractionError(OVERSIZED_IMAGE_MESSAGE) from error
     except (OSError, SyntaxError, ValueError) as error:

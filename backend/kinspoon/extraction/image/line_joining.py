@@ -1,0 +1,78 @@
+"""Joining of detected fragments into whole lines."""
+
+from collections.abc import Callable, Sequence
+
+from kinspoon.extraction.image.text_line import TextLine, concatenate_lines
+from kinspoon.extraction.ingredients.amounts import split_amount
+
+MIN_START_PROBABILITY = 0.35
+MIN_COLUMN_LINE_COUNT = 3
+
+# Lengths in x-heights.
+MAX_ROW_OFFSET = 1.1
+MAX_OVERLAP = 1.5
+MAX_WORD_GAP = 4
+MAX_AMOUNT_WIDTH = 14
+MAX_AMOUNT_GAP = 14
+MAX_COLUMN_MISALIGNMENT = 2
+COLUMN_SEARCH_HEIGHT = 9
+MAX_STRAY_MARK_WIDTH = 2.5
+MAX_STRAY_MARK_DISTANCE = 1.8
+
+
+def join_fragments(fragments: Sequence[TextLine]) -> list[TextLine]:
+    """Join the fragments of each row across word gaps, but not across the start of a column."""
+    lines = _join_neighbors(fragments, MAX_WORD_GAP, lambda _, fragment: not _starts_column(fragment, fragments))
+    return [line for line in lines if not any(_is_stray_mark(line, other) for other in lines)]
+
+
+def join_detached_amounts(lines: Sequence[TextLine], read_text: Callable[[TextLine], str]) -> list[TextLine]:
+    """Join each amount that stands in a column of its own to the food on its right."""
+
+    def is_amount_of(line: TextLine, neighbor: TextLine) -> bool:
+        if line.width > MAX_AMOUNT_WIDTH * neighbor.x_height:
+            return False
+        amount, remainder = split_amount(read_text(line))
+        is_bare_amount = amount.quantity is not None and not remainder.strip(' .,-"')
+        return is_bare_amount and not read_text(neighbor)[:1].isnumeric()
+
+    return _join_neighbors(lines, MAX_AMOUNT_GAP, is_amount_of)
+
+
+def _join_neighbors(
+    fragments: Sequence[TextLine], max_gap: float, should_join: Callable[[TextLine, TextLine], bool]
+) -> list[TextLine]:
+    lines: list[TextLine] = []
+    for fragment in sorted(fragments, key=lambda fragment: fragment.left):
+        neighbors = [line for line in lines if _is_left_neighbor(line, fragment, max_gap)]
+        nearest = max(neighbors, key=lambda line: line.right, default=None)
+        if nearest and should_join(nearest, fragment):
+            lines[lines.index(nearest)] = concatenate_lines(nearest, fragment)
+        else:
+            lines.append(fragment)
+    return lines
+
+
+def _is_left_neighbor(line: TextLine, fragment: TextLine, max_gap: float) -> bool:
+    x_height = line.x_height if line.width > fragment.width else fragment.x_height
+    row_offset = abs(float(line.centerline[-1, 1] - fragment.centerline[0, 1])) / x_height
+    return row_offset < MAX_ROW_OFFSET and -MAX_OVERLAP < (fragment.left - line.right) / x_height < max_gap
+
+
+def _starts_column(fragment: TextLine, fragments: Sequence[TextLine]) -> bool:
+    aligned_start_count = sum(
+        other.start_probability > MIN_START_PROBABILITY
+        and abs(other.left - fragment.left) < MAX_COLUMN_MISALIGNMENT * fragment.x_height
+        and abs(other.row - fragment.row) < COLUMN_SEARCH_HEIGHT * fragment.x_height
+        for other in fragments
+    )
+    return fragment.start_probability > MIN_START_PROBABILITY and aligned_start_count >= MIN_COLUMN_LINE_COUNT
+
+
+def _is_stray_mark(line: TextLine, other: TextLine) -> bool:
+    """Return whether line is a loop, a numerator or a denominator that belongs to other."""
+    return (
+        line.width < MAX_STRAY_MARK_WIDTH * other.x_height < other.width
+        and other.left - other.x_height < line.left < other.right
+        and abs(line.row - other.interpolate_row(line.left)) < MAX_STRAY_MARK_DISTANCE * other.x_height
+    )

@@ -1,0 +1,78 @@
+"""The choice between Tesseract and the recognizer, and the decision to flag a line."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from cv2.typing import MatLike
+
+from kinspoon.extraction.image.line_images import STRIP_X_HEIGHT, crop_ink_strip
+from kinspoon.extraction.image.merging import MIN_CERTAIN_CONFIDENCE, merge_readings
+from kinspoon.extraction.image.recognition import HANDWRITING_VIEWS, PRINT_VIEWS, Reading, list_amounts, recognize_line
+from kinspoon.extraction.image.tesseract import Word, compute_mean_confidence, join_words, read_words
+from kinspoon.extraction.image.text_line import TextLine
+
+MIN_PRINTED_PAGE_CONFIDENCE = 0.6
+MIN_PRINTED_LINE_CONFIDENCE = 0.9
+MAX_FIRST_WORD_OFFSET = 2 * STRIP_X_HEIGHT
+MIN_AMOUNT_PROBABILITY = 0.9
+MIN_UNFLAGGED_CONFIDENCE = 0.5
+
+
+@dataclass(frozen=True)
+class TranscribedLine:
+    geometry: TextLine
+    text: str
+    legibility: float
+    needs_review: bool
+    is_printed: bool
+
+
+def transcribe_lines(gray: MatLike, lines: Sequence[TextLine]) -> list[TranscribedLine]:
+    """Read each line. It counts as print when Tesseract is confident of it or of the page as a whole."""
+    strips = [crop_ink_strip(gray, line) for line in lines]
+    words_by_line = read_words(strips)
+    page_confidence = compute_mean_confidence([word for words in words_by_line for word in words])
+    return [
+        _transcribe_print(line, strip, words)
+        if page_confidence >= MIN_PRINTED_PAGE_CONFIDENCE
+        or compute_mean_confidence(words) >= MIN_PRINTED_LINE_CONFIDENCE
+        else _transcribe_handwriting(line, strip)
+        for line, strip, words in zip(lines, strips, words_by_line, strict=True)
+    ]
+
+
+def is_amount_doubtful(text: str, reading: Reading, words: Sequence[Word] = ()) -> bool:
+    """The amounts in text are certain when both engines read them, or when the recognizer is sure of them."""
+    amounts = list_amounts(text)
+    if amounts != list_amounts(reading.text):
+        return True
+    if words and amounts == list_amounts(join_words(words)):
+        return False
+    return reading.amount_probability < MIN_AMOUNT_PROBABILITY or reading.confidence < MIN_UNFLAGGED_CONFIDENCE
+
+
+def _transcribe_handwriting(line: TextLine, strip: MatLike) -> TranscribedLine:
+    reading = recognize_line(strip, HANDWRITING_VIEWS)
+    needs_review = is_amount_doubtful(reading.text, reading)
+    return TranscribedLine(line, reading.text, reading.legibility, needs_review, is_printed=False)
+
+
+def _transcribe_print(line: TextLine, strip: MatLike, words: Sequence[Word]) -> TranscribedLine:
+    confidence = compute_mean_confidence(words)
+    if _is_certain_prose(words):
+        return TranscribedLine(line, join_words(words), confidence, needs_review=False, is_printed=True)
+    reading = recognize_line(strip, PRINT_VIEWS[:1])
+    if list_amounts(reading.text) != list_amounts(join_words(words)):
+        reading = recognize_line(strip, PRINT_VIEWS)
+    text = merge_readings(words, reading.text)
+    needs_review = is_amount_doubtful(text, reading, words)
+    return TranscribedLine(line, text, max(confidence, reading.legibility), needs_review, is_printed=True)
+
+
+def _is_certain_prose(words: Sequence[Word]) -> bool:
+    """Return whether words leave no room for a misread or skipped quantity, so that the recognizer need not run."""
+    return (
+        bool(words)
+        and words[0].left < MAX_FIRST_WORD_OFFSET
+        and all(word.confidence >= MIN_CERTAIN_CONFIDENCE and word.text[0].isalpha() for word in words)
+    )
