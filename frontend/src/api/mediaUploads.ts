@@ -2,7 +2,7 @@ import { AxiosError, AxiosHeaders } from 'axios';
 import { getServices } from '@/services/registry';
 import type { UploadRequest } from '@/services/uploads';
 import { useSessionStore } from '@/stores/session';
-import { zMediaReference } from './generated/zod.gen';
+import type { MediaReference } from './generated';
 
 /** Returns undefined for a body that is not JSON, such as a proxy's error page. */
 function parseBody(body: string): unknown {
@@ -26,7 +26,7 @@ export async function uploadStoredFile(
     .sendFile({ ...options, url: `${apiBaseUrl}/media`, fieldName: 'file', headers })
     .catch((error: unknown) => Promise.reject(AxiosError.from(error, AxiosError.ERR_NETWORK)));
   const data = parseBody(body);
-  if (status < 300) return zMediaReference.parse(data).key;
+  if (status < 300) return (data as MediaReference).key;
 
   const error = new AxiosError(`Upload of ${options.fileName} failed with status ${status}`);
   error.response = { status, data, statusText: '', headers: {}, config: { headers: new AxiosHeaders() } };

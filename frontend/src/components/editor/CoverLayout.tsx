@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-
 import { OFFLINE_MESSAGE } from '@/api/errors';
 import { TintedTile, type TileTone } from '@/components/capture/TintedTile';
 import { Icon, type IconName } from '@/components/common/Icon';
+import { Pill } from '@/components/common/Pill';
 import { Text } from '@/components/common/Text';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { radii, spacing, useTheme } from '@/styles/theme';
@@ -14,9 +15,17 @@ const MIN_ACTIONS_WIDTH = 140;
 /** The picture beside its actions. With large text the actions wrap below the picture. */
 export function CoverLayout({ picture, children }: { picture: ReactNode; children: ReactNode }): ReactNode {
   const { fontScale } = useWindowDimensions();
+  const isOnline = useIsOnline();
   return (
     <View style={styles.layout}>
-      <View style={styles.picture}>{picture}</View>
+      <View style={styles.picture}>
+        {picture}
+        {!isOnline && (
+          <View style={styles.offlineLabel}>
+            <Pill tone="primary" icon="cloud-offline-outline" label={OFFLINE_MESSAGE} />
+          </View>
+        )}
+      </View>
       <View style={[styles.actions, { flexBasis: MIN_ACTIONS_WIDTH * fontScale }]}>{children}</View>
     </View>
   );
@@ -32,16 +41,15 @@ interface CoverActionProps {
   onPress: () => void;
 }
 
-/** Every action needs the server, so it is disabled offline and says so. */
+/** Every action needs the server, so it is disabled offline. */
 export function CoverAction({ tone, icon, label, detail, isLoading, disabled, onPress }: CoverActionProps): ReactNode {
   const { colors } = useTheme();
   const isOnline = useIsOnline();
-  const caption = isOnline ? detail : OFFLINE_MESSAGE;
   const color = tone === 'primary' ? 'primary' : 'accentText';
   return (
     <TintedTile
       tone={tone}
-      accessibilityLabel={caption ? `${label}, ${caption}` : label}
+      accessibilityLabel={detail ? `${label}, ${detail}` : label}
       aria-busy={isLoading}
       disabled={disabled || isLoading || !isOnline}
       onPress={onPress}
@@ -52,9 +60,9 @@ export function CoverAction({ tone, icon, label, detail, isLoading, disabled, on
         <Text variant="small" font="semibold" color={color}>
           {label}
         </Text>
-        {!!caption && (
+        {!!detail && (
           <Text variant="caption" color="textMuted">
-            {caption}
+            {detail}
           </Text>
         )}
       </View>
@@ -72,6 +80,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     overflow: 'hidden',
   },
+  offlineLabel: { position: 'absolute', top: spacing.sm, left: spacing.sm },
   actions: { flexGrow: 1, flexShrink: 1, gap: spacing.sm },
   action: {
     flexGrow: 1,

@@ -6,18 +6,30 @@ import { spacing } from '@/styles/theme';
 
 interface EditorSectionProps {
   title: string;
-  trailing?: ReactNode;
+  badge?: ReactNode;
+  onAdd?: () => void;
   children: ReactNode;
 }
 
-export function EditorSection({ title, trailing, children }: EditorSectionProps): ReactNode {
+export function EditorSection({ title, badge, onAdd, children }: EditorSectionProps): ReactNode {
   return (
     <View style={styles.section}>
-      <View style={styles.header}>
+      <View style={styles.titleRow}>
         <Text role="heading" variant="heading">
           {title}
         </Text>
-        {trailing}
+        {badge}
+        {onAdd && (
+          <Button
+            label="Add"
+            accessibilityLabel={`Add to ${title}`}
+            icon="add"
+            variant="text"
+            isCompact
+            onPress={onAdd}
+            style={styles.titleButton}
+          />
+        )}
       </View>
       {children}
     </View>
@@ -40,7 +52,7 @@ export function AddLineButtons({ limitMessage, buttons }: AddLineButtonsProps): 
     );
   }
   return (
-    <View style={styles.header}>
+    <View style={styles.buttonRow}>
       {buttons.map((button) => (
         <Button key={button.label} {...button} icon="add" variant="text" isCompact style={styles.button} />
       ))}
@@ -50,7 +62,9 @@ export function AddLineButtons({ limitMessage, buttons }: AddLineButtonsProps): 
 
 const styles = StyleSheet.create({
   section: { gap: 10, marginTop: spacing.sm },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  titleButton: { marginLeft: 'auto', marginVertical: -9, paddingHorizontal: spacing.xs },
+  buttonRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   button: { minHeight: 48, gap: spacing.xs, paddingHorizontal: spacing.md },
   limit: { padding: spacing.lg },
 });

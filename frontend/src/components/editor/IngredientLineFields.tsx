@@ -18,6 +18,7 @@ const CELL_MARGIN = (sizes.touchTarget - CELL_HEIGHT) / 2;
 const TEXT_MARGIN = (sizes.touchTarget - typography.body.lineHeight) / 2;
 /** From this text scale on, the name takes a line of its own below the amount. */
 const STACKED_FONT_SCALE = 1.4;
+const NEW_LINE_PLACEHOLDERS = { quantity: 'Qty', unit: 'Unit' };
 
 interface IngredientLineFieldsProps extends LineProps {
   recipe: Recipe | undefined;
@@ -41,7 +42,7 @@ function AmountCell({ lineId, label, field, isFlagged }: AmountCellProps): React
       name={`${path}.${field}`}
       line={{ lineId, field }}
       accessibilityLabel={`${label} ${field}`}
-      placeholder="–"
+      placeholder={getValues(path).stored ? '–' : NEW_LINE_PLACEHOLDERS[field]}
       keyboardType={isQuantity ? 'decimal-pad' : 'default'}
       autoCapitalize="none"
       autoCorrect={false}

@@ -57,7 +57,7 @@ export function IngredientsSection({ recipe, scrollViewRef }: IngredientsSection
   }
 
   return (
-    <EditorSection title="Ingredients" trailing={<FlagCount />}>
+    <EditorSection title="Ingredients" badge={<FlagCount />} onAdd={isFull ? undefined : () => addLine('ingredient')}>
       <Card>
         <LineList name="ingredientIds" scrollViewRef={scrollViewRef} getLabel={getLabel} renderLine={renderLine} />
         <AddLineButtons

@@ -29,7 +29,6 @@ export function LineReview({ draft, lineId, lineLabel, onConfirm }: LineReviewPr
         <View style={styles.actions}>
           {openOriginal && (
             <Touchable
-              role="link"
               accessibilityLabel="See original"
               onPress={() => openOriginal(region?.page_index)}
               style={styles.link}

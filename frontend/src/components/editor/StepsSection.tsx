@@ -13,6 +13,7 @@ import { StepLineFields } from './StepLineFields';
 export function StepsSection({ scrollViewRef }: { scrollViewRef: ScrollViewRef }): ReactNode {
   const { control, setValue } = useRecipeFormContext();
   const lineIds = useWatch({ control, name: 'stepIds' });
+  const isFull = lineIds.length >= MAX_COUNTS.steps;
 
   function addStep(): void {
     const lineId = randomUUID();
@@ -22,7 +23,7 @@ export function StepsSection({ scrollViewRef }: { scrollViewRef: ScrollViewRef }
   }
 
   return (
-    <EditorSection title="Steps">
+    <EditorSection title="Steps" onAdd={isFull ? undefined : addStep}>
       <Card>
         <LineList
           name="stepIds"
@@ -31,7 +32,7 @@ export function StepsSection({ scrollViewRef }: { scrollViewRef: ScrollViewRef }
           renderLine={(line) => <StepLineFields {...line} />}
         />
         <AddLineButtons
-          limitMessage={lineIds.length >= MAX_COUNTS.steps ? `A recipe holds up to ${MAX_COUNTS.steps} steps.` : null}
+          limitMessage={isFull ? `A recipe holds up to ${MAX_COUNTS.steps} steps.` : null}
           buttons={[{ label: 'Add step', onPress: addStep }]}
         />
       </Card>

@@ -15,5 +15,5 @@ export function normalizeLevel(decibels = SILENCE_DECIBELS): number {
 
 /** Formats "2:14", rounded down to whole seconds. */
 export function formatElapsedClock(elapsedMs: number): string {
-  return formatCountdown(elapsedMs - (elapsedMs % SECOND_MS));
+  return formatCountdown(Math.floor(elapsedMs / SECOND_MS));
 }

@@ -10,6 +10,7 @@ import { Text } from '@/components/common/Text';
 import { RecipeLoadingScreen } from '@/components/editor/RecipeLoadingScreen';
 import { OriginalRecording } from '@/components/original/OriginalRecording';
 import { PageViewer } from '@/components/original/PageViewer';
+import { TimerFooter } from '@/components/timers/TimerFooter';
 import { describeOriginal, getOriginalKeys, hasViewableOriginal } from '@/domain/capture/originals';
 import { useRecipeOrDraft } from '@/hooks/useDraft';
 import type { ScreenProps } from '@/navigation/types';
@@ -63,7 +64,10 @@ export function OriginalScreen({ route: { params } }: ScreenProps<'Original'>): 
     );
   }
   return (
-    <Screen header={<Header title={describeOriginal(recipe).title} subtitle={recipe.content.title} />}>
+    <Screen
+      header={<Header title={describeOriginal(recipe).title} subtitle={recipe.content.title} />}
+      footer={<TimerFooter />}
+    >
       <OriginalContent recipe={recipe} initialPageIndex={params.pageIndex ?? 0} />
     </Screen>
   );
