@@ -20,6 +20,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.screenshot({
       path: path.join(ROOT_DIRECTORY, 'screenshots', directory, `${name}.png`),
+      animations: 'disabled',
       style: '[data-testid="test-logins"] { display: none !important }',
     });
   }

@@ -6,6 +6,7 @@ import { SyncProblems } from '@/components/sync/SyncProblems';
 import { useRetryCover } from '@/hooks/useCover';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { LocalRecipe } from '@/hooks/useRecipes';
+import { useRejectedEntries } from '@/hooks/useSyncProblems';
 
 function CoverFailureBanner({ recipeId }: { recipeId: string }): ReactNode {
   const isOnline = useIsOnline();
@@ -30,10 +31,11 @@ function CoverFailureBanner({ recipeId }: { recipeId: string }): ReactNode {
 }
 
 export function RecipeNotices({ recipe }: { recipe: LocalRecipe }): ReactNode {
+  const hasSyncProblem = useRejectedEntries(recipe.id).length > 0;
   return (
     <>
       <SyncProblems recipeId={recipe.id} />
-      {recipe.isPending && (
+      {recipe.isPending && !hasSyncProblem && (
         <Banner icon="cloud-upload-outline" title="Waiting to sync" message="Your changes are saved on this phone." />
       )}
       {recipe.cover.state === 'failed' && <CoverFailureBanner recipeId={recipe.id} />}
