@@ -62,9 +62,10 @@ def _merge_drafts(markup_draft: Draft, text_draft: Draft) -> Draft:
         draft.base_servings, draft.servings_need_review = text_draft.base_servings, False
     if not draft.prep_min and not draft.cook_min:
         draft.prep_min, draft.cook_min = text_draft.prep_min, text_draft.cook_min
-    if len(draft.ingredients) < MIN_INGREDIENT_COUNT <= len(text_draft.ingredients):
+    uses_text_ingredients = len(draft.ingredients) < MIN_INGREDIENT_COUNT <= len(text_draft.ingredients)
+    if uses_text_ingredients:
         draft.ingredients = text_draft.ingredients
-    if _measure_steps(draft) < MIN_STEPS_LENGTH and _contains_first_step(text_draft, draft):
+    if _measure_steps(draft) < MIN_STEPS_LENGTH and (uses_text_ingredients or _contains_first_step(text_draft, draft)):
         draft.steps = max(draft, text_draft, key=_measure_steps).steps
     return draft
 

@@ -14,7 +14,7 @@ from kinspoon.extraction.speech.audio import SAMPLE_RATE, Samples
 from kinspoon.extraction.speech.denoising import suppress_noise
 from kinspoon.extraction.speech.language_model import LanguageModel
 from kinspoon.extraction.speech.pronunciations import PronunciationDictionary, remove_variant_number
-from kinspoon.extraction.speech.words import SpokenWord
+from kinspoon.extraction.speech.words import UNCLEAR_WORD, SpokenWord
 
 FRAMES_PER_SECOND = 100
 FRAME_SAMPLE_COUNT = SAMPLE_RATE // FRAMES_PER_SECOND
@@ -30,7 +30,7 @@ _decoder_lock = threading.Lock()
 
 
 def recognize_speech(samples: Samples) -> list[SpokenWord]:
-    """Return the words in samples, without the utterances that are silence, noise or music."""
+    """Return the words in samples, with UNCLEAR_WORD for each stretch of noise, music or unintelligible speech."""
     words: list[SpokenWord] = []
     previous_end_frame = 0
     for first_frame, utterance in _split_utterances(samples):
@@ -43,6 +43,8 @@ def recognize_speech(samples: Samples) -> list[SpokenWord]:
             previous_end_frame = first_frame + end_frame
         if utterance_words and fmean(word.confidence for word in utterance_words) >= MIN_UTTERANCE_CONFIDENCE:
             words += utterance_words
+        elif utterance_words and words[-1:] != [UNCLEAR_WORD]:
+            words.append(UNCLEAR_WORD)
     return words
 
 

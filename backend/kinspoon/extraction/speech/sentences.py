@@ -8,7 +8,7 @@ from kinspoon.extraction.foods import ends_with_food, ends_with_word_class, star
 from kinspoon.extraction.ingredients.amounts import split_amount
 from kinspoon.extraction.ingredients.quantities import QUANTITY
 from kinspoon.extraction.normalization import convert_to_sentence_case
-from kinspoon.extraction.speech.words import SpokenWord, join_words
+from kinspoon.extraction.speech.words import UNCLEAR_WORD, SpokenWord, join_words
 from kinspoon.extraction.text.steps import is_instruction
 from kinspoon.extraction.vocabulary import WORD_CLASSES, build_word_pattern
 
@@ -30,7 +30,8 @@ _SUBJECT = re.compile(r"(?:i|we|you|she|he|they|it|my|the kids|thanks?)(?:'\w+)?
 _OPENING_PHRASE = re.compile(r"it|this|that|for the \w+(?: \w+)?|after \w+(?: \w+)?")
 _LET_CLAUSE = re.compile(r"\blet(?: \w+){1,2}$")
 _CLAUSE_START = re.compile(
-    rf"{build_word_pattern('instruction_verbs')} (?:the|it|them|in|for|at|until|everything|an?|{QUANTITY})\b|s?he "
+    rf"{build_word_pattern('instruction_verbs')} (?:the|it|them|in|for|at|until|everything|an?|{QUANTITY})\b"
+    rf"|{build_word_pattern('ambiguous_verbs')} the (?!juice|zest)|s?he "
 )
 _VERB_PREDECESSORS = {*WORD_CLASSES["instruction_openers"], *WORD_CLASSES["verb_predecessors"]}
 
@@ -59,6 +60,8 @@ def format_sentence(text: str) -> str:
 
 def _starts_sentence(sentence: list[SpokenWord], pause_seconds: float, text: str) -> bool:
     previous_text = join_words(sentence[-LOOKAHEAD_WORD_COUNT:])
+    if UNCLEAR_WORD.text in (sentence[-1].text, text.partition(" ")[0]):
+        return True
     if sentence[-1].text in WORD_CLASSES["connectives"] or _OPENING_PHRASE.fullmatch(previous_text):
         return False
     if sentence[-1].text in _VERB_PREDECESSORS:

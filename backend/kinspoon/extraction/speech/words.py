@@ -14,6 +14,9 @@ class SpokenWord:
     """The silence before the word."""
 
 
+UNCLEAR_WORD = SpokenWord("[unclear]", confidence=0)
+
+
 def join_words(words: Sequence[SpokenWord]) -> str:
     return " ".join(word.text for word in words)
 

@@ -48,6 +48,17 @@ def test_flags_food_without_amount():
     assert [(item.name, item.needs_review) for item in ingredients] == [("onions", False), ("rice", True)]
 
 
+def test_does_not_join_amount_and_food_across_unclear_speech():
+    assert list_ingredients("you need two cups of [unclear] sugar and two eggs | add one onion") == [
+        (2, None, "eggs"),
+        (1, None, "onion"),
+    ]
+
+
+def test_reads_food_word_as_verb_before_article():
+    assert list_ingredients("you need a cup of butter cream the butter") == [(1, "cup", "butter")]
+
+
 def test_assigns_spoken_section():
     ingredients = parse_script("you need two eggs | for the sauce you need a cup of cream").ingredients
     assert [item.section for item in ingredients] == [None, "For the sauce"]
