@@ -30,7 +30,7 @@ function ToolButton({ tool, hasLabel }: { tool: CookingTool; hasLabel: boolean }
       aria-checked={isOn}
       accessibilityLabel={label}
       onPress={onPress}
-      style={[styles.tool, isNarrow && styles.stackedTool]}
+      style={[styles.tool, isNarrow && hasLabel && styles.stackedTool]}
     >
       <Icon name={icon} color={color} />
       {hasLabel && (

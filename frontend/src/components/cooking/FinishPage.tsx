@@ -22,13 +22,7 @@ export function FinishPage({ recipe, onEdit }: { recipe: Recipe; onEdit: () => v
           {originalAuthor ? `Recipe from ${originalAuthor}` : 'Enjoy every bite.'}
         </Text>
       </View>
-      <Button
-        label="Changed something? Edit the recipe"
-        icon="create-outline"
-        variant="text"
-        isCompact
-        onPress={onEdit}
-      />
+      <Button label="Add your changes" icon="create-outline" variant="text" isCompact onPress={onEdit} />
     </ScrollView>
   );
 }

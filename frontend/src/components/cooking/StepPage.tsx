@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Ingredient } from '@/api/generated';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
+import { formatCount } from '@/domain/formatting';
 import { getStepTimers } from '@/domain/timers/stepTimers';
 import type { LocalRecipe } from '@/hooks/useRecipes';
 import { useIsShort } from '@/hooks/useWindowClass';
@@ -52,9 +53,14 @@ export function StepPage({ recipe, stepIndex, ingredients }: StepPageProps): Rea
           {!areButtonsFixed && timerButtons}
           {ingredients.length > 0 && (
             <View style={styles.ingredients}>
-              <Text role="heading" variant="overline" color="textMuted">
-                For this step
-              </Text>
+              <View style={styles.heading}>
+                <Text role="heading" variant="overline" color="textMuted">
+                  For this step
+                </Text>
+                <Text variant="caption" color="textMuted">
+                  {formatCount(ingredients.length, 'ingredient')}
+                </Text>
+              </View>
               <CookingIngredients recipe={recipe} stepIngredients={ingredients} />
             </View>
           )}
