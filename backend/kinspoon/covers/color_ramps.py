@@ -81,7 +81,10 @@ def derive_color_ramp(hex_color: str) -> ColorRamp:
     color, tint = parse_color(hex_color), parse_color(HIGHLIGHT_TINT)
     peak = max(float(color.max()), 0.01)
     shadows: list[NDArray[np.floating]] = [(color / peak) ** exponent * peak * gain for exponent, gain in SHADOW_CURVES]
-    highlights: list[NDArray[np.floating]] = [(color / peak) ** 0.85 * peak**exponent * (1 - weight * peak) + tint * weight * peak for exponent, weight in HIGHLIGHT_CURVES]
+    highlights: list[NDArray[np.floating]] = [
+        (color / peak) ** 0.85 * peak**exponent * (1 - weight * peak) + tint * weight * peak
+        for exponent, weight in HIGHLIGHT_CURVES
+    ]
     return ColorRamp(stops=tuple(format_color(stop) for stop in (*shadows, color, *highlights)))
 
 

@@ -30,6 +30,7 @@ MAX_INGREDIENT_PROP_COUNT = 3
 # Fraction of a prop's radius that must lie between its center and the canvas edge.
 MIN_VISIBLE_FRACTION = 0.85
 GRID_STEP = 24
+FOOD_SHOULDER_EXPONENT = 3.5
 UTENSIL_HALF_LENGTH = 255
 UTENSIL_HALF_WIDTH = 0.17
 UTENSIL_ATTEMPT_COUNT = 60
@@ -49,7 +50,10 @@ def create_dish_obstacles(layout: Layout, frame: Frame) -> list[Array]:
     if layout.food_height:
         surface = scale_outline(rim, specification.surface_scale)
         rise = max(0, layout.food_height - (frame.y - surface[:, 1].min()))
-        obstacles.append(compute_hull(surface, surface - (0, rise)))
+        # Tall food has squarer shoulders than the surface that it stands on.
+        shoulders = create_superellipse(FOOD_SHOULDER_EXPONENT)[::4] * np.ptp(surface, axis=0) / 2
+        upper_half = shoulders[shoulders[:, 1] <= 0] + (frame.x, frame.y - rise)
+        obstacles.append(compute_hull(surface, upper_half))
     return obstacles
 
 

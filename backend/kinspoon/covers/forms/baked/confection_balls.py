@@ -8,7 +8,7 @@ import numpy as np
 from kinspoon.covers.color_ramps import ColorRamp
 from kinspoon.covers.forms.baked.arrangements import list_overhead_batch_layouts
 from kinspoon.covers.forms.baked.finishes import compute_coat_tone, draw_streusel
-from kinspoon.covers.layout import Layout, Vessel
+from kinspoon.covers.layout import Layout, Utensil, Vessel
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep
 from kinspoon.covers.painting.geometry import Frame, create_arc, create_blob, create_scalloped_circle, scale_outline
@@ -21,6 +21,7 @@ from kinspoon.covers.pieces.arrangement import ACCENT_MIN_RADIUS, draw_garnish, 
 from kinspoon.covers.pieces.inclusions import embed_pieces
 from kinspoon.covers.pieces.registry import get_piece_radius
 from kinspoon.covers.plan import CoverPlan
+from kinspoon.covers.setting.props import UtensilProp, draw_utensil_prop
 
 # (u, v, tier) of each ball of a pyramid, from back to front.
 PYRAMID_POSITIONS = (
@@ -55,6 +56,8 @@ def draw_pyramid(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
 
 def draw_large_ball(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     draw_confection(canvas, frame.shift_origin(0, -frame.size * 0.48).create_child(scale=0.68).reset_y_scale(), plan)
+    if not plan.sides:
+        draw_utensil_prop(canvas, UtensilProp(frame.create_child(0.25, 0.72, scale=0.68, angle=-0.35), Utensil.KNIFE))
     for piece in plan.sides[:1]:
         draw_pieces_at(canvas, frame.map_points(create_arc(0.85, 0, pi, count=9)), piece, y_scale=frame.y_scale)
 

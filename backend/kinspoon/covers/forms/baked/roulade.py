@@ -27,6 +27,7 @@ from kinspoon.covers.painting.solids import draw_side_wall
 from kinspoon.covers.painting.toppings import draw_dusting
 from kinspoon.covers.pieces.arrangement import draw_garnish, scatter_pieces
 from kinspoon.covers.pieces.inclusions import embed_pieces
+from kinspoon.covers.pieces.particles import is_particle
 from kinspoon.covers.plan import CoverPlan
 
 SPIRAL_TURN_COUNT = 2.1
@@ -59,7 +60,7 @@ def get_outer_color(plan: CoverPlan) -> ColorRamp:
 
 def draw_roulade(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     side = 1 if frame.angle > 0 else -1
-    end = Frame(frame.x + side * 150, frame.y - 70, size=172, y_scale=0.8 if plan.variant == "strudel" else 0.98)
+    end = Frame(frame.x + side * 160, frame.y - 45, size=172, y_scale=0.8 if plan.variant == "strudel" else 0.98)
     draw_log(canvas, end, LOG_AXIS * (side, 1) * end.size, plan)
     draw_cross_section(canvas, end, plan)
     for u, v in SLICE_CENTERS:
@@ -92,9 +93,10 @@ def draw_log(canvas: Canvas, end: Frame, axis: Array, plan: CoverPlan) -> None:
     if plan.colors.dusting:
         crest = layer.rasterize_mask(scale_outline(outline, 0.9) - (0, end.size * 0.6), sigma=30)
         draw_dusting(layer, plan.colors.dusting, density=crest * 0.6)
+    garnish = [piece for piece in plan.garnish if plan.variant != "strudel" or is_particle(piece)]
     for fraction in (0.4, 0.8):
         dx, dy = axis * fraction
-        draw_garnish(canvas, end.shift_origin(dx, dy).create_child(v=-0.6, scale=0.4), plan.garnish)
+        draw_garnish(canvas, end.shift_origin(dx, dy).create_child(v=-0.6, scale=0.4), garnish)
 
 
 def draw_cross_section(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
