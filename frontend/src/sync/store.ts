@@ -12,7 +12,7 @@ interface SyncState {
   isHydrated: boolean;
   /** The failure of the last sync cycle, or null if it succeeded. */
   error: unknown;
-  /** Always equal to what storage holds. */
+  /** What storage held after the last successful write. */
   data: LocalData;
   /** This and the fields below are projected from data: server state with the outbox applied. */
   recipes: LocalRecipe[];

@@ -38,6 +38,31 @@ describe('creating a cookbook', () => {
   });
 });
 
+describe('the cookbook menu', () => {
+  beforeEach(async () => {
+    await renderApp();
+    await openScreen('CookbookDetail', { cookbookId });
+    await pressButton('Cookbook options');
+  });
+
+  test('a new name shows even if the next pull fails', async () => {
+    apiMock.onAny(`/cookbooks/${cookbookId}`).reply(({ data }) => [200, { ...familyCookbook, ...JSON.parse(data) }]);
+    apiMock.onGet(SYNC_PATH).timeout();
+    await pressButton('Rename');
+    await userEvent.paste(screen.getByLabelText('Cookbook name'), 'The Morettis');
+    await pressButton('Save name');
+    expect(await screen.findByText('The Morettis')).toBeOnTheScreen();
+  });
+
+  test('deleting returns to the Cookbooks tab without the cookbook', async () => {
+    apiMock.onDelete(`/cookbooks/${cookbookId}`).reply(204);
+    apiMock.onGet(SYNC_PATH).reply(200, buildSyncPage({ cookbooks: [defaultCookbook] }));
+    await pressButton('Delete cookbook');
+    await pressButton('Delete');
+    expect(await screen.findByText('Start a Family Cookbook')).toBeOnTheScreen();
+  });
+});
+
 test("the contributor filter shows one member's recipes", async () => {
   await renderApp({ page: { recipes: [editedRecipe, tacos] } });
   await openScreen('CookbookDetail', { cookbookId });

@@ -42,6 +42,15 @@ describe('Members', () => {
     expect(shareSpy).toHaveBeenCalledWith({ message: expect.stringContaining(invite.url) });
   });
 
+  test('a revoked invite is no longer offered', async () => {
+    await openMembers();
+    await pressButton('Revoke K7MP 4XQ2');
+    apiMock.onDelete(`${COOKBOOK_PATH}/invites/${invite.id}`).reply(204);
+    apiMock.onGet(`${COOKBOOK_PATH}/invites`).reply(200, []);
+    await pressButton('Revoke invite');
+    expect(await screen.findByText('Create an invite')).toBeOnTheScreen();
+  });
+
   test('inviting is disabled offline', async () => {
     await openMembers();
     await setIsOnline(false);
@@ -88,6 +97,15 @@ describe('joining', () => {
     await openScreen('InviteAccept', { code });
     await pressButton('Join cookbook');
     expect(await screen.findByText('This cookbook is full.')).toBeOnTheScreen();
+  });
+
+  test('declining tells the server and closes the invite', async () => {
+    apiMock.onPost(`/invites/${code}/decline`).reply(204);
+    await renderApp();
+    await openScreen('InviteAccept', { code });
+    await pressButton('Decline');
+    await pressButton('Decline invite');
+    expect(await screen.findByText('Shared with family')).toBeOnTheScreen();
   });
 
   test('an invite link opened before sign-in continues after it', async () => {

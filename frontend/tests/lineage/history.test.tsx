@@ -26,6 +26,14 @@ test('History opens the diff of a revision', async () => {
   expect(screen.getByLabelText('Added: 250 g ricotta')).toBeOnTheScreen();
 });
 
+test('History loads the next page at the end of the list', async () => {
+  apiMock.onGet(REVISIONS_PATH).reply(200, { items: [marcoRevision], next_cursor: 2, total_count: 2 });
+  apiMock.onGet(`${REVISIONS_PATH}?cursor=2`).reply(200, { items: [firstRevision], next_cursor: null, total_count: 2 });
+  await renderApp({ page: { recipes: [editedRecipe] } });
+  await openScreen('History', { recipeId });
+  expect(await screen.findByLabelText(/^Version 1 by Anna/)).toBeOnTheScreen();
+});
+
 test('History that cannot be loaded does not read as empty', async () => {
   apiMock.onGet(REVISIONS_PATH).networkError();
   await renderApp({ page: { recipes: [editedRecipe] } });

@@ -24,34 +24,36 @@ function ActivityBody({ entry, timeLabel, isNew, isFeatured }: FeedItem): ReactN
     <>
       <Avatar userId={entry.actor_id} size={40} />
       <View style={styles.body}>
-        <View>
-          <Text>
-            <Span font="semibold">{name}</Span>
-            {` ${entry.kind} `}
-            {entry.recipe_title ? (
-              <Text variant="cardTitle" style={styles.title}>
-                {entry.recipe_title}
-              </Text>
-            ) : (
-              'the cookbook'
-            )}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {isNew && (
-              <Span font="bold" color="accentText">
-                {'New · '}
-              </Span>
-            )}
-            {summary.length > 0 ? `${timeLabel} · ` : timeLabel}
-            <SummarySpans segments={summary} />
-          </Text>
+        <View style={styles.headline}>
+          <View style={styles.texts}>
+            <Text numberOfLines={4}>
+              <Span font="semibold">{name}</Span>
+              {` ${entry.kind} `}
+              {entry.recipe_title ? (
+                <Text variant="cardTitle" style={styles.title}>
+                  {entry.recipe_title}
+                </Text>
+              ) : (
+                'the cookbook'
+              )}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {isNew && (
+                <Span font="bold" color="accentText">
+                  {'New · '}
+                </Span>
+              )}
+              {summary.length > 0 ? `${timeLabel} · ` : timeLabel}
+              <SummarySpans segments={summary} />
+            </Text>
+          </View>
+          {recipe && !isFeatured && <RecipeThumbnail recipe={recipe} />}
         </View>
         <ReasonBubble authorId={entry.actor_id} reason={entry.revision?.reason} />
         {recipe && isFeatured && (
           <Cover title={recipe.content.title} cover={recipe.cover} size="full" style={styles.featuredCover} />
         )}
       </View>
-      {recipe && !isFeatured && <RecipeThumbnail recipe={recipe} />}
     </>
   );
 }
@@ -100,7 +102,9 @@ export function ActivityRow({ item }: { item: FeedItem }): ReactNode {
 const styles = StyleSheet.create({
   period: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
   row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  body: { flex: 1, gap: spacing.sm },
+  body: { flex: 1, gap: 6 },
+  headline: { flexDirection: 'row', gap: spacing.md },
+  texts: { flex: 1 },
   title: { lineHeight: typography.body.lineHeight },
   featuredCover: { aspectRatio: 1.56, borderRadius: radii.field },
 });

@@ -41,7 +41,8 @@ function Option({
         variant="caption"
         font={isSelected ? 'semibold' : 'regular'}
         color={isSelected ? 'text' : 'textMuted'}
-        numberOfLines={1}
+        numberOfLines={label.includes(' ') ? 2 : 1}
+        align="center"
       >
         {label}
       </Text>

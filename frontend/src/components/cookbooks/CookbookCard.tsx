@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { ActivitySummary, Cookbook } from '@/api/generated';
 import { Avatar } from '@/components/common/Avatar';
 import { Card } from '@/components/common/Card';
@@ -13,11 +13,10 @@ import { formatElapsedTime } from '@/domain/dates';
 import { useHasNewActivity } from '@/hooks/useActivity';
 import { usePerson } from '@/hooks/usePeople';
 import { useCookbookRecipes } from '@/hooks/useRecipes';
+import { useIsNarrow } from '@/hooks/useWindowClass';
 import { createStyles, spacing } from '@/styles/theme';
 import { AvatarStack } from './AvatarStack';
 import { CoverMosaic } from './CoverMosaic';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 function LatestActivity({ entry, isNew }: { entry: ActivitySummary; isNew: boolean }): ReactNode {
   const styles = useStyles();
@@ -43,22 +42,19 @@ function LatestActivity({ entry, isNew }: { entry: ActivitySummary; isNew: boole
 function FamilyDetails({ cookbook, description }: { cookbook: Cookbook; description: string }): ReactNode {
   const styles = useStyles();
   const hasNewActivity = useHasNewActivity(cookbook);
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.familyDetails}>
       <View style={styles.row}>
         <View style={styles.fill}>
-          <Text variant="heading" numberOfLines={2}>
+          <Text variant="heading" numberOfLines={3}>
             {cookbook.name}
           </Text>
           <Text variant="caption" color="textMuted">
             {description}
           </Text>
         </View>
-        <AvatarStack
-          userIds={cookbook.members.map((member) => member.user_id)}
-          maxCount={width / fontScale < NARROW_WINDOW_WIDTH ? 3 : 5}
-        />
+        <AvatarStack userIds={cookbook.members.map((member) => member.user_id)} maxCount={isNarrow ? 3 : 5} />
       </View>
       {cookbook.latest_activity && <LatestActivity entry={cookbook.latest_activity} isNew={hasNewActivity} />}
     </View>

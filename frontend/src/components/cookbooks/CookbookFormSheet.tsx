@@ -51,24 +51,38 @@ function KindPicker({ value, onChange }: { value: CookbookKind; onChange: (kind:
   );
 }
 
-interface CookbookFormProps {
+interface CookbookFormSheetProps extends SheetStateProps {
   /** The cookbook to rename. Without one, the form creates a cookbook. */
   cookbook?: Cookbook;
+  /** The caller closes the sheet. */
   onSaved: (cookbook: Cookbook) => void;
 }
 
-function CookbookForm({ cookbook, onSaved }: CookbookFormProps): ReactNode {
-  const styles = useStyles();
+/** A typed name is kept when the sheet is closed and opened again. */
+export function CookbookFormSheet({ cookbook, onSaved, ...props }: CookbookFormSheetProps): ReactNode {
   const isOnline = useIsOnline();
   const saveCookbook = useSaveCookbook(cookbook?.id);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { name: cookbook?.name ?? '', kind: cookbook?.kind ?? 'family' },
+    values: { name: cookbook?.name ?? '', kind: cookbook?.kind ?? 'family' },
   });
   const { field: kindField } = useController({ control, name: 'kind' });
-  const submitForm = handleSubmit((values) => saveCookbook.mutate(values, { onSuccess: onSaved }));
+
+  function finishSaving(savedCookbook: Cookbook): void {
+    reset();
+    onSaved(savedCookbook);
+  }
+
+  const submitButton = (
+    <Button
+      label={cookbook ? 'Save name' : 'Create cookbook'}
+      disabled={!isOnline}
+      isLoading={saveCookbook.isPending}
+      onPress={handleSubmit((values) => saveCookbook.mutate(values, { onSuccess: finishSaving }))}
+    />
+  );
   return (
-    <>
+    <Sheet {...props} title={cookbook ? 'Rename cookbook' : 'New cookbook'} footer={submitButton}>
       <OfflineBanner message="This needs a connection." />
       <FormField
         control={control}
@@ -81,22 +95,6 @@ function CookbookForm({ cookbook, onSaved }: CookbookFormProps): ReactNode {
       />
       {!cookbook && <KindPicker value={kindField.value} onChange={kindField.onChange} />}
       <ErrorText message={saveCookbook.error && describeError(saveCookbook.error)} />
-      <Button
-        label={cookbook ? 'Save name' : 'Create cookbook'}
-        disabled={!isOnline}
-        isLoading={saveCookbook.isPending}
-        onPress={submitForm}
-        style={styles.submit}
-      />
-    </>
-  );
-}
-
-/** The caller closes the sheet in onSaved. */
-export function CookbookFormSheet({ isOpen, onClose, ...props }: SheetStateProps & CookbookFormProps): ReactNode {
-  return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={props.cookbook ? 'Rename cookbook' : 'New cookbook'}>
-      <CookbookForm {...props} />
     </Sheet>
   );
 }
@@ -105,5 +103,4 @@ const useStyles = createStyles(({ colors }) => ({
   options: { gap: spacing.sm },
   option: { paddingVertical: spacing.md, borderRadius: radii.field, borderWidth: 1, borderColor: colors.border },
   selectedOption: { borderColor: colors.primary },
-  submit: { marginTop: spacing.sm },
 }));

@@ -11,8 +11,8 @@ import { useUserId } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 import { CookbookFormSheet } from './CookbookFormSheet';
 import { MemberSheets, type MemberAction } from './MemberSheets';
-import { returnToCookbooks } from './MissingCookbook';
 import { MutationSheet } from './MutationSheet';
+import { returnToCookbooks } from './navigation';
 
 const DELETION_MESSAGES = {
   family: 'It goes away for everyone. No recipe is lost: each one moves to My recipes of the person who added it.',

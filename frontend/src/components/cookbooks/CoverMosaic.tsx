@@ -3,7 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Recipe } from '@/api/generated';
 import { Icon } from '@/components/common/Icon';
 import { Cover } from '@/components/recipe/Cover';
-import { createStyles } from '@/styles/theme';
+import { createStyles, radii } from '@/styles/theme';
 
 const TILE_COUNT = 3;
 const TILE_GAP = 2;
@@ -22,7 +22,9 @@ export function CoverMosaic({ recipes, isStacked, style }: CoverMosaicProps): Re
   if (!mainRecipe) {
     return (
       <View style={[styles.placeholder, style]}>
-        <Icon name="book-outline" size={36} color="primary" />
+        <View style={styles.medallion}>
+          <Icon name="restaurant-outline" size={30} color="heroAccent" />
+        </View>
       </View>
     );
   }
@@ -46,7 +48,17 @@ export function CoverMosaic({ recipes, isStacked, style }: CoverMosaicProps): Re
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  placeholder: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.primarySoft },
+  placeholder: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.heroControl },
+  medallion: {
+    width: 76,
+    height: 76,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.heroAccent,
+    backgroundColor: colors.hero,
+  },
   mosaic: { gap: TILE_GAP, overflow: 'hidden' },
   row: { flexDirection: 'row' },
   mainTile: { flex: 1.9 },

@@ -32,7 +32,8 @@ export function InviteTile({ invite, cookbookName }: { invite: Invite; cookbookN
         accessibilityLabel={`Invite code ${Array.from(invite.code).join(' ')}`}
         variant="code"
         align="center"
-        selectable
+        numberOfLines={1}
+        adjustsFontSizeToFit
       >
         {formatInviteCode(invite.code)}
       </Text>
@@ -61,7 +62,7 @@ export function InvitePrompt({ children }: { children: ReactNode }): ReactNode {
           Invite your family
         </Text>
         <Text variant="small" color="textMuted">
-          Each invite is for one person and is valid for 7 days.
+          Each invite is for one person and lasts 7 days.
         </Text>
       </View>
       {children}

@@ -8,6 +8,7 @@ import { Span, Text } from '@/components/common/Text';
 import { formatDate } from '@/domain/dates';
 import { formatCount } from '@/domain/formatting';
 import { usePerson } from '@/hooks/usePeople';
+import { useIsNarrow } from '@/hooks/useWindowClass';
 import { spacing } from '@/styles/theme';
 
 interface MemberRowProps {
@@ -20,11 +21,12 @@ interface MemberRowProps {
 
 export function MemberRow({ member, detail, isCurrentUser, onOpenMenu }: MemberRowProps): ReactNode {
   const { name } = usePerson(member.user_id);
+  const isNarrow = useIsNarrow();
   return (
     <View style={[styles.row, onOpenMenu && styles.rowWithMenu]}>
       <Avatar userId={member.user_id} size={40} />
       <View accessible style={styles.texts}>
-        <Text variant="label">
+        <Text variant="label" numberOfLines={2}>
           {name}
           {isCurrentUser && (
             <Span font="regular" color="textMuted">
@@ -38,7 +40,8 @@ export function MemberRow({ member, detail, isCurrentUser, onOpenMenu }: MemberR
             : `Joined ${formatDate(member.joined_at)}`}
         </Text>
       </View>
-      {member.role === 'owner' ? <Pill label="Owner" tone="accentSoft" /> : <Pill label="Member" />}
+      {member.role === 'owner' && <Pill label="Owner" tone="accentSoft" />}
+      {member.role === 'member' && !isNarrow && <Pill label="Member" />}
       {onOpenMenu && (
         <IconButton
           icon="ellipsis-vertical"

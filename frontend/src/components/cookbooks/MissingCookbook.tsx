@@ -3,11 +3,7 @@ import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Header } from '@/components/common/Header';
 import { ScrollScreen } from '@/components/common/Screen';
-import { navigationRef } from '@/navigation/navigationRef';
-
-export function returnToCookbooks(): void {
-  navigationRef.navigate('Tabs', { screen: 'Cookbooks' }, { pop: true });
-}
+import { returnToCookbooks } from './navigation';
 
 /** Replaces a screen whose cookbook has left the local store. */
 export function MissingCookbook(): ReactNode {

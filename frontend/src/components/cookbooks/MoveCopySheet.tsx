@@ -31,7 +31,7 @@ const MODE_TEXTS = {
   move: {
     action: 'Move recipe',
     result: 'Moved to',
-    explanation: 'It leaves this cookbook. Only members of this one can see its earlier versions.',
+    explanation: 'It leaves its current cookbook. Earlier versions stay private to the people there.',
   },
   copy: { action: 'Copy recipe', result: 'Copied to', explanation: 'The copy starts a history of its own.' },
 };

@@ -16,7 +16,7 @@ const rowAppearances = {
   context: { prefix: '', icon: null, color: 'textMuted', background: 'cardBackground' },
 } as const;
 
-function DiffLine({ row, hasGutter }: { row: DiffRow; hasGutter: boolean }): ReactNode {
+function DiffLine({ row }: { row: DiffRow }): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const { prefix, icon, color, background } = rowAppearances[row.kind];
@@ -26,8 +26,8 @@ function DiffLine({ row, hasGutter }: { row: DiffRow; hasGutter: boolean }): Rea
       accessibilityLabel={prefix + joinSegments(row.segments)}
       style={[styles.row, { backgroundColor: colors[background] }]}
     >
-      {hasGutter && <View style={styles.gutter}>{icon && <Icon name={icon} size={ICON_SIZE} color={color} />}</View>}
-      <Text color={hasGutter ? color : 'text'} isStruck={row.kind === 'removed'} style={styles.text}>
+      <View style={styles.gutter}>{icon && <Icon name={icon} size={ICON_SIZE} color={color} />}</View>
+      <Text color={color} isStruck={row.kind === 'removed'} style={styles.text}>
         {row.segments.map(({ text, change }, index) => (
           <Span key={index} font={change && 'semibold'}>
             {text}
@@ -40,11 +40,11 @@ function DiffLine({ row, hasGutter }: { row: DiffRow; hasGutter: boolean }): Rea
 
 function DiffLines({ rows }: { rows: DiffRow[] }): ReactNode {
   const styles = useStyles();
-  const contextCount = rows.filter((row) => row.kind === 'context').length;
+  const hasContext = rows.some((row) => row.kind === 'context');
   return (
-    <View style={[styles.rows, contextCount > 0 && styles.outlined]}>
+    <View style={[styles.rows, hasContext && styles.outlined]}>
       {rows.map((row, index) => (
-        <DiffLine key={index} row={row} hasGutter={contextCount < rows.length} />
+        <DiffLine key={index} row={row} />
       ))}
     </View>
   );

@@ -1,19 +1,9 @@
 import { differenceInCalendarDays, format, isSameYear } from 'date-fns';
 import { daysInWeek } from 'date-fns/constants';
-import type { ActivityEntry, ActivitySummary, SourceKind } from '@/api/generated';
+import type { ActivityEntry, ActivitySummary } from '@/api/generated';
 import { formatDate, formatTime } from '@/domain/dates';
-import { summarizeChange } from '@/domain/lineage/summary';
+import { SOURCE_DESCRIPTIONS, summarizeChange } from '@/domain/lineage/summary';
 import type { TextSegment } from '@/domain/lineage/wordDiff';
-
-const SOURCE_DESCRIPTIONS: Record<SourceKind, string> = {
-  link: 'From a link',
-  photo: 'From a photo',
-  card: 'From a recipe card',
-  voice: 'From a voice note',
-  video: 'From a video',
-  scan: 'From a scan',
-  manual: 'Typed in',
-};
 
 export interface FeedItem {
   entry: ActivityEntry;

@@ -17,13 +17,13 @@ export interface ContentDiff {
   steps: LineDiff<Step>[];
 }
 
-function formatMinutes(minutes: number | null): string {
+export function formatMinutes(minutes: number | null): string {
   return minutes === null ? '' : formatDuration(minutes * 60);
 }
 
 const FIELDS: { label: string; format: (content: RecipeContent) => string }[] = [
   { label: 'Title', format: (content) => content.title },
-  { label: 'Recipe from', format: (content) => content.original_author ?? '' },
+  { label: 'Original author', format: (content) => content.original_author ?? '' },
   { label: 'Servings', format: (content) => String(content.base_servings) },
   { label: 'Prep time', format: (content) => formatMinutes(content.prep_min) },
   { label: 'Cook time', format: (content) => formatMinutes(content.cook_min) },
@@ -40,16 +40,15 @@ export function isRenamed(previous: Ingredient, current: Ingredient): boolean {
   return inflectFoodName(previous.name, 1) !== inflectFoodName(current.name, 1);
 }
 
-/** previousContent is null for a first version, in which every line and every field that is set counts as added. */
-export function diffContent(previousContent: RecipeContent | null, content: RecipeContent): ContentDiff {
+export function diffContent(previousContent: RecipeContent, content: RecipeContent): ContentDiff {
   const fields = FIELDS.map(({ label, format }) => ({
     label,
-    previous: previousContent ? format(previousContent) : '',
+    previous: format(previousContent),
     current: format(content),
   }));
   return {
     fields: fields.filter(({ previous, current }) => previous !== current),
-    ingredients: diffLines(previousContent?.ingredients ?? [], content.ingredients),
-    steps: diffLines(previousContent?.steps ?? [], content.steps),
+    ingredients: diffLines(previousContent.ingredients, content.ingredients),
+    steps: diffLines(previousContent.steps, content.steps),
   };
 }

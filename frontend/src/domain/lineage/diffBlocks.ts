@@ -131,24 +131,11 @@ function buildStepBlocks(diff: LineDiff<Step>): DiffBlock[] {
 }
 
 /** Lays out the differences for display. contextSize unchanged ingredients are kept on each side of a change. */
-export function buildDiffBlocks(
-  previousContent: RecipeContent | null,
-  content: RecipeContent,
-  contextSize = 0,
-): DiffBlock[] {
+export function buildDiffBlocks(previousContent: RecipeContent, content: RecipeContent, contextSize = 0): DiffBlock[] {
   const { fields, ingredients, steps } = diffContent(previousContent, content);
   return [
     ...fields.map(buildFieldBlock),
     ...buildIngredientBlocks(ingredients, contextSize),
     ...steps.flatMap(buildStepBlocks),
   ].filter((block) => block.rows.length > 0);
-}
-
-/** Lays out a whole version that has no predecessor to compare with. */
-export function buildSnapshotBlocks(content: RecipeContent): DiffBlock[] {
-  return buildDiffBlocks(null, content).map(({ subject, label, rows }) => ({
-    subject,
-    label,
-    rows: rows.map(({ segments }) => ({ kind: 'context', segments: [{ text: joinSegments(segments) }] })),
-  }));
 }

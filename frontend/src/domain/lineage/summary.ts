@@ -8,14 +8,15 @@ import { diffWords, extractChangedSpan, type TextSegment } from './wordDiff';
 /** A longer value is named rather than quoted, so that a summary fits on one line. */
 const MAX_QUOTED_LENGTH = 32;
 
-const CREATION_SUMMARIES: Record<SourceKind, string> = {
-  link: 'Saved from a link',
-  photo: 'Read from a photo',
-  card: 'Scanned a recipe card',
-  voice: 'Recorded as a voice note',
-  video: 'Saved from a video',
-  scan: 'Scanned a document',
-  manual: 'Wrote it down',
+/** These name the source and not an action, because the first version of a copy is by whoever copied it. */
+export const SOURCE_DESCRIPTIONS: Record<SourceKind, string> = {
+  link: 'From a link',
+  photo: 'From a photo',
+  card: 'From a recipe card',
+  voice: 'From a voice note',
+  video: 'From a video',
+  scan: 'From a scan',
+  manual: 'Typed in',
 };
 
 function capitalizeText(text: string): string {
@@ -60,8 +61,8 @@ function summarizeStep(diff: LineDiff<Step>): TextSegment[] {
   if (!('previous' in diff)) return [{ text: `${capitalizeText(diff.status)} ${subject}` }];
   const words = diffWords(diff.previous.text, diff.line.text);
   return (
-    quoteReplacement(subject, formatTimer(diff.previous), formatTimer(diff.line)) ??
-    quoteReplacement(subject, extractChangedSpan(words.previous), extractChangedSpan(words.current)) ?? [
+    quoteReplacement(`${subject} timer`, formatTimer(diff.previous), formatTimer(diff.line)) ??
+    quoteReplacement(`${subject}:`, extractChangedSpan(words.previous), extractChangedSpan(words.current)) ?? [
       { text: `Reworded ${subject}` },
     ]
   );
@@ -102,5 +103,5 @@ export function summarizeChange(
   if (change.restored_from_revision) return [{ text: `Restored version ${change.restored_from_revision}` }];
   if (change.previous_content) return summarizeEdit(change.previous_content, content);
   const isNamedCard = source_kind === 'card' && content.original_author;
-  return [{ text: isNamedCard ? `Scanned ${content.original_author}'s card` : CREATION_SUMMARIES[source_kind] }];
+  return [{ text: isNamedCard ? `From ${content.original_author}'s card` : SOURCE_DESCRIPTIONS[source_kind] }];
 }

@@ -19,6 +19,7 @@ import { buildCookbookList, PERSONAL_COLUMN_COUNT, type CookbookListItem } from 
 import { useCookbooks } from '@/hooks/useCookbooks';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useIsNarrow } from '@/hooks/useWindowClass';
 import { radii, spacing } from '@/styles/theme';
 
 function FirstSyncPlaceholder({ error }: { error: unknown }): ReactNode {
@@ -65,6 +66,7 @@ function CookbookList({ onCreate }: { onCreate: () => void }): ReactNode {
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       renderItem={renderItem}
+      maintainVisibleContentPosition={{ disabled: true }}
       ListFooterComponent={footer}
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
     />
@@ -75,6 +77,8 @@ export function CookbooksScreen(): ReactNode {
   const navigation = useNavigation();
   const { hasSynced, error } = useSyncStatus();
   const [isCreating, setIsCreating] = useState(false);
+  const isNarrow = useIsNarrow();
+  const startJoining = (): void => navigation.navigate('JoinCookbook');
   const startCreating = (): void => setIsCreating(true);
 
   function openNewCookbook(cookbook: Cookbook): void {
@@ -84,13 +88,11 @@ export function CookbooksScreen(): ReactNode {
 
   const actions = (
     <>
-      <Button
-        label="Join"
-        icon="key-outline"
-        variant="outline"
-        isCompact
-        onPress={() => navigation.navigate('JoinCookbook')}
-      />
+      {isNarrow ? (
+        <IconButton icon="key-outline" accessibilityLabel="Join" onPress={startJoining} />
+      ) : (
+        <Button label="Join" icon="key-outline" variant="outline" isCompact onPress={startJoining} />
+      )}
       <IconButton icon="add" variant="primary" hasShadow accessibilityLabel="New cookbook" onPress={startCreating} />
     </>
   );

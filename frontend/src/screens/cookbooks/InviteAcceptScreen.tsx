@@ -10,28 +10,22 @@ import { ErrorState } from '@/components/common/ErrorState';
 import { ErrorText } from '@/components/common/ErrorText';
 import { Header } from '@/components/common/Header';
 import { Pill } from '@/components/common/Pill';
-import { ScrollScreen } from '@/components/common/Screen';
+import { ScrollScreen, useBottomPadding } from '@/components/common/Screen';
 import { Skeleton } from '@/components/common/Skeleton';
 import { Span, Text } from '@/components/common/Text';
 import { INVITE_ART_SIZE, InviteArt } from '@/components/cookbooks/InviteArt';
-import { returnToCookbooks } from '@/components/cookbooks/MissingCookbook';
 import { MutationSheet } from '@/components/cookbooks/MutationSheet';
+import { openJoinedCookbook, returnToCookbooks } from '@/components/cookbooks/navigation';
 import { formatCount } from '@/domain/formatting';
 import { useAcceptInvite, useDeclineInvite, useInvitePreview } from '@/hooks/useInvites';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { navigationRef } from '@/navigation/navigationRef';
 import type { ScreenProps } from '@/navigation/types';
 import { radii, spacing } from '@/styles/theme';
 
-/** The height of everything but the art, which shrinks so that the buttons stay in the first viewport. */
+/** The height of everything but the art, which shrinks so that the text stays in the first viewport. */
 const RESERVED_HEIGHT = 510;
 const MIN_ART_SCALE = 0.5;
-
-/** Back from the cookbook leads to the Cookbooks tab, not to the used invite. */
-function openCookbook(cookbookId: string): void {
-  returnToCookbooks();
-  navigationRef.navigate('CookbookDetail', { cookbookId });
-}
+const LONG_NAME_LENGTH = 16;
 
 function InviteSummary({ preview }: { preview: InvitePreview }): ReactNode {
   const { height } = useWindowDimensions();
@@ -41,13 +35,17 @@ function InviteSummary({ preview }: { preview: InvitePreview }): ReactNode {
     <View style={styles.summary}>
       <InviteArt title={cookbookName} scale={artScale} />
       <InitialAvatar name={inviter.display_name} avatarColor={inviter.avatar_color} size={56} style={styles.avatar} />
-      <Text role="heading" variant="display" align="center">{`${inviter.display_name} invited you`}</Text>
+      <Text
+        role="heading"
+        variant={inviter.display_name.length > LONG_NAME_LENGTH ? 'heading' : 'display'}
+        align="center"
+      >{`${inviter.display_name} invited you`}</Text>
       <Text color="textMuted" align="center" style={styles.message}>
-        Join the{' '}
+        Join{' '}
         <Span font="semibold" color="text">
           {cookbookName}
         </Span>{' '}
-        cookbook to cook its recipes and add your own.
+        to cook its recipes and add your own.
       </Text>
       <View style={styles.counts}>
         <Pill label={formatCount(preview.recipe_count, 'recipe')} tone="primarySoft" icon="book" />
@@ -69,7 +67,7 @@ function InviteActions({ code, joinedCookbookId }: { code: string; joinedCookboo
         <Text variant="small" color="textMuted" align="center">
           {"You're already a member."}
         </Text>
-        <Button label="Open cookbook" onPress={() => openCookbook(joinedCookbookId)} />
+        <Button label="Open cookbook" onPress={() => openJoinedCookbook(joinedCookbookId)} />
       </>
     );
   }
@@ -82,7 +80,7 @@ function InviteActions({ code, joinedCookbookId }: { code: string; joinedCookboo
           label="Join cookbook"
           disabled={!isOnline}
           isLoading={acceptInvite.isPending}
-          onPress={() => acceptInvite.mutate(undefined, { onSuccess: (cookbook) => openCookbook(cookbook.id) })}
+          onPress={() => acceptInvite.mutate(undefined, { onSuccess: (cookbook) => openJoinedCookbook(cookbook.id) })}
         />
         <Button
           label="Decline"
@@ -115,47 +113,46 @@ function InviteSkeleton(): ReactNode {
   );
 }
 
+function InvalidInvite({ onEnterCode }: { onEnterCode: () => void }): ReactNode {
+  return (
+    <EmptyState
+      icon="mail-open-outline"
+      title="This invite is no longer valid"
+      message="It may have been used or expired. Check the code, or ask for a new one."
+    >
+      <Button label="Enter a code" variant="secondary" onPress={onEnterCode} />
+    </EmptyState>
+  );
+}
+
 export function InviteAcceptScreen({ route, navigation }: ScreenProps<'InviteAccept'>): ReactNode {
   const { code } = route.params;
   const { data: preview, error, refetch } = useInvitePreview(code);
+  const paddingBottom = useBottomPadding();
+  const isInvalid = getErrorCode(error) === 'invalid_invite';
 
   function renderContent(): ReactNode {
-    if (getErrorCode(error) === 'invalid_invite') {
-      return (
-        <EmptyState
-          icon="mail-open-outline"
-          title="This invite is no longer valid"
-          message="Each invite is for one person and lasts 7 days. Check the code, or ask for a new one."
-        >
-          <Button label="Enter a code" variant="secondary" onPress={() => navigation.popTo('JoinCookbook')} />
-        </EmptyState>
-      );
-    }
-    if (!preview) {
-      return error ? (
-        <ErrorState title="Couldn't open this invite" error={error} onRetry={refetch} />
-      ) : (
-        <InviteSkeleton />
-      );
-    }
-    return (
-      <>
-        <InviteSummary preview={preview} />
-        <InviteActions code={code} joinedCookbookId={preview.joined_cookbook_id} />
-      </>
-    );
+    if (isInvalid) return <InvalidInvite onEnterCode={() => navigation.popTo('JoinCookbook')} />;
+    if (preview) return <InviteSummary preview={preview} />;
+    if (error) return <ErrorState title="Couldn't open this invite" error={error} onRetry={refetch} />;
+    return <InviteSkeleton />;
   }
 
+  const footer = preview && !isInvalid && (
+    <View style={[styles.footer, { paddingBottom }]}>
+      <InviteActions key={code} code={code} joinedCookbookId={preview.joined_cookbook_id} />
+    </View>
+  );
   return (
-    <ScrollScreen header={<Header leading="close" />} contentStyle={styles.content}>
+    <ScrollScreen header={<Header leading="close" />} footer={footer}>
       {renderContent()}
     </ScrollScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.xxl },
-  summary: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, paddingBottom: spacing.md },
+  footer: { gap: spacing.md, paddingHorizontal: spacing.xxl },
+  summary: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   avatar: { marginTop: spacing.md, marginBottom: spacing.xs },
   message: { maxWidth: 290 },
   counts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm, marginTop: spacing.sm },

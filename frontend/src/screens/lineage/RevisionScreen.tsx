@@ -11,10 +11,11 @@ import { DiffView } from '@/components/lineage/DiffView';
 import { ReasonBubble } from '@/components/lineage/ReasonBubble';
 import { RecipeThumbnail } from '@/components/lineage/RecipeThumbnail';
 import { RestoreBar } from '@/components/lineage/RestoreBar';
+import { SnapshotView } from '@/components/lineage/SnapshotView';
 import { SummarySpans } from '@/components/lineage/SummarySpans';
 import { MissingRecipe } from '@/components/recipe/MissingRecipe';
 import { formatDateTime } from '@/domain/dates';
-import { buildDiffBlocks, buildSnapshotBlocks } from '@/domain/lineage/diffBlocks';
+import { buildDiffBlocks } from '@/domain/lineage/diffBlocks';
 import { summarizeChange } from '@/domain/lineage/summary';
 import { usePerson } from '@/hooks/usePeople';
 import { useRecipe, type LocalRecipe } from '@/hooks/useRecipes';
@@ -27,9 +28,7 @@ const CONTEXT_LINE_COUNT = 1;
 function RevisionDetails({ recipe, revision }: { recipe: LocalRecipe; revision: Revision }): ReactNode {
   const { author_id: authorId, previous_content: previousContent, snapshot } = revision;
   const { name } = usePerson(authorId);
-  const blocks = previousContent
-    ? buildDiffBlocks(previousContent, snapshot, CONTEXT_LINE_COUNT)
-    : buildSnapshotBlocks(snapshot);
+  const blocks = previousContent ? buildDiffBlocks(previousContent, snapshot, CONTEXT_LINE_COUNT) : [];
   const isExplainedByDiff = revision.kind === 'edited' && blocks.length > 0;
   return (
     <>
@@ -41,7 +40,7 @@ function RevisionDetails({ recipe, revision }: { recipe: LocalRecipe; revision: 
         )}
         <ReasonBubble authorId={authorId} reason={revision.reason} />
       </AuthoredSection>
-      <DiffView blocks={blocks} />
+      {previousContent ? <DiffView blocks={blocks} /> : <SnapshotView content={snapshot} />}
     </>
   );
 }

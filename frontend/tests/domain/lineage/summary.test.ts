@@ -24,8 +24,8 @@ describe('summarizeEdit', () => {
     ['Ricotta [+drained]', editIngredient(ricotta, { note: 'drained' })],
     ['Added [+⅛ tsp nutmeg]', { ingredients: [...lasagna.ingredients, nutmeg] }],
     ['Removed [-1 tsp sugar]', { ingredients: [ricotta, egg, salt] }],
-    ['Step 1 [-30 min] → [+45 min]', editSimmerStep({ timer_seconds: 2700 })],
-    ['Step 1 [-sauce] → [+ragù]', editSimmerStep({ text: 'Simmer the ragù for 30 minutes.' })],
+    ['Step 1 timer [-30 min] → [+45 min]', editSimmerStep({ timer_seconds: 2700 })],
+    ['Step 1: [-sauce] → [+ragù]', editSimmerStep({ text: 'Simmer the ragù for 30 minutes.' })],
     ['Reworded step 1', editSimmerStep({ text: 'Leave everything on the lowest heat until it is thick' })],
     ['Removed step 2', { steps: [simmerStep] }],
     ['Servings [-4] → [+6]', { base_servings: 6 }],
@@ -49,7 +49,7 @@ describe('summarizeChange', () => {
   };
 
   test.each<[string, Partial<Change>]>([
-    ["Scanned Rosa's card", {}],
+    ["From Rosa's card", {}],
     ['Restored version 2', { kind: 'restored', restored_from_revision: 2, previous_content: lasagna }],
     ['Moved to this cookbook', { kind: 'moved' }],
   ])('gives "%s"', (expected, change) => {
