@@ -34,6 +34,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomRightRadius: radii.sheet,
     backgroundColor: colors.hero,
   },
-  art: { width: '100%', height: 140 },
+  art: { width: '94%', aspectRatio: 1170 / 504, alignSelf: 'center', marginBottom: -spacing.sm },
   title: { paddingHorizontal: spacing.xxl },
 }));

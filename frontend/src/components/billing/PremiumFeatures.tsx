@@ -1,15 +1,18 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SOURCE_DETAILS } from '@/components/capture/sourceDetails';
 import { IconBadge } from '@/components/common/IconBadge';
 import { Text } from '@/components/common/Text';
 import { useIsNarrow } from '@/hooks/useWindowClass';
 import { spacing } from '@/styles/theme';
 
+/** Gives two columns, and one with large text. */
+const COLUMN_PERCENT = 40;
+
 const features = [
   { kind: 'card', benefit: 'Keeps the original' },
   { kind: 'voice', benefit: 'Just talk it through' },
-  { kind: 'video', benefit: 'Hears the recipe' },
+  { kind: 'video', benefit: 'Clips become steps' },
   { kind: 'scan', benefit: 'Page after page' },
 ] as const;
 
@@ -19,22 +22,29 @@ const HANDWRITING_NOTE =
 
 export function PremiumFeatures(): ReactNode {
   const isNarrow = useIsNarrow();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.grid}>
       {features.map(({ kind, benefit }) => (
-        <View key={kind} accessible style={[styles.feature, isNarrow && styles.fullWidth]}>
-          <IconBadge icon={SOURCE_DETAILS[kind].icon} tone="accentSoft" size={40} />
+        <View
+          key={kind}
+          accessible
+          style={[styles.feature, { flexBasis: `${COLUMN_PERCENT * Math.max(1, fontScale)}%` }]}
+        >
+          <IconBadge icon={SOURCE_DETAILS[kind].icon} tone="accentSoft" size={isNarrow ? 28 : 40} />
           <View style={styles.texts}>
             <Text variant="small" font="semibold">
               {SOURCE_DETAILS[kind].label}
             </Text>
-            <Text variant="caption" color="textMuted">
-              {benefit}
-            </Text>
+            {!isNarrow && (
+              <Text variant="caption" color="textMuted">
+                {benefit}
+              </Text>
+            )}
           </View>
         </View>
       ))}
-      <Text variant="caption" color="textMuted" style={styles.fullWidth}>
+      <Text variant="caption" color="textMuted" style={styles.note}>
         {HANDWRITING_NOTE}
       </Text>
     </View>
@@ -43,7 +53,7 @@ export function PremiumFeatures(): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  feature: { flexGrow: 1, flexBasis: '40%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  fullWidth: { flexBasis: '100%' },
+  feature: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  note: { flexBasis: '100%' },
   texts: { flex: 1 },
 });

@@ -9,8 +9,8 @@ import { ProgressBar } from './ProgressBar';
 import { SOURCE_DETAILS } from './sourceDetails';
 
 /** The share of the bar that is full when a job reaches each status. */
-const QUEUED_FRACTION = 0.5;
-const EXTRACTING_FRACTION = 0.8;
+const QUEUED_FRACTION = 0.4;
+const EXTRACTING_FRACTION = 0.67;
 
 interface Progress {
   title: string;
@@ -20,10 +20,10 @@ interface Progress {
 
 function describeProgress({ kind, status, isLocal }: Capture, uploadFraction: number | null = 0): Progress {
   const { noun } = SOURCE_DETAILS[kind];
-  if (status === 'queued') return { title: 'Waiting to start…', detail: 'Step 2 of 3', fraction: QUEUED_FRACTION };
+  if (status === 'queued') return { title: 'Waiting to start…', detail: 'Step 1 of 3', fraction: QUEUED_FRACTION };
   if (status === 'extracting') {
     const title = kind === 'voice' || kind === 'video' ? 'Listening closely…' : `Reading your ${noun}…`;
-    return { title, detail: 'Step 3 of 3', fraction: EXTRACTING_FRACTION };
+    return { title, detail: 'Step 2 of 3', fraction: EXTRACTING_FRACTION };
   }
   if (!isLocal) return { title: `Waiting for your ${noun}…`, detail: 'Step 1 of 3', fraction: 0 };
   if (uploadFraction === null) return { title: 'Upload paused', detail: 'Trying again…', fraction: 0 };
@@ -51,7 +51,7 @@ export function CaptureProgress({ capture }: { capture: Capture }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  progress: { gap: 6, paddingBottom: 2 },
+  progress: { gap: 6, paddingTop: spacing.xs, paddingBottom: 6 },
   texts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

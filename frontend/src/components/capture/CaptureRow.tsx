@@ -147,5 +147,5 @@ const useStyles = createStyles(({ colors }) => ({
   fill: { flex: 1 },
   draft: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, padding: spacing.sm, paddingTop: 0 },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, minWidth: '45%' },
 }));

@@ -15,7 +15,7 @@ import {
 } from '@/hooks/useCover';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMediaPicker } from '@/hooks/useMediaPicker';
-import { createStyles, radii, spacing } from '@/styles/theme';
+import { radii, spacing } from '@/styles/theme';
 import { CoverAction, CoverLayout } from './CoverLayout';
 import { DishPickerSheet } from './DishPickerSheet';
 
@@ -54,24 +54,23 @@ function PaintingAction({ recipeId, cover, regenerationsLeft }: PaintingProps): 
 }
 
 function DishPickerButton({ recipeId, cover, regenerationsLeft }: PaintingProps): ReactNode {
-  const styles = useStyles();
   const isOnline = useIsOnline();
   const regeneration = useRegenerateCover(recipeId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const isAvailable = isOnline && cover.kind === 'generated' && cover.state === 'ready' && regenerationsLeft !== 0;
+  const isAvailable = isOnline && cover.state !== 'generating' && regenerationsLeft !== 0;
   return (
     <>
-      {isAvailable && (
-        <Touchable
-          accessibilityLabel="Not the right dish?"
-          hitSlop={spacing.sm}
-          disabled={regeneration.isPending}
-          onPress={() => setIsPickerOpen(true)}
-          style={styles.dishButton}
-        >
-          <Text variant="micro">Not the right dish?</Text>
-        </Touchable>
-      )}
+      <Touchable
+        accessibilityLabel="Not the right dish?"
+        hitSlop={spacing.sm}
+        disabled={!isAvailable || regeneration.isPending}
+        onPress={() => setIsPickerOpen(true)}
+        style={styles.dishButton}
+      >
+        <Text variant="small" font="semibold" color="primary" align="center">
+          Not the right dish?
+        </Text>
+      </Touchable>
       <DishPickerSheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
@@ -92,12 +91,7 @@ export function CoverEditor({ recipe }: { recipe: Recipe }): ReactNode {
   const picker = useMediaPicker((uri) => photoChange.mutate(uri));
   const { cover } = status ?? recipe;
   const paintingProps = { recipeId: recipe.id, cover, regenerationsLeft: status?.regenerations_left };
-  const picture = (
-    <>
-      <Cover title={recipe.content.title} cover={cover} size="card" style={StyleSheet.absoluteFill} />
-      <DishPickerButton {...paintingProps} />
-    </>
-  );
+  const picture = <Cover title={recipe.content.title} cover={cover} size="card" style={StyleSheet.absoluteFill} />;
   return (
     <>
       <CoverLayout picture={picture}>
@@ -109,6 +103,7 @@ export function CoverEditor({ recipe }: { recipe: Recipe }): ReactNode {
           isLoading={picker.pendingType !== null || photoChange.isPending}
           onPress={() => picker.openPicker('photo')}
         />
+        {cover.kind === 'generated' && <DishPickerButton {...paintingProps} />}
       </CoverLayout>
       {status?.regenerations_left === 0 && cover.kind === 'generated' && (
         <Banner
@@ -122,15 +117,4 @@ export function CoverEditor({ recipe }: { recipe: Recipe }): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors, shadows }) => ({
-  dishButton: {
-    alignSelf: 'flex-start',
-    margin: spacing.sm,
-    marginRight: 0,
-    paddingHorizontal: 9,
-    paddingVertical: 6,
-    borderRadius: radii.pill,
-    backgroundColor: colors.cardBackground,
-    boxShadow: shadows.button,
-  },
-}));
+const styles = StyleSheet.create({ dishButton: { paddingVertical: spacing.xs, borderRadius: radii.pill } });

@@ -6,7 +6,7 @@ import { Icon, type IconName } from '@/components/common/Icon';
 import { Pill } from '@/components/common/Pill';
 import { Text } from '@/components/common/Text';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { radii, spacing, useTheme } from '@/styles/theme';
+import { radii, sizes, spacing, useTheme } from '@/styles/theme';
 
 const PICTURE_HEIGHT = 148;
 const MIN_PICTURE_WIDTH = 136;
@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   actions: { flexGrow: 1, flexShrink: 1, gap: spacing.sm },
   action: {
     flexGrow: 1,
-    minHeight: (PICTURE_HEIGHT - spacing.sm) / 2,
+    minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useWindowDimensions, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import type { Recipe } from '@/api/generated';
 import { ErrorText } from '@/components/common/ErrorText';
 import { Text } from '@/components/common/Text';
@@ -88,19 +88,12 @@ function NameFields({ lineId, label, onSubmit }: IngredientLineFieldsProps): Rea
         style={[styles.name, !hasInlineNote && styles.fullWidth]}
       />
       {hasInlineNote && (
-        <>
+        <Pressable tabIndex={-1} onPress={() => setFocus(`${path}.name`)} style={styles.inlineNote}>
           <Text aria-hidden color="textMuted" style={styles.comma}>
             ,
           </Text>
-          <Text
-            color="textMuted"
-            suppressHighlighting
-            onPress={() => setFocus(`${path}.name`)}
-            style={styles.inlineNote}
-          >
-            {note}
-          </Text>
-        </>
+          <Text color="textMuted">{note}</Text>
+        </Pressable>
       )}
       {isEditing && (
         <WrappingInput
@@ -173,11 +166,26 @@ const useStyles = createStyles(({ colors }) => ({
   flaggedQuantity: { borderColor: colors.accent },
   focusedCell: { borderColor: colors.primary },
   invalidCell: { borderColor: colors.danger },
-  texts: { flexDirection: 'row', flexWrap: 'wrap', paddingLeft: spacing.sm, paddingVertical: TEXT_MARGIN },
-  name: { lineHeight: typography.body.lineHeight, maxWidth: '92%' },
-  comma: { marginRight: spacing.xs },
+  texts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginLeft: spacing.sm,
+    paddingVertical: TEXT_MARGIN,
+    overflow: 'hidden',
+  },
+  name: { lineHeight: typography.body.lineHeight, maxWidth: '100%' },
+  // The comma hangs in the column gap, so it is clipped when the note wraps to a line of its own.
+  comma: { position: 'absolute', left: -spacing.sm },
   inlineNote: { flexGrow: 1, maxWidth: '100%' },
-  note: { ...typography.small, marginBottom: -TEXT_MARGIN, paddingVertical: spacing.md },
-  fullWidth: { width: '100%', maxWidth: '100%' },
+  note: {
+    ...typography.small,
+    marginTop: TEXT_MARGIN,
+    marginBottom: -TEXT_MARGIN,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  fullWidth: { width: '100%' },
   error: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
 }));

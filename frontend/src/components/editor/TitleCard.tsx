@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/common/Text';
-import { createStyles, radii, sizes, spacing } from '@/styles/theme';
-import { fontFamilies, typography } from '@/styles/typography';
-import { FieldError, FormInput, useFieldError, WrappingInput } from './FormInput';
+import { createStyles, radii, spacing } from '@/styles/theme';
+import { typography } from '@/styles/typography';
+import { FieldError, useFieldError, WrappingInput } from './FormInput';
 
 export function TitleCard(): ReactNode {
   const styles = useStyles();
@@ -25,12 +25,11 @@ export function TitleCard(): ReactNode {
           <Text aria-hidden variant="micro" color="textMuted">
             Recipe from
           </Text>
-          <FormInput
+          <WrappingInput
             name="originalAuthor"
             accessibilityLabel="Recipe from"
             placeholder="Whose is it?"
             autoCapitalize="words"
-            returnKeyType="done"
             style={styles.author}
           />
         </View>
@@ -60,11 +59,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  author: {
-    flex: 1,
-    minHeight: sizes.touchTarget,
-    fontFamily: fontFamilies.serifItalic,
-    fontSize: typography.quote.fontSize,
-    color: colors.accentText,
-  },
+  author: { ...typography.quote, flex: 1, paddingVertical: 11, color: colors.accentText },
 }));

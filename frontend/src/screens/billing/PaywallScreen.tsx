@@ -83,5 +83,5 @@ const useStyles = createStyles(({ colors }) => ({
   page: { flexGrow: 1, backgroundColor: colors.surfaceRaised },
   body: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.lg },
   continueButton: { marginTop: 'auto' },
-  links: { flexDirection: 'row', justifyContent: 'center' },
+  links: { flexDirection: 'row', justifyContent: 'center', marginBottom: -spacing.sm },
 }));

@@ -82,7 +82,7 @@ const useStyles = createStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   belowViewer: { flexGrow: 0, maxHeight: '45%' },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   transcript: { gap: spacing.sm, padding: spacing.xl },
   transcriptText: { lineHeight: 26 },
 }));
