@@ -3,13 +3,14 @@
 from collections.abc import Sequence
 
 from kinspoon.covers.forms import still_life
+from kinspoon.covers.forms.assembled.registry import ASSEMBLED_FORMS
 from kinspoon.covers.forms.baked.registry import BAKED_FORMS
 from kinspoon.covers.forms.bowls.registry import BOWL_FORMS
 from kinspoon.covers.forms.plated.registry import PLATED_FORMS
 from kinspoon.covers.layout import Layout, ListLayouts
 from kinspoon.covers.plan import CoverPlan
 
-FORMS: dict[str, ListLayouts] = {**BAKED_FORMS, **BOWL_FORMS, **PLATED_FORMS}
+FORMS: dict[str, ListLayouts] = {**ASSEMBLED_FORMS, **BAKED_FORMS, **BOWL_FORMS, **PLATED_FORMS}
 
 
 def list_layouts(plan: CoverPlan) -> Sequence[Layout]:

@@ -35,8 +35,10 @@ from kinspoon.covers.plan import CoverPlan
 from kinspoon.covers.setting.vessels import select_finish
 
 # (u, v, scale) of each muffin on its vessel, from back to front.
-TRIANGLE_POSITIONS = ((-0.58, -0.36, 0.49), (0.58, -0.4, 0.49), (0, 0.6, 0.6))
-DIAGONAL_POSITIONS = ((0.16, -0.68, 0.47), (0.62, 0.26, 0.48), (-0.42, 0.48, 0.65))
+TRIANGLE_POSITIONS = ((-0.55, -0.4, 0.48), (0.55, -0.44, 0.48), (0, 0.6, 0.6))
+DIAGONAL_POSITIONS = ((0.16, -0.68, 0.47), (0.56, 0.26, 0.46), (-0.38, 0.48, 0.63))
+# Pixels that the tallest variant rises above the vessel.
+CUPCAKE_HEIGHT = 600
 PLEAT_COUNT = 14
 # (half-width, v) of each coil of a frosting swirl, from the bottom.
 SWIRL_COILS = ((0.9, -1.16), (0.7, -1.45), (0.46, -1.71))
@@ -47,18 +49,18 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
         partial(draw_muffins, positions=positions) for positions in (TRIANGLE_POSITIONS, DIAGONAL_POSITIONS)
     )
     return [
-        Layout(draw_triangle, Vessel.PLATE, radius=540, y_scale=0.42, center_y=630, food_height=460),
-        Layout(draw_diagonal, Vessel.ROUND_BOARD, radius=475, y_scale=0.5, center_y=620, food_height=500),
+        Layout(draw_triangle, Vessel.PLATE, radius=540, y_scale=0.42, center_y=630, food_height=CUPCAKE_HEIGHT),
+        Layout(draw_diagonal, Vessel.ROUND_BOARD, radius=475, y_scale=0.5, center_y=620, food_height=CUPCAKE_HEIGHT),
         Layout(
             draw_triangle,
             Vessel.RACK,
             radius=450,
             y_scale=0.46,
             center_y=610,
-            food_height=450,
+            food_height=CUPCAKE_HEIGHT,
             angle_range=(0.06, 0.12),
         ),
-        Layout(draw_diagonal, Vessel.PLATE, radius=525, y_scale=0.4, center_y=660, food_height=500),
+        Layout(draw_diagonal, Vessel.PLATE, radius=525, y_scale=0.4, center_y=660, food_height=CUPCAKE_HEIGHT),
     ]
 
 
