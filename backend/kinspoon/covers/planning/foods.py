@@ -127,6 +127,8 @@ def resolve_foods(recipe: CoverRecipe, text: RecipeText) -> list[Food]:
     """Return the foods of recipe in line order. Lines that match no catalog entry are omitted."""
     phrases = load_preparation_phrases()
     sentences = [normalize_text(sentence) for step in recipe.steps for sentence in SENTENCE_END_PATTERN.split(step)]
+    # A title can state a cut too: "Pulled pork sliders".
+    sentences.insert(0, text.title)
     title_names = {match.value.name for match in load_catalog_index().find_matches(text.title)}
     matches_by_line = [match_ingredient(ingredient) for ingredient in recipe.ingredients]
     topping_start = find_topping_start(matches_by_line, text)
