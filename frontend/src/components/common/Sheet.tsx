@@ -1,9 +1,9 @@
 import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/styles/theme';
 import { IconButton } from './IconButton';
+import { SheetBody } from './SheetBody';
 import { SheetFrame, SLIDE_DURATION_MS } from './SheetFrame';
 import { Text } from './Text';
 
@@ -37,14 +37,12 @@ function useIsMounted(isOpen: boolean): boolean {
  * TextInput must live in a component inside the sheet; otherwise the cursor jumps while typing.
  */
 export function Sheet({ isOpen, onClose, title, overline, footer, children }: SheetProps): ReactNode {
-  const insets = useSafeAreaInsets();
   const isMounted = useIsMounted(isOpen);
   useLayoutEffect(() => {
     if (isOpen) Keyboard.dismiss();
   }, [isOpen]);
   if (!isMounted) return null;
 
-  const bottomInsetStyle = { paddingBottom: Math.max(insets.bottom, spacing.lg) };
   const header = (
     <View style={styles.header}>
       <View style={styles.titles}>
@@ -63,14 +61,7 @@ export function Sheet({ isOpen, onClose, title, overline, footer, children }: Sh
   return (
     <Portal>
       <SheetFrame isOpen={isOpen} onClose={onClose} accessibilityLabel={title} header={header}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={[styles.content, !footer && bottomInsetStyle]}
-        >
-          {children}
-        </ScrollView>
-        {footer && <View style={[styles.footer, bottomInsetStyle]}>{footer}</View>}
+        <SheetBody footer={footer}>{children}</SheetBody>
       </SheetFrame>
     </Portal>
   );
@@ -86,6 +77,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   titles: { flex: 1, gap: spacing.xs },
-  content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
 });

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { BackHandler, Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -20,15 +20,17 @@ interface SheetFrameProps {
   children: ReactNode;
 }
 
+/** BackHandler calls the newest listener first, so a new onBack must not renew the subscription of a lower sheet. */
 function useHardwareBack(isEnabled: boolean, onBack: () => void): void {
+  const handleBack = useEffectEvent(onBack);
   useEffect(() => {
     if (!isEnabled) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
+      handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, [isEnabled, onBack]);
+  }, [isEnabled]);
 }
 
 /** The backdrop, motion and dismissal gestures of a Sheet. */
@@ -52,13 +54,15 @@ export function SheetFrame({ isOpen, onClose, accessibilityLabel, header, childr
       offset.set(withTiming(0, SLIDE_TIMING));
       if (translationY > DISMISS_DRAG_DISTANCE) onClose();
     });
+  // The keyboard covers the home indicator, so it may also cover the padding that clears the indicator.
+  const coveredInsetHeight = Math.max(0, insets.bottom - spacing.lg);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / windowHeight }));
   const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   return (
     <View aria-hidden={!isOpen} style={[StyleSheet.absoluteFill, styles.overlay, !isOpen && styles.closing]}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-coveredInsetHeight} style={styles.fill}>
         <Pressable
           aria-hidden
           accessible={false}
