@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** An inline error. Renders nothing without a message. */
 export function ErrorText({ message }: { message?: string | null }): ReactNode {
+  useVoiceOverAnnouncement(message);
   if (!message) return null;
   return (
     <View accessible role="alert" aria-live="polite" style={styles.row}>

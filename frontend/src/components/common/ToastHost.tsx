@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import { dismissToast, useToastStore } from '@/stores/toast';
 import { radii, sizes, spacing } from '@/styles/theme';
 
@@ -11,6 +12,7 @@ const ACTION_DURATION_MS = 8000;
 export function ToastHost(): ReactNode {
   const toast = useToastStore((state) => state.toast);
   const keyboardHeight = useKeyboardState((state) => state.height);
+  useVoiceOverAnnouncement(toast?.message);
   if (!toast) return null;
   return (
     <Snackbar
