@@ -2,15 +2,25 @@ import { setAudioModeAsync, useAudioPlayer, type AudioPlayer } from 'expo-audio'
 import { useEffect, useLayoutEffect } from 'react';
 import { Vibration } from 'react-native';
 import { VIBRATION_PATTERN_MS } from '@/domain/timers/timer';
+import { showToast } from '@/stores/toast';
 import { useIsForeground } from './useIsForeground';
 
 const CHIME = require('../../assets/timer_chime.wav');
 
-/** Returns the function that stops the alarm. */
-function startAlarm(player: AudioPlayer): () => void {
+/** On iOS, play throws when the audio session cannot be activated, as during a call. */
+function playChime(player: AudioPlayer): void {
   player.loop = true;
   void player.seekTo(0);
-  player.play();
+  try {
+    player.play();
+  } catch {
+    showToast("Couldn't play the timer's sound.");
+  }
+}
+
+/** Returns the function that stops the alarm. */
+function startAlarm(player: AudioPlayer): () => void {
+  playChime(player);
   Vibration.vibrate(VIBRATION_PATTERN_MS, true);
   return () => {
     player.pause();
@@ -20,7 +30,8 @@ function startAlarm(player: AudioPlayer): () => void {
 
 /** Loops the chime and vibrates while isRinging is true. In the background the notification alerts instead. */
 export function useTimerAlarm(isRinging: boolean): void {
-  const player = useAudioPlayer(CHIME);
+  // By default, pause deactivates the iOS audio session, which a voice recording and read-aloud share.
+  const player = useAudioPlayer(CHIME, { keepAudioSessionActive: true });
   const isActive = useIsForeground() && isRinging;
   // The mode is set once in advance, because on iOS setting it stops a voice recording in progress.
   useEffect(() => {

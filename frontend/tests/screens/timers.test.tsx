@@ -97,6 +97,15 @@ test('with notifications denied, a timer rings and vibrates until it is dismisse
   expect(Vibration.cancel).toHaveBeenCalledTimes(1);
 });
 
+test('a timer still finishes on screen when its chime cannot play', async () => {
+  mockPlayer.play.mockImplementationOnce(() => {
+    throw new Error('Audio session activation failed');
+  });
+  await startStepTimer();
+  await advanceSeconds(60);
+  expect(await screen.findByText("Time's up")).toBeOnTheScreen();
+});
+
 test('allowing notifications in the system settings schedules the running timer', async () => {
   notifications.setIsPermitted(false);
   await startStepTimer();
