@@ -41,7 +41,8 @@ const signedInScreens = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
     <Stack.Screen name="RecipeDetail" component={RecipeDetailScreen} />
-    <Stack.Screen name="Original" component={OriginalScreen} />
+    {/* From iOS 26 on, a swipe to the right anywhere goes back, which competes with panning a zoomed page. */}
+    <Stack.Screen name="Original" component={OriginalScreen} options={{ fullScreenGestureEnabled: false }} />
     <Stack.Screen name="History" component={HistoryScreen} />
     <Stack.Screen name="Revision" component={RevisionScreen} />
     <Stack.Screen name="CookbookDetail" component={CookbookDetailScreen} />

@@ -27,6 +27,8 @@ async function eraseCachedData(): Promise<void> {
 
 export async function restoreSession(): Promise<void> {
   const [session] = await Promise.all([getServices().tokenStore.readSession(), hydrateUserStores()]);
+  // On iOS the keychain outlives a reinstall, so a session can exist without a recorded data owner.
+  if (session) useDataOwnerStore.setState({ userId: session.userId });
   useSessionStore.setState({ session });
 }
 

@@ -27,7 +27,6 @@ export function CodeInput({ code, isInvalid, onChange }: CodeInputProps): ReactN
       <BareInput
         accessibilityLabel="6-digit code"
         autoFocus
-        caretHidden
         inputMode="numeric"
         autoComplete="one-time-code"
         value={code}
@@ -52,6 +51,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   active: { borderColor: colors.primary },
   invalid: { borderColor: colors.danger },
+  // The opacity hides the caret, because caretHidden disables the paste menu on Android.
   // iOS does not deliver touches to a view whose opacity is below 0.01.
   input: { color: colors.transparent, opacity: 0.02 },
 }));

@@ -18,7 +18,7 @@ export function Pill({ label, tone = 'neutral', icon }: PillProps): ReactNode {
   return (
     <View style={[styles.pill, { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} size={13} color={foreground} />}
-      <Text variant="micro" color={foreground}>
+      <Text variant="micro" color={foreground} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -34,4 +34,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     borderRadius: radii.pill,
   },
+  label: { flexShrink: 1 },
 });
