@@ -36,5 +36,6 @@ def find_body_piece(plan: CoverPlan) -> Piece | None:
 def roast_piece(piece: Piece) -> Piece:
     """Brown piece, unless it is green: browning turns greens muddy."""
     red, green, _ = piece.color.get_color()
-    glossy = stain_piece(piece, GOLDEN_BROWNING, weight=0.1)
-    return glossy.model_copy(update={"is_browned": bool(red > green)})
+    if red <= green:
+        return piece
+    return stain_piece(piece, GOLDEN_BROWNING, weight=0.3).model_copy(update={"is_browned": True})

@@ -66,15 +66,15 @@ def draw_crumbed_pile(
                 draw_edge_highlights(layer, inset=16, opacity=0.6)
 
 
-def draw_piece_pile(canvas: Canvas, frame: Frame, piece: Piece, radius: float) -> None:
+def draw_piece_pile(canvas: Canvas, frame: Frame, piece: Piece, radius: float, coverage: float) -> None:
     scale = radius / get_piece_radius(piece)
-    for extent, coverage in ((1, 2.0), (0.75, 1.5)):
+    for extent in (1, 0.7):
         scatter_pieces(canvas, frame.map_points(create_arc(extent)), [piece], coverage=coverage, scale=scale)
 
 
 def coat_piece(piece: Piece, crumbs: ColorRamp) -> Piece:
-    color = crumbs.mix_with(piece.color, 0.4).replace_finish(gloss=0, bump_slope=0.45, bump_scale=7)
-    return piece.model_copy(update={"color": color, "skin_color": None, "is_browned": True})
+    color = crumbs.mix_with(piece.color, 0.25).replace_finish(gloss=0, bump_slope=0.45, bump_scale=7)
+    return piece.model_copy(update={"color": color, "skin_color": None})
 
 
 def draw_fried_pieces(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
@@ -82,9 +82,9 @@ def draw_fried_pieces(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     pile = frame.create_child(-0.12, -0.08, scale=0.7) if dip else frame.create_child(scale=0.78)
     if plan.variant == "fries":
         fry = plan.create_body_piece(PieceShape.STICK)
-        draw_piece_pile(canvas, pile, stain_piece(fry, GOLDEN_BROWNING, weight=0.5), radius=135)
+        draw_piece_pile(canvas, pile, stain_piece(fry, GOLDEN_BROWNING, weight=0.5), radius=135, coverage=1.9)
     elif distinct := find_piece(plan.pieces[:1], DISTINCT_SHAPES):
-        draw_piece_pile(canvas, pile, coat_piece(distinct, crumbs), radius=105)
+        draw_piece_pile(canvas, pile, coat_piece(distinct, crumbs), radius=118, coverage=1.05)
     else:
         draw_crumbed_pile(canvas, pile, CRUMBED_STYLES[plan.variant], crumbs, plan.colors.glaze)
     draw_garnish(canvas, pile, plan.garnish, GARNISH_SCALE)

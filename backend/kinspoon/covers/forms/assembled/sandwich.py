@@ -68,18 +68,15 @@ def draw_half(canvas: Canvas, frame: Frame, plan: CoverPlan) -> float:
     """Draw a triangle whose cut faces the viewer, and return its height in pixels."""
     lower = frame.shift_origin(0, -BREAD_THICKNESS)
     draw_half_slice(canvas, lower, plan)
-    height = max(draw_filling_stack(canvas, create_cut_edge(lower), plan), MIN_FILLING_HEIGHT)
+    height = max(draw_filling_stack(canvas, create_cut_edge(lower), plan, max_layer_count=3), MIN_FILLING_HEIGHT)
     draw_half_slice(canvas, lower.shift_origin(0, -height - BREAD_THICKNESS), plan)
     return height + 2 * BREAD_THICKNESS
 
 
 def draw_halves(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
-    lower = replace(frame.create_child(0.02, 0.42, scale=0.95, angle=-0.16), y_scale=0.55)
-    if plan.pieces:
-        # Two well-filled halves are too tall to stack, so one stands behind the other.
-        draw_half(canvas, lower.create_child(0.12, -0.95, scale=0.88, angle=0.34), plan)
-        draw_half(canvas, lower.create_child(-0.14, 0.1, scale=0.92), plan)
-        return
+    # A lower viewpoint leaves room for the height of two well-filled halves.
+    v, y_scale = (0.62, 0.4) if plan.pieces else (0.42, 0.55)
+    lower = replace(frame.create_child(0.02, v, scale=0.92, angle=-0.16), y_scale=y_scale)
     height = draw_half(canvas, lower, plan)
     draw_half(canvas, lower.shift_origin(-10, 14 - height).create_child(v=-0.16, scale=0.95, angle=0.3), plan)
 
