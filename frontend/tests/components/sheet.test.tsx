@@ -1,10 +1,19 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { renderAsync, screen, within } from '@testing-library/react-native';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { BackHandler, Dimensions, Platform, ScrollView } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
+
+function SheetHost({ children }: PropsWithChildren) {
+  return (
+    <NavigationContainer>
+      <Portal.Host>{children}</Portal.Host>
+    </NavigationContainer>
+  );
+}
 
 async function findFooterInScrollView({ windowHeight }: { windowHeight: number }) {
   Dimensions.set({ window: { width: 375, height: windowHeight, scale: 2, fontScale: 1 } });
@@ -13,7 +22,7 @@ async function findFooterInScrollView({ windowHeight }: { windowHeight: number }
     <Sheet isOpen onClose={jest.fn()} title="Title" footer={<Text>Footer</Text>}>
       <Text>Content</Text>
     </Sheet>,
-    { wrapper: Portal.Host },
+    { wrapper: SheetHost },
   );
   await screen.findByText('Footer');
   return within(screen.UNSAFE_getByType(ScrollView)).queryByText('Footer');
@@ -38,10 +47,10 @@ function buildSheet(onClose: () => void) {
 /** The lower sheet gets a new onClose with each call. */
 function buildSheetStack(upperSheet?: ReactNode) {
   return (
-    <Portal.Host>
+    <SheetHost>
       {buildSheet(jest.fn())}
       {upperSheet}
-    </Portal.Host>
+    </SheetHost>
   );
 }
 

@@ -128,6 +128,15 @@ test('tapping a notification opens its step', async () => {
   expect(await screen.findByText('Step 2 of 2')).toBeOnTheScreen();
 });
 
+test('tapping a notification hides the sheet of the previous screen', async () => {
+  await startStepTimer();
+  await pressButton('Add to cart');
+  const [listener] = notifications.addNotificationResponseReceivedListener.mock.lastCall!;
+  await act(async () => listener({ notification: { request: listRequests()[0] } }));
+  expect(screen.queryByText('Uncheck what you already have at home.')).toBeNull();
+  expect(await screen.findByText('Step 2 of 2')).toBeOnTheScreen();
+});
+
 test('tapping a notification opens its step from a cold start', async () => {
   await startStepTimer();
   await cleanupAsync();

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -37,10 +38,12 @@ function useIsMounted(isOpen: boolean): boolean {
  * TextInput must live in a component inside the sheet; otherwise the cursor jumps while typing.
  */
 export function Sheet({ isOpen, onClose, title, overline, footer, children }: SheetProps): ReactNode {
-  const isMounted = useIsMounted(isOpen);
+  // A link, a share or a notification can open a screen over the caller's, and the portal would cover that screen.
+  const isVisible = useIsFocused() && isOpen;
+  const isMounted = useIsMounted(isVisible);
   useLayoutEffect(() => {
-    if (isOpen) Keyboard.dismiss();
-  }, [isOpen]);
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
   if (!isMounted) return null;
 
   const header = (
@@ -60,7 +63,7 @@ export function Sheet({ isOpen, onClose, title, overline, footer, children }: Sh
   );
   return (
     <Portal>
-      <SheetFrame isOpen={isOpen} onClose={onClose} accessibilityLabel={title} header={header}>
+      <SheetFrame isOpen={isVisible} onClose={onClose} accessibilityLabel={title} header={header}>
         <SheetBody footer={footer}>{children}</SheetBody>
       </SheetFrame>
     </Portal>
