@@ -1,5 +1,6 @@
 """Reading of line images with Tesseract."""
 
+import os
 from collections.abc import Sequence
 from dataclasses import dataclass
 
@@ -33,6 +34,8 @@ def read_words(strips: Sequence[MatLike]) -> list[list[Word]]:
         ink = _remove_neighbors(strip)
         top = index * ROW_HEIGHT + (ROW_HEIGHT - len(ink)) // 2
         sheet[top : top + len(ink), MARGIN : MARGIN + ink.shape[1]] = 255 * (1 - ink)
+    # On a busy machine Tesseract's OpenMP threads spin for minutes. pytesseract passes on this process's environment.
+    os.environ["OMP_THREAD_LIMIT"] = "1"
     table = pytesseract.image_to_data(
         sheet, config=SINGLE_BLOCK_OPTIONS, output_type=pytesseract.Output.DICT, timeout=TIMEOUT_SECONDS
     )
