@@ -77,7 +77,8 @@ class PieceShape(StrEnum):
     # Seafood, meat, eggs and bread
     SHRIMP = auto()
     SCALLOP = auto()
-    MUSSEL = auto()  # Also clam; skin_color is the shell
+    MUSSEL = auto()  # skin_color is the shell
+    CLAM = auto()  # skin_color is the shell
     BACON = auto()
     SAUSAGE_SLICE = auto()  # Also pepperoni
     EGG_HALF = auto()  # color is the yolk, skin_color the white

@@ -21,3 +21,6 @@ IVORY = get_color_ramp("cream")
 GOLDEN_BROWNING = get_color_ramp("pastry")
 DEEP_BROWNING = get_color_ramp("dark_crust")
 CHAR = get_color_ramp("black_pepper")
+# The center of meat that is cooked rare, and the shell of a boiled crustacean.
+RARE_CENTER = get_color_ramp("rare_beef")
+BOILED_SHELL = get_color_ramp("tomato_soup").replace_finish(gloss=0.9)

@@ -4,10 +4,11 @@ from math import pi, tau
 
 import numpy as np
 
-from kinspoon.covers.color_ramps import get_color_ramp
+from kinspoon.covers.color_ramps import ColorRamp, get_color_ramp
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep
 from kinspoon.covers.painting.geometry import (
+    Array,
     Frame,
     compute_normals,
     create_arc,
@@ -17,7 +18,7 @@ from kinspoon.covers.painting.geometry import (
     rotate_points,
 )
 from kinspoon.covers.painting.layer import Layer, create_layer
-from kinspoon.covers.painting.materials import DEEP_BROWNING, IRON, IVORY, PORCELAIN
+from kinspoon.covers.painting.materials import BARK, DEEP_BROWNING, IRON, IVORY, PORCELAIN, STEEL
 from kinspoon.covers.painting.outlines import get_outline
 from kinspoon.covers.painting.shading import draw_layer, draw_marks, draw_shape
 from kinspoon.covers.painting.solids import draw_side_wall
@@ -63,7 +64,15 @@ def draw_scallop(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
 
 
 def draw_mussel(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
-    outline, shell_color = get_outline("mussel"), piece.skin_color or IRON
+    return draw_bivalve(canvas, frame, piece, get_outline("mussel"), piece.skin_color or IRON)
+
+
+def draw_clam(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
+    shell_color = piece.skin_color or STEEL.mix_with(BARK, weight=0.45).shift_tone(-0.1)
+    return draw_bivalve(canvas, frame, piece, get_outline("mussel") * (1, 1.65), shell_color)
+
+
+def draw_bivalve(canvas: Canvas, frame: Frame, piece: Piece, outline: Array, shell_color: ColorRamp) -> Layer:
     upper_valve = frame.create_child(u=-1, angle=-0.42).create_child(u=0.96)
     draw_piece_body(create_layer(canvas, upper_valve.map_points(outline), depth=0.6), frame, shell_color, gloss=0.9)
     layer = draw_piece_body(create_layer(canvas, frame.map_points(outline), bevel=5), frame, shell_color)

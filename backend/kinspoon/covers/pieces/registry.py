@@ -68,6 +68,7 @@ DRAW_FUNCTIONS: dict[PieceShape, Callable[[Canvas, Frame, Piece], Layer]] = {
     PieceShape.SHRIMP: proteins.draw_shrimp,
     PieceShape.SCALLOP: proteins.draw_scallop,
     PieceShape.MUSSEL: proteins.draw_mussel,
+    PieceShape.CLAM: proteins.draw_clam,
     PieceShape.BACON: proteins.draw_bacon,
     PieceShape.SAUSAGE_SLICE: slices.draw_sausage_slice,
     PieceShape.WHOLE_EGG: proteins.draw_whole_egg,
