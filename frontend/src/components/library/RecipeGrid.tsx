@@ -1,7 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { useBottomPadding } from '@/components/common/Screen';
@@ -16,14 +15,10 @@ import { RecipeCard } from './RecipeCard';
 
 const CELL_PADDING = spacing.md / 2;
 const SINGLE_COLUMN_FONT_SCALE = 1.5;
-
-function renderRecipe({ item }: { item: LocalRecipe }): ReactElement {
-  return (
-    <View style={styles.cell}>
-      <RecipeCard recipe={item} />
-    </View>
-  );
-}
+/** Fills the tallest phone screen. */
+const INITIAL_ROW_COUNT = 4;
+/** In screen heights. Every rendered card holds a decoded cover, and FlatList's default is 21. */
+const RENDER_WINDOW_SIZE = 9;
 
 function NoMatches({ library }: { library: Library }): ReactNode {
   if (library.matchingCookbooks.length > 0) return null;
@@ -42,24 +37,35 @@ function NoMatches({ library }: { library: Library }): ReactNode {
 }
 
 export function RecipeGrid({ library }: { library: Library }): ReactNode {
-  const listRef = useRef<FlashListRef<LocalRecipe>>(null);
-  const { fontScale } = useWindowDimensions();
+  const listRef = useRef<FlatList<LocalRecipe>>(null);
+  const columnCount = useWindowDimensions().fontScale > SINGLE_COLUMN_FONT_SCALE ? 1 : 2;
   const paddingBottom = useBottomPadding();
   const refreshProps = useRefresh();
   useScrollToTop(listRef);
   useEffect(() => {
-    listRef.current?.scrollToTop();
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [library.query, library.selectedTag, library.selectedCookbook?.id]);
 
+  function renderRecipe({ item }: { item: LocalRecipe }): ReactElement {
+    return (
+      <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+        <RecipeCard recipe={item} />
+      </View>
+    );
+  }
+
   return (
-    <FlashList
+    <FlatList
+      // FlatList throws when numColumns changes on a mounted list.
+      key={columnCount}
       {...refreshProps}
       ref={listRef}
       data={library.matchingRecipes}
       keyExtractor={(recipe) => recipe.id}
       renderItem={renderRecipe}
-      numColumns={fontScale > SINGLE_COLUMN_FONT_SCALE ? 1 : 2}
-      maintainVisibleContentPosition={{ disabled: true }}
+      numColumns={columnCount}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={RENDER_WINDOW_SIZE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: spacing.lg - CELL_PADDING, paddingTop: CELL_PADDING, paddingBottom }}
@@ -90,7 +96,7 @@ export function RecipeGridSkeleton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, paddingHorizontal: CELL_PADDING, paddingBottom: spacing.md },
+  cell: { paddingHorizontal: CELL_PADDING, paddingBottom: spacing.md },
   header: { gap: spacing.md, paddingHorizontal: CELL_PADDING },
   noMatches: { paddingTop: spacing.xxxl },
   skeleton: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { AddItemSheet } from '@/components/cart/AddItemSheet';
 import { AisleCard } from '@/components/cart/AisleCard';
 import { CartHeader } from '@/components/cart/CartHeader';
@@ -39,13 +38,12 @@ export function CartScreen(): ReactNode {
       {sections.length === 0 ? (
         <EmptyCart onAdd={openAddSheet} />
       ) : (
-        <FlashList
+        <FlatList
           {...refreshProps}
           data={sections}
           keyExtractor={({ aisle }) => aisle}
           renderItem={({ item }) => <AisleCard section={item} onEdit={setEditedLine} />}
           ListHeaderComponent={listHeader}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingBottom }}
         />
       )}
