@@ -9,6 +9,7 @@ import {
   recordVoiceNote,
   scanPage,
   setCameraFeed,
+  takePhoto,
   waitForDraft,
 } from '../support/capture';
 import { captureScreen } from '../support/screenshots';
@@ -82,8 +83,8 @@ test('card scan', async ({ openApp }) => {
   await chooseSource(page, 'Card scan');
   await expect(findButton(page, 'Take photo')).toBeEnabled();
   await captureScreen(page, 'camera');
-  await pressButton(page, 'Take photo');
-  await pressButton(page, 'Take photo');
+  await takePhoto(page);
+  await takePhoto(page);
   await captureScreen(page, 'camera-pages');
   await pressButton(page, 'Page 2');
   await captureScreen(page, 'camera-page-menu');

@@ -1,5 +1,6 @@
+import type { CoverStatus } from '../../frontend/src/api/generated';
 import { fillField, findButton, findText, openRecipe, pressButton } from '../support/actions';
-import { createFamilyCookbook, createRecipe, createUser } from '../support/api';
+import { callApi, createFamilyCookbook, createRecipe, createUser } from '../support/api';
 import { captureLink, chooseSource, EXTRACTION_TIMEOUT_MS, findField, waitForDraft } from '../support/capture';
 import { captureScreen } from '../support/screenshots';
 import { expect, test } from '../support/test';
@@ -77,6 +78,9 @@ test('long recipe', async ({ openApp }) => {
   await findField(page, 'Ingredient 7 name').focus();
   await captureScreen(page, 'editor-long-ingredients');
 
+  await pressButton(page, 'Add to Ingredients');
+  await captureScreen(page, 'editor-added-line');
+
   await findField(page, 'Notes').focus();
   await captureScreen(page, 'editor-steps');
   await pressButton(page, 'Step 1 options');
@@ -99,4 +103,25 @@ test('draft and cover', async ({ openApp }) => {
   await page.context().setOffline(true);
   await expect(findText(page, "You're offline").first()).toBeVisible();
   await captureScreen(page, 'editor-offline');
+});
+
+test('cover states', async ({ openApp }) => {
+  const user = await createUser('Anna');
+  const { id, content } = await createRecipe(user);
+  const page = await openApp(user);
+  await openRecipe(page, content.title);
+  const readCover = async () => (await callApi<CoverStatus>(user, 'GET', `/recipes/${id}/cover`)).cover;
+  await expect.poll(readCover).toMatchObject({ state: 'ready' });
+  const cover = await readCover();
+  const statuses: Record<string, CoverStatus> = {
+    limit: { cover, regenerations_left: 0 },
+    generating: { cover: { ...cover, state: 'generating' }, regenerations_left: 4 },
+    failed: { cover: { ...cover, state: 'failed' }, regenerations_left: 5 },
+  };
+  for (const [name, status] of Object.entries(statuses)) {
+    await page.route('**/cover', (route) => route.fulfill({ json: status }));
+    await pressButton(page, 'Edit recipe');
+    await captureScreen(page, `editor-cover-${name}`);
+    await pressButton(page, 'Close');
+  }
 });

@@ -21,3 +21,16 @@ test('paywall', async ({ openApp }) => {
   await expect(findButton(page, 'Continue')).toBeVisible();
   await captureScreen(page, 'paywall-success');
 });
+
+test('paywall without billing', async ({ openApp }) => {
+  const page = await openApp();
+  await pressButton(page, 'Test logins');
+  await pressButton(page, 'unavailable');
+  const user = await createUser('Anna');
+  await page.route('**/dev/login', (route) => route.fulfill({ json: user }));
+  await pressButton(page, 'Anna');
+  await openTab(page, 'Settings');
+  await pressButton(page, 'See plans');
+  await expect(page.getByText('Fake purchase outcome')).toBeHidden();
+  await captureScreen(page, 'paywall-unavailable');
+});

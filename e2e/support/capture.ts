@@ -76,10 +76,16 @@ export async function setCameraFeed(fileName: string): Promise<void> {
   await copyFile(getFixturePath(fileName), CAMERA_FEED_PATH);
 }
 
+export async function takePhoto(page: Page): Promise<void> {
+  // In a browser, expo-camera reports that it is ready before the first frame has arrived.
+  await page.waitForFunction(() => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA);
+  await pressButton(page, 'Take photo');
+}
+
 export async function scanPage(page: Page, source: 'Card scan' | 'Document scan', fileName: string): Promise<void> {
   await setCameraFeed(fileName);
   await chooseSource(page, source);
-  await pressButton(page, 'Take photo');
+  await takePhoto(page);
   await pressButton(page, 'Done');
 }
 

@@ -32,3 +32,7 @@ export function cacheAwaitedJob(job: CaptureJob): void {
 export function removeCachedJob(jobId: string): void {
   updateJobs((jobs) => jobs.filter(({ id }) => id !== jobId));
 }
+
+export function removeCachedDraftJobs(draftId: string): void {
+  updateJobs((jobs) => jobs.filter((job) => job.result_recipe_id !== draftId));
+}

@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { moveRecipe, setCoverPhoto, type Recipe } from '@/api/generated';
+import { removeCachedDraftJobs } from '@/capture/jobCache';
 import { getKeptOriginalKeys } from '@/domain/capture/originals';
 import { buildRecipeContent } from '@/domain/editor/content';
 import type { RecipeFormValues } from '@/domain/editor/formValues';
@@ -51,6 +52,7 @@ async function submitEdit(base: Recipe, { values, cookbookId, reason }: RecipeSu
   };
   if (base.review) {
     await saveDraft({ ...edit, draft: base, cookbookId });
+    removeCachedDraftJobs(base.id);
     return base.id;
   }
   // The edit precedes the move, so that the new cookbook's members cannot see what it removed.

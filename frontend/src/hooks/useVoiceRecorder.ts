@@ -54,7 +54,7 @@ export function useVoiceRecorder(): VoiceRecorder {
 
   function pause(): void {
     if (phase !== 'recording') return;
-    recorder.pause();
+    if (recorder.getStatus().isRecording) recorder.pause();
     updateState({ phase: 'paused' });
   }
 
@@ -70,18 +70,24 @@ export function useVoiceRecorder(): VoiceRecorder {
     }
   }
 
-  const readMeter = useEffectEvent(() => {
-    const { durationMillis, metering } = recorder.getStatus();
-    const levels = [...state.levels, normalizeLevel(metering)].slice(-LEVEL_HISTORY_LENGTH);
-    updateState({ durationMs: durationMillis, levels });
-    if (durationMillis >= MAX_RECORDING_MS - STOP_MARGIN_MS) void stopRecorder(true);
+  // expo-audio pauses for a call and in the background, and afterwards resumes even a recorder that the user paused.
+  const pollRecorder = useEffectEvent(() => {
+    const { isRecording, durationMillis, metering } = recorder.getStatus();
+    if (phase === 'paused') {
+      if (isRecording) recorder.pause();
+    } else if (!isRecording || AppState.currentState === 'background') {
+      pause();
+    } else {
+      const levels = [...state.levels, normalizeLevel(metering)].slice(-LEVEL_HISTORY_LENGTH);
+      updateState({ durationMs: durationMillis, levels });
+      if (durationMillis >= MAX_RECORDING_MS - STOP_MARGIN_MS) void stopRecorder(true);
+    }
   });
-  const pauseInBackground = useEffectEvent(() => AppState.currentState === 'background' && pause());
 
   useEffect(() => {
-    if (phase !== 'recording') return;
-    const interval = setInterval(() => readMeter(), METER_INTERVAL_MS);
-    const subscription = AppState.addEventListener('change', () => pauseInBackground());
+    if (phase !== 'recording' && phase !== 'paused') return;
+    const interval = setInterval(() => pollRecorder(), METER_INTERVAL_MS);
+    const subscription = AppState.addEventListener('change', () => pollRecorder());
     return () => {
       clearInterval(interval);
       subscription.remove();

@@ -7,7 +7,7 @@ export interface LineFocus {
   field: 'quantity' | 'unit' | 'text';
 }
 
-/** The field of an ingredient or step that is being edited. A new line whose id is here takes the focus on mount. */
+/** The field of an ingredient or step that is being edited. */
 export const useLineFocusStore = create<{ focus: LineFocus | null }>(() => ({ focus: null }));
 
 export function setLineFocus(focus: LineFocus | null): void {

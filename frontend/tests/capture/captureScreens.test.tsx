@@ -148,8 +148,19 @@ describe('the voice recorder', () => {
   });
 
   test('finishes by itself at 10 minutes', async () => {
-    mockRecorder.getStatus.mockReturnValueOnce({ durationMillis: 599_900, metering: -30 });
+    mockRecorder.getStatus.mockReturnValueOnce({ isRecording: true, durationMillis: 599_900, metering: -30 });
     expect(await screen.findByLabelText('Use recording')).toBeOnTheScreen();
+  });
+
+  test('shows a pause caused by a phone call', async () => {
+    mockRecorder.pause();
+    expect(await screen.findByText('Paused')).toBeOnTheScreen();
+  });
+
+  test('stays paused when the system resumes the recorder', async () => {
+    await pressButton('Pause');
+    mockRecorder.record();
+    await waitFor(() => expect(mockRecorder.getStatus().isRecording).toBe(false));
   });
 
   test('asks before a recording is dropped', async () => {

@@ -125,6 +125,12 @@ test('shows an illegible card above the fields', async () => {
   expect(screen.getByLabelText('Original, page 1 of 1')).toBeOnTheScreen();
 });
 
+test('shows the recording above the fields of a voice note that was not understood', async () => {
+  const draft = buildDraft({ ingredients: [], steps: [] });
+  await openEditor({ ...draft, original_media: [{ key: 'note.m4a', media_type: 'audio/mp4' }] });
+  expect(screen.getByLabelText('Play')).toBeOnTheScreen();
+});
+
 describe('the original viewer', () => {
   beforeEach(async () => {
     const draft = buildDraft({}, { transcript: 'two cups of flour' });

@@ -13,13 +13,15 @@ export const useAudioPlayer = () => mockPlayer;
 export const useAudioPlayerStatus = () => ({ playing: false, currentTime: 0, duration: 0, isLoaded: true });
 export const setAudioModeAsync = jest.fn(async () => undefined);
 
+let isRecording = false;
+
 export const mockRecorder = {
   uri: 'file:///cache/recording.m4a',
   prepareToRecordAsync: jest.fn(async () => undefined),
-  record: jest.fn(),
-  pause: jest.fn(),
-  stop: jest.fn(async () => undefined),
-  getStatus: jest.fn(() => ({ durationMillis: 134_000, metering: -30 })),
+  record: jest.fn(() => (isRecording = true)),
+  pause: jest.fn(() => (isRecording = false)),
+  stop: jest.fn(async () => (isRecording = false)),
+  getStatus: jest.fn(() => ({ isRecording, durationMillis: 134_000, metering: -30 })),
 };
 
 export const RecordingPresets = { HIGH_QUALITY: {} };

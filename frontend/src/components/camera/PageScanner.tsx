@@ -72,7 +72,6 @@ export function PageScanner({ kind, cookbookId }: { kind: ScanKind; cookbookId?:
             ref={cameraRef}
             facing="back"
             enableTorch={isTorchOn}
-            responsiveOrientationWhenOrientationLocked
             onCameraReady={() => setCameraState('ready')}
             onMountError={() => setCameraState('failed')}
             style={StyleSheet.absoluteFill}

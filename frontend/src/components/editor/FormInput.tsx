@@ -6,6 +6,9 @@ import type { RecipeFormValues } from '@/domain/editor/formValues';
 import { useRecipeFormContext } from '@/hooks/useRecipeForm';
 import { setLineFocus, useLineFocusStore, type LineFocus } from '@/stores/editor';
 
+/** The sortable list keeps a new line off screen until it is measured, and an earlier focus would scroll there. */
+const LINE_LAYOUT_DELAY_MS = 200;
+
 export type TextFieldName =
   | FieldPathByValue<RecipeFormValues, string>
   | `ingredients.${string}.${'quantity' | 'unit' | 'name' | 'note'}`
@@ -21,17 +24,16 @@ interface FormInputProps extends ComponentProps<typeof BareInput> {
 export function FormInput({ name, line, ...props }: FormInputProps): ReactNode {
   const { field } = useController<RecipeFormValues, TextFieldName>({ name });
   const { ref, value, onChange } = field;
-  const hasLineFocus = useLineFocusStore(
-    ({ focus }) => !!line && focus?.lineId === line.lineId && focus.field === line.field,
-  );
+  const trackFocus = (): void => setLineFocus(line ?? null);
   return (
     <BareInput
       ref={ref}
       value={value}
-      autoFocus={hasLineFocus}
       scrollEnabled={!props.multiline}
       onChangeText={onChange}
-      onFocus={() => setLineFocus(line ?? null)}
+      onFocus={trackFocus}
+      // On Android a field keeps the focus after the back button has hidden the keyboard.
+      onPress={trackFocus}
       {...props}
     />
   );
@@ -40,6 +42,15 @@ export function FormInput({ name, line, ...props }: FormInputProps): ReactNode {
 /** For one line of text that can be wider than the screen: it wraps, and the return key submits. */
 export function WrappingInput(props: FormInputProps): ReactNode {
   return <FormInput multiline submitBehavior="blurAndSubmit" returnKeyType="done" {...props} />;
+}
+
+/** Returns a function that focuses a field of a line just added, unless the user focuses another field first. */
+export function useFocusNewLine(): (name: TextFieldName, focus: LineFocus) => void {
+  const { setFocus } = useRecipeFormContext();
+  return (name, focus) => {
+    setLineFocus(focus);
+    setTimeout(() => useLineFocusStore.getState().focus === focus && setFocus(name), LINE_LAYOUT_DELAY_MS);
+  };
 }
 
 /** Returns the message of the first of the named fields that has an error. */

@@ -20,16 +20,14 @@ export function IllegibleNotice({ draft }: { draft: Recipe }): ReactNode {
   const voiceCapture = useCaptures().find(({ targetDraftId }) => targetDraftId === draft.id);
   if (voiceCapture) return <CaptureRow capture={voiceCapture} />;
 
-  const noun = getImageNoun(draft);
-  const wasReadAloud = !!draft.review?.transcript;
   return (
     <View style={styles.notice}>
       <View accessible style={styles.texts}>
         <Text variant="small" font="semibold">
-          {wasReadAloud ? "Here's what we heard" : `We couldn't read this ${noun}`}
+          {`We couldn't read this ${getImageNoun(draft)}`}
         </Text>
         <Text variant="caption" color="textMuted">
-          {wasReadAloud ? `Check it against the ${noun}.` : 'Type it in below, or say it.'}
+          Type it in below, or say it.
         </Text>
       </View>
       <Button

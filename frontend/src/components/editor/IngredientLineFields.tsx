@@ -101,7 +101,6 @@ function NameFields({ lineId, label, onSubmit }: IngredientLineFieldsProps): Rea
           name={`${path}.note`}
           accessibilityLabel={`${label} note`}
           placeholder="Note, like chopped"
-          autoFocus={false}
           style={[styles.note, styles.fullWidth]}
         />
       )}

@@ -7,9 +7,9 @@ import { Pill } from '@/components/common/Pill';
 import { createIngredientLine, getFlaggedLines, type IngredientLine } from '@/domain/editor/formValues';
 import { MAX_COUNTS } from '@/domain/editor/limits';
 import { useRecipeFormContext } from '@/hooks/useRecipeForm';
-import { setLineFocus } from '@/stores/editor';
 import { AddLineButtons, EditorSection } from './EditorSection';
 import { IngredientLineFields } from './IngredientLineFields';
+import { useFocusNewLine } from './FormInput';
 import { LineList, type LineProps, type ScrollViewRef } from './LineList';
 import { SectionLineFields } from './SectionLineFields';
 
@@ -26,6 +26,7 @@ function FlagCount(): ReactNode {
 
 export function IngredientsSection({ recipe, scrollViewRef }: IngredientsSectionProps): ReactNode {
   const { control, getValues, setValue, setFocus } = useRecipeFormContext();
+  const focusNewLine = useFocusNewLine();
   const lineIds = useWatch({ control, name: 'ingredientIds' });
   const sectionIds = lineIds.filter((lineId) => getValues(`ingredients.${lineId}.kind`) === 'section');
   const ingredientIds = lineIds.filter((lineId) => !sectionIds.includes(lineId));
@@ -33,9 +34,10 @@ export function IngredientsSection({ recipe, scrollViewRef }: IngredientsSection
 
   function addLine(kind: IngredientLine['kind']): void {
     const lineId = randomUUID();
-    setLineFocus({ lineId, field: kind === 'section' ? 'text' : 'quantity' });
     setValue(`ingredients.${lineId}`, createIngredientLine(lineId, kind));
     setValue('ingredientIds', [...lineIds, lineId]);
+    if (kind === 'section') focusNewLine(`ingredients.${lineId}.name`, { lineId, field: 'text' });
+    else focusNewLine(`ingredients.${lineId}.quantity`, { lineId, field: 'quantity' });
   }
 
   function focusLine(index: number): void {

@@ -9,6 +9,8 @@ import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { Header } from '@/components/common/Header';
 import { Screen, useBottomPadding } from '@/components/common/Screen';
 import { InlineOriginal } from '@/components/original/InlineOriginal';
+import { OriginalRecording } from '@/components/original/OriginalRecording';
+import { getOriginalKeys, getTranscriptionSource } from '@/domain/capture/originals';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useRecipeForm } from '@/hooks/useRecipeForm';
 import { spacing } from '@/styles/theme';
@@ -37,7 +39,11 @@ interface RecipeEditorProps {
 
 function LeadingSection({ recipe }: Pick<RecipeEditorProps, 'recipe'>): ReactNode {
   if (!recipe) return <NewRecipeCover />;
-  return recipe.review?.is_illegible ? <IllegibleNotice draft={recipe} /> : <CoverEditor recipe={recipe} />;
+  const source = getTranscriptionSource(recipe);
+  if (source === 'image') return <IllegibleNotice draft={recipe} />;
+  if (source === 'audio')
+    return getOriginalKeys(recipe, source).map((key) => <OriginalRecording key={key} mediaKey={key} />);
+  return <CoverEditor recipe={recipe} />;
 }
 
 function EditorFields({ recipe }: Pick<RecipeEditorProps, 'recipe'>): ReactNode {
@@ -78,7 +84,9 @@ export function RecipeEditor({ title, recipe, cookbookId }: RecipeEditorProps): 
           <Header leading="close" title={title} trailing={<SaveButton base={recipe} onSaved={closeAfterSave} />} />
         }
       >
-        {recipe?.review?.is_illegible && <InlineOriginal recipe={recipe} style={styles.original} />}
+        {recipe && getTranscriptionSource(recipe) === 'image' && (
+          <InlineOriginal recipe={recipe} style={styles.original} />
+        )}
         <EditorFields recipe={recipe} />
         <AmountToolbar />
       </Screen>

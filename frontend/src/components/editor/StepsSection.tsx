@@ -5,21 +5,22 @@ import { Card } from '@/components/common/Card';
 import { createStepLine } from '@/domain/editor/formValues';
 import { MAX_COUNTS } from '@/domain/editor/limits';
 import { useRecipeFormContext } from '@/hooks/useRecipeForm';
-import { setLineFocus } from '@/stores/editor';
 import { AddLineButtons, EditorSection } from './EditorSection';
+import { useFocusNewLine } from './FormInput';
 import { LineList, type ScrollViewRef } from './LineList';
 import { StepLineFields } from './StepLineFields';
 
 export function StepsSection({ scrollViewRef }: { scrollViewRef: ScrollViewRef }): ReactNode {
   const { control, setValue } = useRecipeFormContext();
+  const focusNewLine = useFocusNewLine();
   const lineIds = useWatch({ control, name: 'stepIds' });
   const isFull = lineIds.length >= MAX_COUNTS.steps;
 
   function addStep(): void {
     const lineId = randomUUID();
-    setLineFocus({ lineId, field: 'text' });
     setValue(`steps.${lineId}`, createStepLine(lineId));
     setValue('stepIds', [...lineIds, lineId]);
+    focusNewLine(`steps.${lineId}.text`, { lineId, field: 'text' });
   }
 
   return (

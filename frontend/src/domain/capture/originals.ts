@@ -18,6 +18,14 @@ export function getImageNoun(recipe: Recipe): string {
   return IMAGE_NOUNS[recipe.source_kind] ?? 'photo';
 }
 
+/** Returns the type of original from which the cook must type an unread draft, or null for any other recipe. */
+export function getTranscriptionSource(recipe: Recipe): 'image' | 'audio' | null {
+  const { review, content, original_media } = recipe;
+  const isUnread = review && (review.is_illegible || content.ingredients.length + content.steps.length === 0);
+  if (!isUnread || original_media.length === 0) return null;
+  return getOriginalKeys(recipe, 'image').length > 0 ? 'image' : 'audio';
+}
+
 export function hasViewableOriginal(recipe: Recipe): boolean {
   return recipe.original_media.length > 0 || !!recipe.review?.transcript;
 }

@@ -17,7 +17,7 @@ interface ExistingRecipeEditorProps {
 /** Holds a saved recipe as it was when the Editor opened, so that a concurrent edit conflicts. A draft stays current. */
 function useBaseRecipe(recipe: Recipe | undefined): Recipe | undefined {
   const [base, setBase] = useState(recipe);
-  if (recipe && recipe !== base && (!base || recipe.review)) setBase(recipe);
+  if (recipe && recipe !== base && (!base || (base.review && recipe.review))) setBase(recipe);
   return base;
 }
 
