@@ -12,8 +12,8 @@ from kinspoon.covers.recipe import CoverIngredient
 QUALIFIER_PATTERN = re.compile(r" (?:(?<!bone )in|with|for|plus|such as|like|instead of|without) ")
 # A food next to one of these words is absent: "egg free", "no salt".
 ABSENT_FOOD_PATTERN = re.compile(r"\b(?:\w+ free(?! range)|no \w+)\b")
-# Adjectives that select another entry, wherever the line has them: "tomatoes, canned" is "canned tomato".
-STATE_PATTERN = re.compile(r"\b(?:canned|boiled|poached|ground|sliced|slivered)\b")
+# Adjectives that select another entry, wherever the line has them: "almonds, sliced" is "sliced almond".
+STATE_PATTERN = re.compile(r"\b(?:canned|boiled|poached|ground|sliced|slivered|mashed)\b")
 # After another food, these nouns name its part or kind: "cod steak" is cod.
 GENERIC_NOUNS = ("meat", "mince", "steak", "fish", "pepper", "nut", "seed", "berry")
 CANNED_UNITS = frozenset({"can", "tin"})
