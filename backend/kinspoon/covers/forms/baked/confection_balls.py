@@ -57,7 +57,9 @@ def draw_pyramid(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
 def draw_large_ball(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     draw_confection(canvas, frame.shift_origin(0, -frame.size * 0.48).create_child(scale=0.68).reset_y_scale(), plan)
     if not plan.sides:
-        draw_utensil_prop(canvas, UtensilProp(frame.create_child(u=0.25, v=0.72, scale=0.68, angle=-0.35), Utensil.KNIFE))
+        draw_utensil_prop(
+            canvas, UtensilProp(frame.create_child(u=0.25, v=0.72, scale=0.68, angle=-0.35), Utensil.KNIFE)
+        )
     for piece in plan.sides[:1]:
         draw_pieces_at(canvas, frame.map_points(create_arc(0.85, 0, pi, count=9)), piece, y_scale=frame.y_scale)
 

@@ -22,7 +22,7 @@ from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.geometry import Frame, create_arc, interpolate_spline, jitter_outline, scale_outline
 from kinspoon.covers.painting.outlines import get_knots
 from kinspoon.covers.painting.shading import draw_shape
-from kinspoon.covers.painting.toppings import draw_melted_cheese, draw_sauce_pool
+from kinspoon.covers.painting.toppings import draw_melted_cheese, draw_sauce_pool, draw_sear
 from kinspoon.covers.pieces.arrangement import scatter_pieces
 from kinspoon.covers.plan import CoverPlan
 
@@ -70,6 +70,9 @@ def draw_cutlet(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         draw_lacquer(layer, colors.glaze)
         if plan.variant == "grill_marked":
             draw_grill_marks(layer, angles=[frame.angle + 0.6])
+        elif colors.glaze:
+            # Without caramelized patches, a red glaze makes the meat look raw.
+            draw_sear(layer, strength=0.8)
     if plan.variant == "melted_cheese":
         if colors.sauce:
             draw_shape(
