@@ -79,6 +79,8 @@ test('progress rows', async ({ openApp }) => {
 test('card scan', async ({ openApp }) => {
   const page = await openApp(await createUser('Anna', { isPremium: true }));
   await ensureFlaggedLine(page);
+  // A browser mirrors the preview of a camera that reports no direction.
+  await page.addStyleTag({ content: 'video { transform: none !important }' });
   await setCameraFeed('handwritten-card.jpg');
   await chooseSource(page, 'Card scan');
   await expect(findButton(page, 'Take photo')).toBeEnabled();

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useForm, useFormContext, useWatch, type UseFormReturn } from 'react-hook-form';
 import type { Cookbook, Recipe } from '@/api/generated';
 import {
@@ -11,6 +11,7 @@ import {
   type RecipeFormValues,
 } from '@/domain/editor/formValues';
 import { recipeFormSchema } from '@/domain/editor/validation';
+import { navigationRef } from '@/navigation/navigationRef';
 import { getAutosavedValues, setAutosavedValues } from '@/stores/editor';
 import { useSessionStore } from '@/stores/session';
 import { useCookbook, useDefaultCookbook } from './useCookbooks';
@@ -31,16 +32,20 @@ export function useTargetCookbook(): Cookbook | undefined {
   return chosenCookbook ?? defaultCookbook;
 }
 
-/** An edit of a saved recipe is not autosaved, since its base revision could be stale when it is restored. */
-function getAutosaveKey(recipe: Recipe | undefined): string | null {
-  if (!recipe) return 'new';
-  return recipe.review ? recipe.id : null;
+/** The key names the base revision, so input is never restored on top of a newer revision. */
+function getAutosaveKey(recipe: Recipe | undefined): string {
+  return recipe ? `${recipe.id}/${recipe.current_revision_id}` : 'new';
 }
 
-/** Keeps the input on disk until the Editor is closed. It survives the end of the process and an expired session. */
-function useAutosave({ subscribe, getValues }: RecipeForm, autosaveKey: string | null): void {
+function restoreValues(recipe: Recipe | undefined, initialValues: RecipeFormValues): RecipeFormValues {
+  const autosavedValues = getAutosavedValues(getAutosaveKey(recipe));
+  if (!autosavedValues) return initialValues;
+  return recipe?.review ? mergeDraftValues(autosavedValues, initialValues) : autosavedValues;
+}
+
+/** Keeps the input on disk until the Editor is closed. */
+function useAutosave({ subscribe, getValues }: RecipeForm, autosaveKey: string): void {
   useEffect(() => {
-    if (!autosaveKey) return;
     let timeout: ReturnType<typeof setTimeout> | undefined;
     const unsubscribe = subscribe({
       formState: { values: true },
@@ -52,7 +57,8 @@ function useAutosave({ subscribe, getValues }: RecipeForm, autosaveKey: string |
     return () => {
       unsubscribe();
       clearTimeout(timeout);
-      if (useSessionStore.getState().session) setAutosavedValues(autosaveKey, undefined);
+      // An expired session, a crash and the end of an Android activity unmount the Editor without closing it.
+      if (useSessionStore.getState().session && navigationRef.isReady()) setAutosavedValues(autosaveKey, undefined);
     };
   }, [autosaveKey, getValues, subscribe]);
 }
@@ -67,12 +73,9 @@ export function useRecipeForm(
     () => buildFormValues({ content, review }, cookbookId, randomUUID),
     [content, review, cookbookId],
   );
-  const autosaveKey = getAutosaveKey(recipe);
-  const form = useForm({
-    defaultValues: (autosaveKey && getAutosavedValues(autosaveKey)) || initialValues,
-    resolver: zodResolver(recipeFormSchema),
-  });
-  useAutosave(form, autosaveKey);
+  const [defaultValues] = useState(() => restoreValues(recipe, initialValues));
+  const form = useForm({ defaultValues, resolver: zodResolver(recipeFormSchema) });
+  useAutosave(form, getAutosaveKey(recipe));
 
   const { control, reset, getValues } = form;
   const mergedValues = useRef(initialValues);

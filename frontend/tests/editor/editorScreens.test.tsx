@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import type { Recipe, RecipeSave } from '@/api/generated';
 import { requestSync } from '@/sync/engine';
@@ -71,6 +72,15 @@ describe('saving', () => {
     await pressButton('Save');
     expect((await waitForSave()).original_media_keys).toEqual([]);
   });
+});
+
+test('restores an unsaved edit after the system has ended the app', async () => {
+  await openEditor(recipe);
+  await typeText('Title', 'Crêpes');
+  await waitFor(async () => expect(await AsyncStorage.getItem('editor-autosave')).toContain('Crêpes'));
+  await screen.unmountAsync();
+  await openEditor(recipe);
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Crêpes');
 });
 
 describe('lines', () => {

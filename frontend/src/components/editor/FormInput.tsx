@@ -45,11 +45,11 @@ export function WrappingInput(props: FormInputProps): ReactNode {
 }
 
 /** Returns a function that focuses a field of a line just added, unless the user focuses another field first. */
-export function useFocusNewLine(): (name: TextFieldName, focus: LineFocus) => void {
+export function useFocusNewLine(): (name: TextFieldName) => void {
   const { setFocus } = useRecipeFormContext();
-  return (name, focus) => {
-    setLineFocus(focus);
-    setTimeout(() => useLineFocusStore.getState().focus === focus && setFocus(name), LINE_LAYOUT_DELAY_MS);
+  return (name) => {
+    const focusState = useLineFocusStore.getState();
+    setTimeout(() => useLineFocusStore.getState() === focusState && setFocus(name), LINE_LAYOUT_DELAY_MS);
   };
 }
 

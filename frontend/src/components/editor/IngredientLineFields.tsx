@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Platform, Pressable, useWindowDimensions, View } from 'react-native';
 import type { Recipe } from '@/api/generated';
 import { ErrorText } from '@/components/common/ErrorText';
 import { Text } from '@/components/common/Text';
@@ -32,10 +32,11 @@ interface AmountCellProps extends Pick<LineProps, 'lineId' | 'label'> {
 
 function AmountCell({ lineId, label, field, isFlagged }: AmountCellProps): ReactNode {
   const styles = useStyles();
-  const { getValues, setValue, setFocus } = useRecipeFormContext();
+  const { control, getValues, setValue, setFocus } = useRecipeFormContext();
   const path = `ingredients.${lineId}` as const;
   const error = useFieldError(`${path}.${field}`);
   const isFocused = useLineFocusStore(({ focus }) => focus?.lineId === lineId && focus.field === field);
+  const text = useWatch({ control, name: `${path}.${field}` });
   const isQuantity = field === 'quantity';
   return (
     <FormInput
@@ -52,7 +53,7 @@ function AmountCell({ lineId, label, field, isFlagged }: AmountCellProps): React
       onBlur={() => isFlagged && isAmountEdited(getValues(path)) && setValue(`${path}.needsReview`, false)}
       style={[
         styles.cell,
-        styles[field],
+        isQuantity && text !== '' ? styles.strongText : styles.lightText,
         isFlagged && styles.flaggedCell,
         isFlagged && isQuantity && styles.flaggedQuantity,
         isFocused && styles.focusedCell,
@@ -152,15 +153,18 @@ const useStyles = createStyles(({ colors }) => ({
     maxWidth: '30%',
     minHeight: CELL_HEIGHT,
     marginTop: CELL_MARGIN,
-    paddingHorizontal: 3,
     borderRadius: radii.thumbnail,
     borderWidth: 2,
     borderColor: colors.transparent,
     backgroundColor: colors.chipBackground,
-    textAlign: 'center',
+    // On Android a centered single-line input keeps every drag that starts on it, so the Editor would not scroll.
+    ...Platform.select({
+      android: { paddingHorizontal: spacing.sm },
+      default: { paddingHorizontal: 3, textAlign: 'center' },
+    }),
   },
-  quantity: { fontFamily: fontFamilies.semibold },
-  unit: { fontFamily: fontFamilies.medium, fontSize: typography.small.fontSize },
+  strongText: { fontFamily: fontFamilies.semibold },
+  lightText: { fontFamily: fontFamilies.medium, fontSize: typography.small.fontSize },
   flaggedCell: { backgroundColor: colors.cardBackground },
   flaggedQuantity: { borderColor: colors.accent },
   focusedCell: { borderColor: colors.primary },

@@ -36,8 +36,7 @@ export function IngredientsSection({ recipe, scrollViewRef }: IngredientsSection
     const lineId = randomUUID();
     setValue(`ingredients.${lineId}`, createIngredientLine(lineId, kind));
     setValue('ingredientIds', [...lineIds, lineId]);
-    if (kind === 'section') focusNewLine(`ingredients.${lineId}.name`, { lineId, field: 'text' });
-    else focusNewLine(`ingredients.${lineId}.quantity`, { lineId, field: 'quantity' });
+    focusNewLine(`ingredients.${lineId}.${kind === 'section' ? 'name' : 'quantity'}`);
   }
 
   function focusLine(index: number): void {

@@ -15,7 +15,7 @@ export function NotesSection(): ReactNode {
         name="notes"
         label="Notes"
         isLabelHidden
-        placeholder="The story behind it, tips, or what to serve it with"
+        placeholder="Tips, or the story behind it"
         multiline
         scrollEnabled={false}
         onFocus={() => setLineFocus(null)}

@@ -46,7 +46,7 @@ function FlaggedLinesSheet({ pendingSave, onAnswer, onCancel }: SavePromptProps)
         </>
       }
     >
-      <Text color="textMuted">We may have got this wrong, and the reminder goes away once you save.</Text>
+      <Text color="textMuted">We were unsure here, and the reminders go away once you save.</Text>
       {lines.map(({ id, quantity, unit, name }) => (
         <ReviewNotice key={id} text={[quantity, unit, name].filter(Boolean).join(' ')} />
       ))}

@@ -20,7 +20,7 @@ export function StepsSection({ scrollViewRef }: { scrollViewRef: ScrollViewRef }
     const lineId = randomUUID();
     setValue(`steps.${lineId}`, createStepLine(lineId));
     setValue('stepIds', [...lineIds, lineId]);
-    focusNewLine(`steps.${lineId}.text`, { lineId, field: 'text' });
+    focusNewLine(`steps.${lineId}.text`);
   }
 
   return (

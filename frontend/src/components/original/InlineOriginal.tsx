@@ -21,7 +21,12 @@ export function InlineOriginal({ recipe, style }: { recipe: Recipe; style?: Styl
   const height = useWindowDimensions().height * (isKeyboardVisible ? HEIGHT_FRACTION_WITH_KEYBOARD : HEIGHT_FRACTION);
   return (
     <View style={[styles.viewer, { height }, style]}>
-      <PageViewer mediaKeys={getOriginalKeys(recipe, 'image')} pageIndex={pageIndex} onPageChange={setPageIndex} />
+      <PageViewer
+        mediaKeys={getOriginalKeys(recipe, 'image')}
+        pageIndex={pageIndex}
+        fillsWidth
+        onPageChange={setPageIndex}
+      />
       <IconButton
         icon="expand-outline"
         size={sizes.chip}

@@ -13,13 +13,13 @@ import { createStyles, radii, spacing, useTheme } from '@/styles/theme';
 const MAX_ZOOM_SCALE = 8;
 const PAGE_OFFSETS: Partial<Record<SwipeDirection, number>> = { left: 1, right: -1 };
 
-interface ZoomablePageProps {
+interface ZoomablePageProps extends Pick<PageViewerProps, 'fillsWidth'> {
   mediaKey: string | undefined;
   accessibilityLabel: string;
   onSwipe: (direction: SwipeDirection) => void;
 }
 
-function ZoomablePage({ mediaKey, accessibilityLabel, onSwipe }: ZoomablePageProps): ReactNode {
+function ZoomablePage({ mediaKey, accessibilityLabel, fillsWidth, onSwipe }: ZoomablePageProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const isOnline = useIsOnline();
@@ -52,7 +52,7 @@ function ZoomablePage({ mediaKey, accessibilityLabel, onSwipe }: ZoomablePagePro
           cachePolicy="memory"
           allowDownscaling={false}
           onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-          style={fitContainer(aspectRatio, frameSize)}
+          style={fitContainer(aspectRatio, fillsWidth ? { ...frameSize, height: Infinity } : frameSize)}
         />
       </ResumableZoom>
     </View>
@@ -62,11 +62,13 @@ function ZoomablePage({ mediaKey, accessibilityLabel, onSwipe }: ZoomablePagePro
 interface PageViewerProps {
   mediaKeys: string[];
   pageIndex: number;
+  /** True to show a tall page at full width, to be panned, instead of whole. */
+  fillsWidth?: boolean;
   onPageChange: (pageIndex: number) => void;
 }
 
 /** Fills a hero-colored parent with one page, which zooms on pinch and double tap. */
-export function PageViewer({ mediaKeys, pageIndex, onPageChange }: PageViewerProps): ReactNode {
+export function PageViewer({ mediaKeys, pageIndex, fillsWidth, onPageChange }: PageViewerProps): ReactNode {
   const styles = useStyles();
   const position = `${pageIndex + 1} of ${mediaKeys.length}`;
 
@@ -78,6 +80,7 @@ export function PageViewer({ mediaKeys, pageIndex, onPageChange }: PageViewerPro
     <View style={styles.fill}>
       <ZoomablePage
         mediaKey={mediaKeys[pageIndex]}
+        fillsWidth={fillsWidth}
         accessibilityLabel={`Original, page ${position}`}
         onSwipe={(direction) => turnPage(PAGE_OFFSETS[direction])}
       />

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { PermissionGate } from '@/components/capture/PermissionGate';
 import { SOURCE_DETAILS } from '@/components/capture/sourceDetails';
 import { Header } from '@/components/common/Header';
@@ -10,7 +11,7 @@ import type { ScreenProps } from '@/navigation/types';
 
 function DraftOriginal({ draftId }: { draftId: string }): ReactNode {
   const { recipe } = useRecipeOrDraft(draftId);
-  return recipe && <InlineOriginal recipe={recipe} />;
+  return recipe && <InlineOriginal recipe={recipe} style={styles.original} />;
 }
 
 /** With draftId, the user reads that draft's original aloud and the result is added to the draft. */
@@ -28,3 +29,5 @@ export function VoiceCaptureScreen({ route }: ScreenProps<'VoiceCapture'>): Reac
     </PermissionGate>
   );
 }
+
+const styles = StyleSheet.create({ original: { flexGrow: 20 } });
