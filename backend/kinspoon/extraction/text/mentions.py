@@ -18,6 +18,7 @@ MAX_MENTION_LENGTH = 160
 MAX_NAME_WORD_COUNT = 6
 MAX_UNKNOWN_NAME_WORD_COUNT = 3
 
+_KITCHEN_MEASURES = ("tsp", "tbsp", "cup")
 _WORD_START = re.compile(r"(?<![^\s(:])[^\s(]")
 _NAME_WORD = re.compile(r" ?[^\W\d][\w'-]*")
 _STOP_WORD = build_word_pattern("connectives", "name_terminators", "instruction_verbs", "instruction_openers")
@@ -134,12 +135,19 @@ def split_ingredient_list(sentence: str) -> tuple[list[Span], int]:
 
 def _starts_item(previous_item: str, separator: str, text: str, *, is_in_list: bool) -> bool:
     has_punctuation = separator[0] in ",;"
-    if not _measure_mention(text):
+    are_measures = all(map(_is_measured_item, (previous_item, text)))
+    if not are_measures and not _measure_mention(text):
         clause = re.split("[,;]", text)[0]
         are_bare_foods = ends_with_food(previous_item) and ends_with_food(clause) and not find_mentions(previous_item)
         return has_punctuation and (are_bare_foods or (is_in_list and contains_food(clause)))
     if not split_amount(previous_item)[1] or _CONNECTIVE.fullmatch(previous_item.rpartition(" ")[2]):
         return False
-    return has_punctuation or (
-        contains_food(previous_item) and bool(re.match(rf"{QUANTITY}|an? ", text, re.IGNORECASE))
-    )
+    if has_punctuation or are_measures:
+        return True
+    return contains_food(previous_item) and bool(re.match(rf"{QUANTITY}|an? ", text, re.IGNORECASE))
+
+
+def _is_measured_item(text: str) -> bool:
+    """Return whether text is a spoon or cup measure of something, even of a word that is no known food."""
+    amount, remainder = split_amount(text)
+    return amount.unit in _KITCHEN_MEASURES and remainder[:1].isalpha() and not _NOTE_START.match(remainder)

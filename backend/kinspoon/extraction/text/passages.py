@@ -15,6 +15,7 @@ from kinspoon.extraction.vocabulary import build_word_pattern
 MIN_WRAPPED_LINE_LENGTH = 30
 FULL_LINE_COUNT = 3
 MIN_FULL_LINE_RATIO = 0.9
+MIN_PROSE_LINE_WORD_COUNT = 7
 MAX_PASSAGE_LENGTH = 2000
 
 _OPEN_ENDING = re.compile(rf"(?:{build_word_pattern('connectives')}|[,;]|\w-)$", re.IGNORECASE)
@@ -92,6 +93,10 @@ def _continues_passage(passage: Passage, line: ClassifiedLine, follows_blank: bo
         return False
     if passage.kind in _SENTENCE_KINDS or _is_paragraph(passage.text):
         return _continues_sentence(passage, line)
+    if passage.kind is LineKind.PHRASE and passage.text[0].isupper() and line.source.text[0].islower():
+        word_counts = [len(text.split()) for text in (passage.text, line.source.text)]
+        if min(word_counts) >= MIN_PROSE_LINE_WORD_COUNT:
+            return True
     first_word = line.source.text.partition(" ")[0]
     is_overflow = len(passage.line_spans[-1][2].text) + len(first_word) >= wrap_width and first_word[0].islower()
     return (is_overflow and line.kind is not LineKind.MEASURED_INGREDIENT) or _continues_ingredient(passage, line)

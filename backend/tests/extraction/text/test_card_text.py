@@ -79,3 +79,14 @@ def test_merges_regions_of_wrapped_ingredient():
         SourceLine("flour", region=build_region(0.5, 0.25)),
     ]
     assert parse_recipe_lines(lines).ingredients[0].source_region == build_region(0.25, 0.5)
+
+
+def test_splits_run_on_measures_around_unknown_food():
+    draft = extract_from_text("Spice Cake\n1 t. zzyx ½ t. vanilla")
+    assert [(row.quantity, row.name) for row in draft.ingredients] == [(1, "zzyx"), (0.5, "vanilla")]
+
+
+def test_keeps_wrapped_introduction_out_of_ingredients():
+    introduction = "These tender little squares of corn bread make\nany bowl of chili into a proper supper."
+    draft = extract_from_text(f"Corn Bread\n{introduction}\n1 cup cornmeal\n{'Stir and bake it. ' * 9}")
+    assert [row.name for row in draft.ingredients] == ["cornmeal"]
