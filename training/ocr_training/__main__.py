@@ -68,7 +68,7 @@ def main() -> None:
     parser.add_argument("--output-directory", type=Path, default=MODEL_DIRECTORY)
     parser.add_argument("--word-list", type=Path, default=Path("/usr/share/dict/american-english-small"))
     parser.add_argument("--detector-minutes", type=float, default=35)
-    parser.add_argument("--recognizer-minutes", type=float, default=75)
+    parser.add_argument("--recognizer-minutes", type=float, default=78)
     parser.add_argument("--process-count", type=int, default=1)
     options = parser.parse_args()
     logging.basicConfig(level=logging.INFO, format="%(message)s")

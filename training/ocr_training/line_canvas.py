@@ -47,7 +47,7 @@ class LineCanvas(ABC):
         self.cursor = start + random.uniform(2, 6)
         self.draw_character(digits[0], bar_row - random.uniform(0, 6), scale)
         self.cursor = start + 2
-        self.draw_character(digits[2], bar_row + random.uniform(0, 5) + DIGIT_HEIGHT * scale, scale)
+        self.draw_character(digits[2], bar_row + random.uniform(-3, 5) + DIGIT_HEIGHT * scale, scale)
         self.draw_paths([[(start - self.cursor - 1, random.uniform(-3, 1)), (2, random.uniform(-1, 3))]], bar_row)
         self.cursor += 4
 

@@ -54,6 +54,9 @@ class RecipeTextSampler:
         self.names = build_phrase_sampler(self.phrases["names"] + self.phrases["foods"] * CARD_FOOD_COUNT, 22)
         self.comments = build_phrase_sampler(self.phrases["comments"], 16)
         self.quantities = WeightedSampler[str](vocabulary["quantities"].items())
+        self.balanced_quantities = WeightedSampler[str](
+            (quantity, weight**0.4) for quantity, weight in vocabulary["quantities"].items()
+        )
         abbreviations = vocabulary["abbreviated_units"].items()
         variants = [(unit + suffix, weight / 2) for unit, weight in abbreviations for suffix in ("", ".")]
         self.units = WeightedSampler[str]([*vocabulary["units"].items(), *variants])
@@ -62,10 +65,12 @@ class RecipeTextSampler:
         return random.choice(self.phrases[kind])
 
     def sample_amount(self) -> str:
-        return f"{self.quantities.sample_item()} {self.units.sample_item()}".strip()
+        """Favor rare quantities, which the recognizer would otherwise read as common ones."""
+        return f"{self.balanced_quantities.sample_item()} {self.units.sample_item()}".strip()
 
     def sample_ingredient(self) -> str:
-        amount, name = self.sample_amount(), self.names.sample_item()
+        amount = f"{self.quantities.sample_item()} {self.units.sample_item()}".strip()
+        name = self.names.sample_item()
         if " " not in amount and sample_boolean(0.4):
             name = self.sample_phrase("counted_foods")
         elif sample_boolean(0.1):
@@ -74,6 +79,8 @@ class RecipeTextSampler:
             name += random.choice([", {}", " ({})", " {}", " - {}"]).format(self.comments.sample_item())
         if sample_boolean(0.06):
             amount = random.choice(["", "", "", "pinch", "pinch of", "dash", "dash of"])
+        elif sample_boolean(0.03):
+            amount = f"{random.choice([10, 25, 50]) * random.randint(1, 16)} {random.choice(['g', 'g', 'ml'])}"
         elif sample_boolean(0.03):
             size = random.choice(["({} oz.)", "{} oz", "({} ounces)", "- {} oz."]).format(random.randint(3, 20))
             amount = f"{random.choice('1112')} {size} {random.choice(['can', 'pkg.', 'jar', 'package'])}"
@@ -113,6 +120,11 @@ class RecipeTextSampler:
             return self.sample_phrase("headings")
         return f"{self.names.sample_item()} {self.sample_phrase('dishes')}"
 
+    def sample_conjunction(self) -> str:
+        first = random.choice(["", self.sample_phrase("verbs"), self.comments.sample_item(), self.names.sample_item()])
+        second = random.choice([self.sample_phrase("verbs"), self.comments.sample_item(), self.names.sample_item()])
+        return f"{first} & {second}".strip()
+
     def sample_words(self) -> str:
         return " ".join(random.choices(self.phrases["words"], k=random.randint(1, 3)))
 
@@ -127,8 +139,10 @@ class RecipeTextSampler:
             self.sample_card_step: 10,
             self.sample_step_fragment: 9,
             self.sample_heading: 5,
+            self.sample_conjunction: 4,
         }
-        return WeightedSampler(weights.items()).sample_item()()
+        line = WeightedSampler(weights.items()).sample_item()()
+        return re.sub(r"\band\b", "&", line) if sample_boolean(0.4) else line
 
     def sample_training_line(self) -> str:
         """Add random words, so that the recognizer cannot rely on vocabulary, and bare amounts, which matter most."""

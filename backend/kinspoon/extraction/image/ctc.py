@@ -1,6 +1,5 @@
 """Decoding and scoring of connectionist temporal classification (CTC) outputs."""
 
-import heapq
 from collections import defaultdict
 from collections.abc import Callable, Sequence
 
@@ -9,17 +8,21 @@ from cv2.typing import MatLike
 
 from kinspoon.extraction.image.language_model import BLANK_INDEX
 
-BEAM_WIDTH = 12
 MIN_CLASS_PROBABILITY = 0.001
 MIN_RELATIVE_BEAM_MASS = 1e-5
 
 
-def search_beam(probabilities: MatLike, alphabet: str, weigh_next_class: Callable[[str], MatLike]) -> list[str]:
+def search_beam(
+    probabilities: MatLike, alphabet: str, weigh_next_class: Callable[[str], MatLike], beam_width: int
+) -> list[str]:
     """Return the likeliest texts for probabilities, of shape (frame, class), best first."""
     # Each prefix holds the mass of its alignments that end in a blank and of those that end in its last character.
     beams = {"": [1.0, 0.0]}
     for frame in probabilities:
         classes = [(index, float(frame[index])) for index in np.flatnonzero(frame[1:] > MIN_CLASS_PROBABILITY) + 1]
+        if not classes:
+            beams = {prefix: [sum(masses), 0.0] for prefix, masses in beams.items()}
+            continue
         extended: defaultdict[str, list[float]] = defaultdict(lambda: [0.0, 0.0])
         for prefix, (blank_mass, character_mass) in beams.items():
             extended[prefix][0] += (blank_mass + character_mass) * float(frame[BLANK_INDEX])
@@ -32,17 +35,18 @@ def search_beam(probabilities: MatLike, alphabet: str, weigh_next_class: Callabl
                     extended[prefix][1] += character_mass * probability
                     mass = blank_mass
                 extended[prefix + character][1] += mass * probability * float(weigh_next_class(prefix)[class_index])
-        beams = _prune_beams(extended)
+        beams = _prune_beams(extended, beam_width)
     return [prefix.strip() for prefix in beams]
 
 
-def _prune_beams(beams: dict[str, list[float]]) -> dict[str, list[float]]:
-    ranked = heapq.nlargest(BEAM_WIDTH, beams.items(), key=lambda beam: sum(beam[1]))
-    best_mass = sum(ranked[0][1])
+def _prune_beams(beams: dict[str, list[float]], beam_width: int) -> dict[str, list[float]]:
+    """Keep the heaviest prefixes, rescaled so that their masses cannot underflow."""
+    ranked = sorted(((sum(masses), prefix) for prefix, masses in beams.items()), reverse=True)
+    best_mass = ranked[0][0]
     return {
-        prefix: [mass / best_mass for mass in masses]
-        for prefix, masses in ranked
-        if sum(masses) > MIN_RELATIVE_BEAM_MASS * best_mass
+        prefix: [mass / best_mass for mass in beams[prefix]]
+        for total_mass, prefix in ranked[:beam_width]
+        if total_mass > MIN_RELATIVE_BEAM_MASS * best_mass
     }
 
 

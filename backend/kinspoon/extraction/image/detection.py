@@ -13,7 +13,7 @@ from kinspoon.extraction.image.text_line import TextLine
 INPUT_SIZE_MULTIPLE = 32
 OUTPUT_STRIDE = 2
 CENTERLINE_THRESHOLD = 0.25
-MIN_PEAK_PROBABILITY = 0.55
+LINE_END_THRESHOLD = 0.5
 START_THRESHOLD = 0.35
 MIN_X_HEIGHT_PIXELS = 3
 
@@ -54,12 +54,12 @@ def _split_ridge(points: MatLike, outputs: MatLike, scale: float) -> Iterator[Te
     for index in np.flatnonzero(np.diff((starts > START_THRESHOLD).astype(int)) > 0):
         if index - cut_indices[-1] > MIN_WIDTH_BEFORE_START * x_height:
             cut_indices.append(int(index))
-    for start, end in pairwise([*cut_indices, len(points)]):
-        if (
-            end - start <= max(1, MIN_FRAGMENT_WIDTH * x_height)
-            or probabilities[start:end].max() < MIN_PEAK_PROBABILITY
-        ):
+    for cut_start, cut_end in pairwise([*cut_indices, len(points)]):
+        # A faint stretch bridges a word gap, but at either end it is a ruled line or a stain.
+        strong_indices = cut_start + np.flatnonzero(probabilities[cut_start:cut_end] > LINE_END_THRESHOLD)
+        if len(strong_indices) <= max(1, MIN_FRAGMENT_WIDTH * x_height):
             continue
+        start, end = strong_indices[0], strong_indices[-1] + 1
         centerline = _smooth_centerline(points[start:end] + 0.5, SMOOTHING_RADIUS * x_height)
         yield TextLine(
             centerline=centerline * OUTPUT_STRIDE / scale - 0.5,

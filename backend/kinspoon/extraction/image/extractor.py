@@ -57,7 +57,9 @@ def _consume_title(blocks: list[Block], metadata: RecipeMetadata) -> list[Block]
     if not title_lines:
         return blocks
     preceding_print = [line for line in lines[: lines.index(title_lines[0])] if line.is_printed]
-    metadata.title = " ".join(line.text for line in title_lines)
+    title = " ".join(line.text for line in title_lines)
+    # The parser capitalizes a title that is all in one case.
+    metadata.title = title.lower() if title[0].islower() else title
     metadata.author = parse_recipe_lines([SourceLine(line.text) for line in preceding_print]).original_author
     consumed_lines = {*title_lines, *preceding_print}
     return [rest for block in blocks if (rest := [line for line in block if line not in consumed_lines])]

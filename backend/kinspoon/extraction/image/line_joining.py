@@ -7,6 +7,7 @@ from kinspoon.extraction.ingredients.amounts import split_amount
 
 MIN_START_PROBABILITY = 0.35
 MIN_COLUMN_LINE_COUNT = 3
+MIN_PROSE_COLUMN_LINE_COUNT = 4
 
 # Lengths in x-heights.
 MAX_ROW_OFFSET = 1.1
@@ -15,6 +16,7 @@ MAX_WORD_GAP = 4
 MAX_AMOUNT_WIDTH = 14
 MAX_AMOUNT_GAP = 14
 MAX_COLUMN_MISALIGNMENT = 2
+MAX_HANGING_INDENT = 5
 COLUMN_SEARCH_HEIGHT = 9
 MAX_STRAY_MARK_WIDTH = 2.5
 MAX_STRAY_MARK_DISTANCE = 1.8
@@ -26,17 +28,38 @@ def join_fragments(fragments: Sequence[TextLine]) -> list[TextLine]:
     return [line for line in lines if not any(_is_stray_mark(line, other) for other in lines)]
 
 
-def join_detached_amounts(lines: Sequence[TextLine], read_text: Callable[[TextLine], str]) -> list[TextLine]:
-    """Join each amount that stands in a column of its own to the food on its right."""
+def join_by_wording(lines: Sequence[TextLine], read_text: Callable[[TextLine], str]) -> list[TextLine]:
+    """Join an amount in a column of its own to its food, and a title or sentence that a chance alignment split."""
 
-    def is_amount_of(line: TextLine, neighbor: TextLine) -> bool:
-        if line.width > MAX_AMOUNT_WIDTH * neighbor.x_height:
+    def is_one_line(line: TextLine, neighbor: TextLine) -> bool:
+        is_word_gap = neighbor.left - line.right < MAX_WORD_GAP * neighbor.x_height
+        could_be_prose = is_word_gap and _count_shared_rows(line, neighbor, lines) < MIN_PROSE_COLUMN_LINE_COUNT
+        if not could_be_prose and line.width > MAX_AMOUNT_WIDTH * neighbor.x_height:
             return False
         amount, remainder = split_amount(read_text(line))
-        is_bare_amount = amount.quantity is not None and not remainder.strip(' .,-"')
-        return is_bare_amount and not read_text(neighbor)[:1].isnumeric()
+        is_unfinished = could_be_prose if amount.quantity is None else not remainder.strip(' .,-"')
+        return is_unfinished and not read_text(neighbor)[:1].isnumeric()
 
-    return _join_neighbors(lines, MAX_AMOUNT_GAP, is_amount_of)
+    return _join_neighbors(lines, MAX_AMOUNT_GAP, is_one_line)
+
+
+def _count_shared_rows(line: TextLine, neighbor: TextLine, lines: Sequence[TextLine]) -> int:
+    """Count the nearby rows that are split at the gap between line and neighbor. A centered title has none."""
+    tolerance = MAX_HANGING_INDENT * neighbor.x_height
+    left_column = [other for other in lines if abs(other.left - line.left) < tolerance]
+    return sum(
+        any(abs(other.row - start.row) < 2 * start.x_height for other in left_column)
+        for start in _list_aligned_lines(neighbor, lines, 2 * COLUMN_SEARCH_HEIGHT)
+    )
+
+
+def _list_aligned_lines(line: TextLine, lines: Sequence[TextLine], search_height: float) -> list[TextLine]:
+    return [
+        other
+        for other in lines
+        if abs(other.left - line.left) < MAX_COLUMN_MISALIGNMENT * line.x_height
+        and abs(other.row - line.row) < search_height * line.x_height
+    ]
 
 
 def _join_neighbors(
@@ -60,13 +83,9 @@ def _is_left_neighbor(line: TextLine, fragment: TextLine, max_gap: float) -> boo
 
 
 def _starts_column(fragment: TextLine, fragments: Sequence[TextLine]) -> bool:
-    aligned_start_count = sum(
-        other.start_probability > MIN_START_PROBABILITY
-        and abs(other.left - fragment.left) < MAX_COLUMN_MISALIGNMENT * fragment.x_height
-        and abs(other.row - fragment.row) < COLUMN_SEARCH_HEIGHT * fragment.x_height
-        for other in fragments
-    )
-    return fragment.start_probability > MIN_START_PROBABILITY and aligned_start_count >= MIN_COLUMN_LINE_COUNT
+    aligned_lines = _list_aligned_lines(fragment, fragments, COLUMN_SEARCH_HEIGHT)
+    starts = [line for line in aligned_lines if line.start_probability > MIN_START_PROBABILITY]
+    return fragment in starts and len(starts) >= MIN_COLUMN_LINE_COUNT
 
 
 def _is_stray_mark(line: TextLine, other: TextLine) -> bool:

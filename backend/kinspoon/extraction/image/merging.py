@@ -3,10 +3,12 @@
 import re
 import unicodedata
 from collections.abc import Sequence
+from dataclasses import replace
 from difflib import SequenceMatcher
 
 from kinspoon.extraction.foods import contains_food
 from kinspoon.extraction.image.language_model import load_language_model
+from kinspoon.extraction.image.recognition import FRACTION_GLYPHS
 from kinspoon.extraction.image.tesseract import Word, compute_mean_confidence, join_words
 from kinspoon.extraction.ingredients.amounts import split_amount
 from kinspoon.extraction.text.durations import TIME_UNIT
@@ -17,13 +19,15 @@ MIN_UNMATCHED_WORD_CONFIDENCE = 0.8
 MIN_CERTAIN_CONFIDENCE = 0.88
 MAX_WORDS_BEFORE_FOOD = 5
 
-_FRACTION = re.compile(r"[½¼¾⅓⅔⅛⅜]|\d/\d")
-_DIMENSION = re.compile(rf"[\d½¼¾⅓⅔⅛⅜][ -]?(?:{TIME_UNIT}|inch|°|to \d)|^\d[.)] ")
+_FRACTION = re.compile(rf"[{FRACTION_GLYPHS}]|\b(?:1/[2348]|2/3|3/[48]|[57]/8)\b")
+_QUANTITY_UNIT_BOUNDARY = re.compile(r"(?<=\d)\.?(?=[CcTt](?!h\b))")
+_DIMENSION = re.compile(rf"[\d{FRACTION_GLYPHS}][ -]?(?:{TIME_UNIT}|inch|°|to \d)|^\d[.)] ")
 
 
 def merge_readings(words: Sequence[Word], recognized_text: str) -> str:
     """Where the readings agree, Tesseract supplies the capitals, accents and punctuation that the recognizer lacks."""
     tokens = recognized_text.split()
+    words = [replace(word, text=part) for word in words for part in _QUANTITY_UNIT_BOUNDARY.split(word.text)]
     matcher = SequenceMatcher(None, [_fold_token(word.text) for word in words], list(map(_fold_token, tokens)))
     parts: list[str] = []
     for operation, word_start, word_end, start, end in matcher.get_opcodes():
@@ -53,8 +57,10 @@ def _prefers_tesseract(words: Sequence[Word], tokens: list[str], start: int, end
         if not any(_starts_with_amount(tokens[index:]) for index in range(start, end)):
             return True
         # Tesseract's alphabet has no fraction glyphs, for which it confidently returns "%", "4" or "Y".
-        has_lost_fraction = _FRACTION.search(recognized_text) and not _FRACTION.search(text)
-        return not has_lost_fraction and confidence >= MIN_CERTAIN_CONFIDENCE
+        has_fraction = bool(_FRACTION.search(text))
+        if has_fraction != bool(_FRACTION.search(recognized_text)):
+            return has_fraction
+        return confidence >= MIN_CERTAIN_CONFIDENCE and not re.search(rf"\d[{FRACTION_GLYPHS}]", recognized_text)
     if not words or not recognized_text:
         return confidence >= MIN_UNMATCHED_WORD_CONFIDENCE
     model = load_language_model()
@@ -82,7 +88,7 @@ def _copy_case(model_text: str, text: str) -> str:
 
 def _fold_token(token: str) -> str:
     """Remove case, accents and punctuation, except where they change an amount: "T" and "t", "1.5" and "15"."""
-    decomposed = unicodedata.normalize("NFKD", re.sub(r"(?<=\d)(?=[½¼¾⅓⅔⅛⅜])", " ", token)).replace("⁄", "/")
+    decomposed = unicodedata.normalize("NFKD", re.sub(rf"(?<=\d)(?=[{FRACTION_GLYPHS}])", " ", token)).replace("⁄", "/")
     if any(map(str.isdigit, decomposed)):
         return decomposed.rstrip(".,;:)").lower()
     letters = re.sub("[^A-Za-z]", "", decomposed)

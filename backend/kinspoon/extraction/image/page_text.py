@@ -64,7 +64,7 @@ def _is_hanging_line(line: TranscribedLine, first_line: TranscribedLine) -> bool
     return (
         MIN_HANGING_INDENT * line.geometry.x_height < indent < first_line.geometry.width
         and classify_transcription(first_line) is LineKind.MEASURED_INGREDIENT
-        and classify_transcription(line) is LineKind.PHRASE
+        and (classify_transcription(line) is LineKind.PHRASE or bool(re.fullmatch("[a-z]+", line.text)))
     )
 
 

@@ -19,6 +19,7 @@ MAX_SHORT_LINE_LENGTH = 6
 MIN_CUT_OFF_FRACTION = 0.4
 MAX_NEIGHBORING_TEXT_FRACTION = 0.25
 
+_UNMEASURED_NOTE = re.compile(r"to taste|as needed|optional|^for ")
 _WORD_OR_DITTO_MARKS = re.compile(r'\w{3}|" "|\w [a-zT]')
 
 
@@ -33,7 +34,7 @@ def _is_legible(line: TranscribedLine) -> bool:
         min_legibility = MIN_SHORT_LINE_LEGIBILITY
     else:
         min_legibility = MIN_PRINT_LEGIBILITY if line.is_printed else MIN_HANDWRITING_LEGIBILITY
-    if line.text[:1].isnumeric() and contains_food(line.text):
+    if (line.text[:1].isnumeric() or not line.is_printed) and contains_food(line.text):
         # A doubtful ingredient is flagged rather than lost.
         min_legibility = MIN_HANDWRITING_LEGIBILITY
     return line.legibility >= min_legibility and bool(_WORD_OR_DITTO_MARKS.search(line.text))
@@ -64,6 +65,11 @@ def screen_ingredients(ingredients: Sequence[DraftIngredient]) -> list[DraftIngr
     """Drop logos and captions from both ends of the list, and flag each row whose food or amount may be lost."""
     indices = [index for index, row in enumerate(ingredients) if row.quantity or contains_food(row.name)]
     return [
-        row if contains_food(row.name) and (row.quantity or row.note) else row.model_copy(update={"needs_review": True})
+        row if _is_complete(row) else row.model_copy(update={"needs_review": True})
         for row in (ingredients[indices[0] : indices[-1] + 1] if indices else [])
     ]
+
+
+def _is_complete(row: DraftIngredient) -> bool:
+    has_amount = bool(row.quantity or _UNMEASURED_NOTE.search(row.note or ""))
+    return has_amount and contains_food(row.name) and not any(map(str.isnumeric, row.name))

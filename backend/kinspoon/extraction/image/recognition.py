@@ -1,7 +1,7 @@
 """Reading of one line with the recognizer network and the language model."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Callable
 from dataclasses import dataclass
 from functools import cache
 
@@ -17,12 +17,13 @@ from kinspoon.extraction.ingredients.amounts import split_amount
 
 INPUT_HEIGHT = 40
 INPUT_PADDING = (4, 12)
-LANGUAGE_MODEL_WEIGHT = 0.6
-INSERTION_BONUS = 0.9
-CANDIDATES_PER_VIEW = 8
+LANGUAGE_MODEL_WEIGHT = 0.8
+INSERTION_BONUS = 1.25
 TYPICAL_PERPLEXITY = 4
+FRACTION_GLYPHS = "½¼¾⅓⅔⅛⅜"
 
-_NUMBER_START = re.compile(r"(?<![^ (])[\d½¼¾⅓⅔⅛⅜]")
+_WORD_STEM = re.compile(r"\b[a-z]{3}")
+_NUMBER_START = re.compile(rf"(?<![^ (])[\d{FRACTION_GLYPHS}]")
 
 
 @dataclass(frozen=True)
@@ -34,9 +35,18 @@ class View:
     row_offset: int = -4
 
 
-HANDWRITING_VIEWS = (View(9, 1), View(10, 0.8, -6), View(8, 1, -6), View(8.5, 1.15, -8), View(8.5, 0.85, -2))
-PRINT_VIEWS = (View(12, 1), View(13.5, 1.05), View(10.5, 1, -2))
-PREVIEW_VIEWS = (View(9.5, 0.95),)
+@dataclass(frozen=True)
+class SearchOptions:
+    views: tuple[View, ...]
+    beam_width: int
+
+
+HANDWRITING_SEARCH = SearchOptions(
+    (View(9, 1), View(10, 0.8, -6), View(8, 1, -6), View(8.5, 1.15, -8), View(8.5, 0.85, -2)), beam_width=16
+)
+PRINT_SEARCH = SearchOptions((View(12, 1),), beam_width=4)
+PRINTED_AMOUNT_SEARCH = SearchOptions((View(12, 1), View(13.5, 1.05), View(10.5, 1, -2)), beam_width=4)
+PREVIEW_SEARCH = SearchOptions((View(9.5, 0.95),), beam_width=4)
 
 
 @dataclass(frozen=True)
@@ -48,6 +58,8 @@ class Reading:
     """The confidence, lowered for text that is not recipe English, such as the reading of a scribble."""
     amount_probability: float
     """The posterior probability that every quantity and unit in text is right."""
+    wording_probability: float
+    """The posterior probability that every word in text is right, apart from its ending."""
 
 
 def predict_classes(strip: MatLike, view: View) -> MatLike:
@@ -60,7 +72,7 @@ def predict_classes(strip: MatLike, view: View) -> MatLike:
     return np.exp(run_network("recognizer", np.pad(image, [(0, 0), INPUT_PADDING]))[:, 0])
 
 
-def recognize_line(strip: MatLike, views: Sequence[View]) -> Reading:
+def recognize_line(strip: MatLike, options: SearchOptions) -> Reading:
     """Collect candidate texts from every view, and rank them by their likelihood in all views."""
     model = load_language_model()
 
@@ -68,23 +80,35 @@ def recognize_line(strip: MatLike, views: Sequence[View]) -> Reading:
     def weigh_next_class(prefix: str) -> MatLike:
         return model.predict_character(prefix) ** LANGUAGE_MODEL_WEIGHT * float(np.exp(INSERTION_BONUS))
 
-    outputs = [predict_classes(strip, view) for view in views]
-    beams = [search_beam(output, model.alphabet, weigh_next_class)[:CANDIDATES_PER_VIEW] for output in outputs]
+    outputs = [predict_classes(strip, view) for view in options.views]
+    beams = [search_beam(output, model.alphabet, weigh_next_class, options.beam_width) for output in outputs]
     texts = sorted({text for beam in beams for text in beam})
-    log_likelihoods = np.mean([compute_log_likelihoods(output, model.alphabet, texts) for output in outputs], axis=0)
-    log_priors = [LANGUAGE_MODEL_WEIGHT * model.score_line(text) + INSERTION_BONUS * len(text) for text in texts]
-    scores = log_likelihoods + log_priors
-    best_index = int(scores.argmax())
-    amounts = [list_amounts(text) for text in texts]
-    has_best_amounts = [candidate == amounts[best_index] for candidate in amounts]
+    return _select_reading(
+        texts, np.array([compute_log_likelihoods(output, model.alphabet, texts) for output in outputs])
+    )
+
+
+def _select_reading(texts: list[str], log_likelihoods: MatLike) -> Reading:
+    """Return the best of texts, given log_likelihoods of shape (view, text)."""
+    log_priors = np.array([load_language_model().score_line(text) for text in texts])
+    scores = log_likelihoods + LANGUAGE_MODEL_WEIGHT * log_priors + [INSERTION_BONUS * len(text) for text in texts]
+    best_index = int(scores.mean(axis=0).argmax())
     text = texts[best_index]
-    confidence = float(np.exp(log_likelihoods[best_index] / max(1, len(text))))
-    perplexity = float(np.exp(-model.score_line(text) / (len(text) + 2)))
+    weights = np.exp(scores - scores.max(axis=1, keepdims=True))
+    posteriors = (weights / weights.sum(axis=1, keepdims=True)).mean(axis=0)
+
+    def compute_agreement(extract_feature: Callable[[str], object]) -> float:
+        features = list(map(extract_feature, texts))
+        return float(posteriors @ [feature == features[best_index] for feature in features])
+
+    confidence = float(np.exp(log_likelihoods[:, best_index].mean() / max(1, len(text))))
+    perplexity = float(np.exp(-log_priors[best_index] / (len(text) + 2)))
     return Reading(
         text=text,
         confidence=confidence,
         legibility=confidence * min(1, TYPICAL_PERPLEXITY / perplexity),
-        amount_probability=float(np.average(has_best_amounts, weights=np.exp(scores - scores.max()))),
+        amount_probability=compute_agreement(list_amounts),
+        wording_probability=compute_agreement(_WORD_STEM.findall),
     )
 
 

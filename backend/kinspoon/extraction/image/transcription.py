@@ -1,21 +1,31 @@
 """The choice between Tesseract and the recognizer, and the decision to flag a line."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from cv2.typing import MatLike
 
+from kinspoon.extraction.image.corrections import remove_margin_mark, repair_punctuation
 from kinspoon.extraction.image.line_images import STRIP_X_HEIGHT, crop_ink_strip
 from kinspoon.extraction.image.merging import MIN_CERTAIN_CONFIDENCE, merge_readings
-from kinspoon.extraction.image.recognition import HANDWRITING_VIEWS, PRINT_VIEWS, Reading, list_amounts, recognize_line
+from kinspoon.extraction.image.recognition import (
+    HANDWRITING_SEARCH,
+    PRINT_SEARCH,
+    PRINTED_AMOUNT_SEARCH,
+    Reading,
+    list_amounts,
+    recognize_line,
+)
 from kinspoon.extraction.image.tesseract import Word, compute_mean_confidence, join_words, read_words
 from kinspoon.extraction.image.text_line import TextLine
 
-MIN_PRINTED_PAGE_CONFIDENCE = 0.6
-MIN_PRINTED_LINE_CONFIDENCE = 0.9
+MIN_PRINTED_PAGE_CONFIDENCE = 0.68
+MIN_PRINTED_LINE_CONFIDENCE = 0.62
 MAX_FIRST_WORD_OFFSET = 2 * STRIP_X_HEIGHT
-MIN_AMOUNT_PROBABILITY = 0.9
-MIN_UNFLAGGED_CONFIDENCE = 0.5
+MIN_REREADING_LEGIBILITY = 0.3
+MIN_AMOUNT_PROBABILITY = 0.92
+MIN_WORDING_PROBABILITY = 0.75
+MIN_UNFLAGGED_CONFIDENCE = 0.45
 
 
 @dataclass(frozen=True)
@@ -28,17 +38,16 @@ class TranscribedLine:
 
 
 def transcribe_lines(gray: MatLike, lines: Sequence[TextLine]) -> list[TranscribedLine]:
-    """Read each line. It counts as print when Tesseract is confident of it or of the page as a whole."""
     strips = [crop_ink_strip(gray, line) for line in lines]
     words_by_line = read_words(strips)
     page_confidence = compute_mean_confidence([word for words in words_by_line for word in words])
-    return [
+    transcriptions = [
         _transcribe_print(line, strip, words)
-        if page_confidence >= MIN_PRINTED_PAGE_CONFIDENCE
-        or compute_mean_confidence(words) >= MIN_PRINTED_LINE_CONFIDENCE
+        if _is_printed(compute_mean_confidence(words), page_confidence)
         else _transcribe_handwriting(line, strip)
         for line, strip, words in zip(lines, strips, words_by_line, strict=True)
     ]
+    return [_correct_marks(line) for line in transcriptions]
 
 
 def is_amount_doubtful(text: str, reading: Reading, words: Sequence[Word] = ()) -> bool:
@@ -51,9 +60,20 @@ def is_amount_doubtful(text: str, reading: Reading, words: Sequence[Word] = ()) 
     return reading.amount_probability < MIN_AMOUNT_PROBABILITY or reading.confidence < MIN_UNFLAGGED_CONFIDENCE
 
 
+def _is_printed(line_confidence: float, page_confidence: float) -> bool:
+    """Decide by Tesseract's confidence. The less it reads of the page, the surer it must be of the line."""
+    blended_confidence = (line_confidence + page_confidence) / 2
+    return page_confidence >= MIN_PRINTED_PAGE_CONFIDENCE or blended_confidence >= MIN_PRINTED_LINE_CONFIDENCE
+
+
+def _correct_marks(line: TranscribedLine) -> TranscribedLine:
+    text = remove_margin_mark(line.text)
+    return replace(line, text=repair_punctuation(text), needs_review=line.needs_review or text != line.text)
+
+
 def _transcribe_handwriting(line: TextLine, strip: MatLike) -> TranscribedLine:
-    reading = recognize_line(strip, HANDWRITING_VIEWS)
-    needs_review = is_amount_doubtful(reading.text, reading)
+    reading = recognize_line(strip, HANDWRITING_SEARCH)
+    needs_review = is_amount_doubtful(reading.text, reading) or reading.wording_probability < MIN_WORDING_PROBABILITY
     return TranscribedLine(line, reading.text, reading.legibility, needs_review, is_printed=False)
 
 
@@ -61,9 +81,10 @@ def _transcribe_print(line: TextLine, strip: MatLike, words: Sequence[Word]) -> 
     confidence = compute_mean_confidence(words)
     if _is_certain_prose(words):
         return TranscribedLine(line, join_words(words), confidence, needs_review=False, is_printed=True)
-    reading = recognize_line(strip, PRINT_VIEWS[:1])
-    if list_amounts(reading.text) != list_amounts(join_words(words)):
-        reading = recognize_line(strip, PRINT_VIEWS)
+    reading = recognize_line(strip, PRINT_SEARCH)
+    has_disputed_amount = list_amounts(reading.text) != list_amounts(join_words(words))
+    if has_disputed_amount and reading.legibility >= MIN_REREADING_LEGIBILITY:
+        reading = recognize_line(strip, PRINTED_AMOUNT_SEARCH)
     text = merge_readings(words, reading.text)
     needs_review = is_amount_doubtful(text, reading, words)
     return TranscribedLine(line, text, max(confidence, reading.legibility), needs_review, is_printed=True)

@@ -21,11 +21,14 @@ def test_likelihood_equals_sum_over_alignments():
 
 
 def test_repeats_character_only_after_blank():
-    assert search_beam(np.eye(3)[[1, 1, 0, 1, 2, 2]], ALPHABET, lambda _: np.ones(3)) == ["aab"]
+    assert search_beam(np.eye(3)[[1, 1, 0, 1, 2, 2]], ALPHABET, lambda _: np.ones(3), beam_width=4) == ["aab"]
 
 
 def test_breaks_tie_with_language_model():
-    assert search_beam(np.array([[0, 0.5, 0.5]]), ALPHABET, lambda _: np.array([1, 0.1, 0.9])) == ["b", "a"]
+    assert search_beam(np.array([[0, 0.5, 0.5]]), ALPHABET, lambda _: np.array([1, 0.1, 0.9]), beam_width=4) == [
+        "b",
+        "a",
+    ]
 
 
 def test_keeps_weights_within_size_limit():

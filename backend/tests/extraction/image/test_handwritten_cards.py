@@ -62,7 +62,7 @@ def test_reads_card_at_angle_on_table(extract_draft, list_rows):
     assert list_rows(extract_draft(photograph_on_table(draw_card()))) == FRONT_ROWS
 
 
-@pytest.mark.parametrize("degrees", [7, 90, 180])
+@pytest.mark.parametrize("degrees", [7, 40, 90, 180])
 def test_reads_rotated_card(extract_draft, list_rows, degrees):
     card = draw_card().rotate(degrees, Image.Resampling.BICUBIC, expand=True, fillcolor="white")
     assert list_rows(extract_draft(card)) == FRONT_ROWS

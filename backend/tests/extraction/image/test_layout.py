@@ -1,7 +1,7 @@
 import numpy as np
 import pytest
 
-from kinspoon.extraction.image.line_joining import join_detached_amounts, join_fragments
+from kinspoon.extraction.image.line_joining import join_by_wording, join_fragments
 from kinspoon.extraction.image.page import Page
 from kinspoon.extraction.image.page_text import build_source_lines
 from kinspoon.extraction.image.reading_order import split_into_blocks
@@ -43,7 +43,13 @@ def test_drops_numerator_above_its_line(build_line):
 )
 def test_joins_only_bare_amount_to_distant_food(build_line, left_text, right_text, expected_count):
     texts = {build_line(50, 90, 50): left_text, build_line(200, 300, 50): right_text}
-    assert len(join_detached_amounts(list(texts), texts.get)) == expected_count
+    assert len(join_by_wording(list(texts), texts.get)) == expected_count
+
+
+def test_rejoins_title_split_above_second_column(build_line):
+    texts = {build_line(left, left + 150, row): "1 c. milk" for left in (50, 400) for row in (50, 80, 110, 140)}
+    texts |= {build_line(220, 380, 20): "oatmeal raisin", build_line(400, 480, 20): "cookies"}
+    assert len(join_by_wording(list(texts), texts.get)) == 9
 
 
 def test_orders_columns_between_title_and_paragraph(build_line):
@@ -53,8 +59,11 @@ def test_orders_columns_between_title_and_paragraph(build_line):
 
 
 def test_joins_ingredient_with_hanging_indent(build_block):
-    block = build_block((50, 300, "1 small can Mandarin"), (70, 200, "Oranges"), (50, 200, "Kosher salt"))
-    assert [line.text for line in build_source_lines(PAGE, block)] == ["1 small can Mandarin Oranges", "Kosher salt"]
+    block = build_block((50, 300, "1 cup finely grated"), (70, 200, "Pecorino Romano"), (50, 200, "Kosher salt"))
+    assert [line.text for line in build_source_lines(PAGE, block)] == [
+        "1 cup finely grated Pecorino Romano",
+        "Kosher salt",
+    ]
 
 
 def test_drops_column_cut_by_edge_of_photograph(build_block):

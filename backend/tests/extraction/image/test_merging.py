@@ -11,7 +11,7 @@ def build_words(text, confidence=0.9):
 
 
 def build_reading(text, amount_probability):
-    return Reading(text, confidence=0.9, legibility=0.9, amount_probability=amount_probability)
+    return Reading(text, confidence=0.9, legibility=0.9, amount_probability=amount_probability, wording_probability=1)
 
 
 @pytest.mark.parametrize(
