@@ -2,10 +2,11 @@
 
 import os
 import socket
-import subprocess
 import sys
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
+
+import psutil
 
 from dev.settings import BACKEND_DIRECTORY
 from kinspoon.adapters.job_queue import QueueName
@@ -36,19 +37,22 @@ def build_worker_command(queue_name: QueueName, app: str = "dev.worker") -> list
     return ["celery", f"--app={app}", "--quiet", "worker", *options, "--without-gossip", "--without-mingle"]
 
 
-def stop_processes(processes: list[subprocess.Popen[bytes]]) -> None:
-    for process in processes:
+def stop_processes(processes: list[psutil.Popen]) -> None:
+    """Ask the processes to stop, then kill those that remain, with their descendants."""
+    running_processes = [process for process in processes if process.poll() is None]
+    descendants = [child for process in running_processes for child in process.children(recursive=True)]
+    for process in running_processes:
         process.terminate()
-    for process in processes:
-        try:
-            process.wait(SHUTDOWN_TIMEOUT_SECONDS)
-        except subprocess.TimeoutExpired:
-            process.kill()
-            process.wait()
+    _, remaining_processes = psutil.wait_procs([*running_processes, *descendants], SHUTDOWN_TIMEOUT_SECONDS)
+    for remaining_process in remaining_processes:
+        with suppress(psutil.NoSuchProcess):
+            remaining_process.kill()
 
 
 @contextmanager
-def run_processes(settings: Settings, commands: list[list[str]]) -> Iterator[list[subprocess.Popen[bytes]]]:
+def run_processes(
+    settings: Settings, commands: list[list[str]], stdout: int | None = None
+) -> Iterator[list[psutil.Popen]]:
     """Run each command as a Python module until the block ends."""
     environment = {
         **os.environ,
@@ -58,7 +62,7 @@ def run_processes(settings: Settings, commands: list[list[str]]) -> Iterator[lis
         "OBJC_DISABLE_INITIALIZE_FORK_SAFETY": "YES",
     }
     processes = [
-        subprocess.Popen([sys.executable, "-m", *command], cwd=BACKEND_DIRECTORY, env=environment)
+        psutil.Popen([sys.executable, "-m", *command], cwd=BACKEND_DIRECTORY, env=environment, stdout=stdout)
         for command in commands
     ]
     try:

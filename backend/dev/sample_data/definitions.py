@@ -2,14 +2,20 @@
 
 import tomllib
 from pathlib import Path
-from uuid import NAMESPACE_URL, uuid5
+from uuid import NAMESPACE_URL, UUID, uuid4, uuid5
 
 from pydantic import BaseModel, ConfigDict
 
 from kinspoon.enums import AvatarColor, SourceKind
+from kinspoon.schemas.cart import CartItem
 from kinspoon.schemas.content import Ingredient, RecipeContent, Step
 
 DATA_DIRECTORY = Path(__file__).parent
+
+
+def get_recipe_id(title: str) -> UUID:
+    """Return a fixed id, which also fixes the cover's seed."""
+    return uuid5(NAMESPACE_URL, title)
 
 
 class Definition(BaseModel):
@@ -23,13 +29,34 @@ class SampleMember(Definition):
     joined_days_ago: float
 
 
+class SampleCartItem(Definition):
+    recipe_title: str | None = None
+    name: str
+    quantity: float
+    unit: str | None = None
+    category: str
+    checked: bool = False
+
+    def build_item(self) -> CartItem:
+        return CartItem(
+            id=uuid4(),
+            package_size=None,
+            manual=self.recipe_title is None,
+            is_adjustment=False,
+            source_recipe_id=get_recipe_id(self.recipe_title) if self.recipe_title else None,
+            source_recipe_title=self.recipe_title,
+            **self.model_dump(),
+        )
+
+
 class SampleFamily(Definition):
-    """The first member owns every cookbook and has Kinspoon Plus."""
+    """The first member owns every cookbook and the cart, and has Kinspoon Plus."""
 
     family_cookbook: str
     personal_cookbooks: list[str]
     pending_invite_ages_in_days: list[float]
     members: list[SampleMember]
+    cart: list[SampleCartItem]
 
 
 class SampleLine(Definition):

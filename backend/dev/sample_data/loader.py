@@ -2,18 +2,25 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from uuid import NAMESPACE_URL, UUID, uuid4, uuid5
+from uuid import UUID, uuid4
 
 from sqlalchemy import select, update
 
-from dev.sample_data.definitions import DATA_DIRECTORY, SampleFamily, SampleRecipe, read_family, read_recipes
+from dev.sample_data.definitions import (
+    DATA_DIRECTORY,
+    SampleFamily,
+    SampleRecipe,
+    get_recipe_id,
+    read_family,
+    read_recipes,
+)
 from kinspoon import limits, models
 from kinspoon.adapters.media_store import MediaStore
 from kinspoon.clock import get_current_time
 from kinspoon.database import Database, DatabaseSession
 from kinspoon.enums import CookbookKind
 from kinspoon.schemas.recipes import RecipeCreation, RecipeSave
-from kinspoon.services import accounts, cookbooks, invite_codes, media, members, recipe_saving, uploads
+from kinspoon.services import accounts, cart, cookbooks, invite_codes, media, members, recipe_saving, uploads
 
 PREMIUM_DURATION = timedelta(days=365)
 
@@ -26,11 +33,6 @@ class LoadedFamily:
 
 def get_past_time(days_ago: float) -> datetime:
     return get_current_time() - timedelta(days=days_ago)
-
-
-def get_recipe_id(sample: SampleRecipe) -> UUID:
-    """Return a fixed id, which also fixes the cover's seed."""
-    return uuid5(NAMESPACE_URL, sample.title)
 
 
 def create_users(session: DatabaseSession, family: SampleFamily) -> dict[str, models.User]:
@@ -71,12 +73,14 @@ def create_invite(session: DatabaseSession, cookbook: models.Cookbook, created_a
 def create_family(session: DatabaseSession, family: SampleFamily) -> LoadedFamily:
     users_by_name = create_users(session, family)
     users = list(users_by_name.values())
-    users[0].premium_until = get_current_time() + PREMIUM_DURATION
+    owner = users[0]
+    owner.premium_until = get_current_time() + PREMIUM_DURATION
+    cart.create_items(session, user_id=owner.id, items=[item.build_item() for item in family.cart])
     family_cookbook = create_family_cookbook(session, family.family_cookbook, users)
     for days_ago in family.pending_invite_ages_in_days:
         create_invite(session, family_cookbook, get_past_time(days_ago))
     personal_cookbooks = [
-        cookbooks.insert_cookbook(session, owner_id=users[0].id, name=name, kind=CookbookKind.PERSONAL)
+        cookbooks.insert_cookbook(session, owner_id=owner.id, name=name, kind=CookbookKind.PERSONAL)
         for name in family.personal_cookbooks
     ]
     return LoadedFamily(users_by_name, {cookbook.name: cookbook for cookbook in [family_cookbook, *personal_cookbooks]})
@@ -85,7 +89,7 @@ def create_family(session: DatabaseSession, family: SampleFamily) -> LoadedFamil
 def write_revision(session: DatabaseSession, family: LoadedFamily, sample: SampleRecipe, number: int) -> None:
     sample_revision = sample.revisions[number - 1]
     user_id = family.users_by_name[sample_revision.author].id
-    recipe_id = get_recipe_id(sample)
+    recipe_id = get_recipe_id(sample.title)
     content = sample.build_content(number)
     if number == 1:
         cookbook_id = family.cookbooks_by_name[sample.cookbook].id
@@ -114,7 +118,7 @@ def backdate_current_revision(session: DatabaseSession, recipe_id: UUID, created
 
 
 def attach_source(session: DatabaseSession, media_store: MediaStore, sample: SampleRecipe) -> None:
-    recipe = session.get_one(models.Recipe, get_recipe_id(sample))
+    recipe = session.get_one(models.Recipe, get_recipe_id(sample.title))
     recipe.source_kind = sample.source_kind
     recipe.source_url = sample.source_url
     if sample.original_image is not None:

@@ -1,14 +1,13 @@
 import pytest
-from fastapi import WebSocketDisconnect
 
 from kinspoon.routes import live
 from tests.server.support import SYNC_MESSAGE, build_cart_item, change_cart, connect_user
 
 
 def receive_close_code(websocket):
-    with pytest.raises(WebSocketDisconnect) as disconnection:
-        websocket.receive_json()
-    return disconnection.value.code
+    while (message := websocket.receive())["type"] != "websocket.close":
+        continue
+    return message["code"]
 
 
 @pytest.fixture
