@@ -97,6 +97,24 @@ test("another member's edit appears in an open activity feed without a refresh",
   await expect(findButton(page, /^Bruno edited Ricotta Cake, new, .*Servings 4 → 8, For the party/)).toBeVisible();
 });
 
+test('a restore is credited to its author, and a copy starts without that history', async ({ openApp }) => {
+  const { alice, bruno, recipe } = await createFamily('bruno');
+  await saveRevision(bruno, recipe, { base_servings: 8 });
+  const page = await openApp(alice);
+  await openRecipe(page, 'Ricotta Cake');
+  for (const label of [/^Latest change/, /^Version 1 /, 'Restore this version', 'Save without a note']) {
+    await pressButton(page, label);
+  }
+  await expect(findButton(page, /^Version 3 by Alice.*Restored version 1/)).toBeVisible();
+
+  for (const label of ['Back', 'More actions', 'Move or copy']) await pressButton(page, label);
+  await page.getByRole('radio', { name: 'My recipes' }).click();
+  for (const label of ['Copy recipe', 'Back', 'Ricotta Cake, added by Alice', 'More actions', 'History']) {
+    await pressButton(page, label);
+  }
+  await expect(findText(page, 'Ricotta Cake · 1 version')).toBeVisible();
+});
+
 test('an owner leaves after handing the cookbook over', async ({ openApp }) => {
   const { alice, bruno, cookbook } = await createFamily();
   const page = await openApp(alice);

@@ -14,7 +14,7 @@ import { saveRecipe } from '@/sync/actions';
 import { RECIPE_SCOPE } from '@/sync/dependentQueries';
 import { listEdits } from '@/sync/outbox';
 import { buildPendingChange } from '@/sync/projection';
-import { getLocalData, useSyncStore } from '@/sync/store';
+import { useSyncStore } from '@/sync/store';
 
 const revisionKeys = {
   list: (recipeId: string) => [RECIPE_SCOPE, recipeId, 'revisions'],
@@ -51,21 +51,22 @@ export function usePendingRevisions(recipeId: string): Revision[] {
   }, [outbox, recipeId, userId]);
 }
 
-/** Sync carries each recipe's current revision, so that one opens offline. */
-function getSyncedRevisions(recipeId: string): Revision[] {
-  const recipe = getLocalData().recipes.get(recipeId);
-  if (!recipe?.latest_change || !recipe.current_revision_id) return [];
+/** Sync carries each recipe's current revision, so that one is known offline and before the history is fetched. */
+export function useSyncedRevision(recipeId: string): Revision | undefined {
+  const recipe = useSyncStore((state) => state.data.recipes.get(recipeId));
+  if (!recipe?.latest_change || !recipe.current_revision_id) return undefined;
   const { latest_change, current_revision_id, current_revision, content } = recipe;
-  return [{ ...latest_change, id: current_revision_id, number: current_revision, snapshot: content }];
+  return { ...latest_change, id: current_revision_id, number: current_revision, snapshot: content };
 }
 
 export function useRevision(recipeId: string, revisionNumber: number): UseQueryResult<Revision> {
   const queryClient = useQueryClient();
+  const syncedRevision = useSyncedRevision(recipeId);
 
   function findKnownRevision(): Revision | undefined {
     const pages = queryClient.getQueryData<InfiniteData<RevisionPage>>(revisionKeys.list(recipeId))?.pages ?? [];
-    const revisions = [...pages.flatMap((page) => page.items), ...getSyncedRevisions(recipeId)];
-    return revisions.find((revision) => revision.number === revisionNumber);
+    const revisions = [...pages.flatMap((page) => page.items), syncedRevision];
+    return revisions.find((revision) => revision?.number === revisionNumber);
   }
 
   return useQuery({

@@ -32,10 +32,13 @@ export function openLiveConnection(onChange: () => void): LiveConnection {
 
   function closeSocket(): void {
     reconnectTimer.reset();
-    if (!socket) return;
-    socket.onmessage = null;
-    socket.onclose = null;
-    socket.close();
+    const oldSocket = socket;
+    if (!oldSocket) return;
+    // Android ignores close() while a socket is still connecting.
+    oldSocket.onopen = () => oldSocket.close();
+    oldSocket.onmessage = null;
+    oldSocket.onclose = null;
+    oldSocket.close();
   }
 
   openSocket();

@@ -5,6 +5,8 @@ import type { LocalData, OutboxEntry } from './types';
 
 /** Android cannot read a row above about 2 MB, so no row holds a collection that can grow that large. */
 const CART_ITEMS_PER_ROW = 250;
+/** The time of one AsyncStorage.multiGet call is quadratic in its number of keys. */
+const KEYS_PER_READ = 200;
 const CURSOR_ROW_NAME = 'cursor';
 
 interface CartRow {
@@ -19,6 +21,14 @@ function getKeyPrefix(userId: string): string {
 async function listUserKeys(userId: string): Promise<string[]> {
   const prefix = getKeyPrefix(userId);
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
+async function readRows(keys: string[]): Promise<(readonly [key: string, json: string | null])[]> {
+  const rows = [];
+  for (let offset = 0; offset < keys.length; offset += KEYS_PER_READ) {
+    rows.push(...(await AsyncStorage.multiGet(keys.slice(offset, offset + KEYS_PER_READ))));
+  }
+  return rows;
 }
 
 /** Maps the name of each row, except the cursor's, to its value. */
@@ -38,7 +48,7 @@ function buildRows(data: LocalData): Map<string, unknown> {
 }
 
 export async function readLocalData(userId: string): Promise<LocalData> {
-  const rows = await AsyncStorage.multiGet(await listUserKeys(userId));
+  const rows = await readRows(await listUserKeys(userId));
 
   function parseRows<Value>(namePrefix: string): Value[] {
     const prefix = getKeyPrefix(userId) + namePrefix;

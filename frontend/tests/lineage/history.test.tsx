@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { anna, defaultCookbook, marco } from '../support/factories';
 import { apiMock, openScreen, pressButton, renderApp } from '../support/renderApp';
 import { editedRecipe, firstRevision, marcoRevision } from './fixtures';
@@ -31,6 +31,8 @@ test('History loads the next page at the end of the list', async () => {
   apiMock.onGet(`${REVISIONS_PATH}?cursor=2`).reply(200, { items: [firstRevision], next_cursor: null, total_count: 2 });
   await renderApp({ page: { recipes: [editedRecipe] } });
   await openScreen('History', { recipeId });
+  await screen.findByText('Sunday Lasagna · 2 versions');
+  await fireEventAsync(screen.getByLabelText(/^Version 2 by Marco/), 'endReached');
   expect(await screen.findByLabelText(/^Version 1 by Anna/)).toBeOnTheScreen();
 });
 

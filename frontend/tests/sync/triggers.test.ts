@@ -78,6 +78,12 @@ test('stopSync cancels a scheduled reconnection', async () => {
   expect(WebSocket).toHaveBeenCalledTimes(1);
 });
 
+test('a socket that opens after stopSync does not send the token', () => {
+  stopSync();
+  getLatestSocket().onopen();
+  expect(getLatestSocket().send).not.toHaveBeenCalled();
+});
+
 test('syncNow rejects when the server is unreachable', async () => {
   server.isReachable = false;
   await expect(syncNow()).rejects.toThrow('timeout exceeded');

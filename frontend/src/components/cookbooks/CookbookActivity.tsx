@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { Cookbook } from '@/api/generated';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Header } from '@/components/common/Header';
@@ -54,13 +53,12 @@ export function CookbookActivity({ cookbook, segments }: { cookbook: Cookbook; s
   return (
     <Screen background="surfaceRaised" footer={<TimerFooter />} header={header}>
       <View style={styles.segments}>{segments}</View>
-      <FlashList
+      <FlatList
         {...refreshProps}
         data={items}
         keyExtractor={({ entry }) => String(entry.id)}
         renderItem={({ item }) => <ActivityRow item={item} />}
         onEndReached={() => loadNextPage(query)}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={query.isSuccess ? EmptyFeed : null}
         ListFooterComponent={<PagingFooter query={query} errorTitle="Couldn't load the activity" />}
         contentContainerStyle={{ paddingBottom }}

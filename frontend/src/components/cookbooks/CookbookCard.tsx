@@ -84,12 +84,13 @@ export function CookbookCard({ cookbook }: { cookbook: Cookbook }): ReactNode {
   const navigation = useNavigation();
   const recipes = useCookbookRecipes(cookbook.id);
   const description = describeCookbook(cookbook, recipes.length);
+  const hasNewActivity = useHasNewActivity(cookbook);
   const isFamily = cookbook.kind === 'family';
   const Details = isFamily ? FamilyDetails : PersonalDetails;
   return (
     <Card style={styles.fill}>
       <Touchable
-        accessibilityLabel={`${cookbook.name}, ${description}`}
+        accessibilityLabel={`${cookbook.name}, ${description}${hasNewActivity ? ', new activity' : ''}`}
         onPress={() => navigation.navigate('CookbookDetail', { cookbookId: cookbook.id })}
         style={styles.touchable}
       >

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 import { Divider } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Cookbook } from '@/api/generated';
 import { CaptureJobRows } from '@/components/capture/CaptureJobRows';
 import { CaptureSheet } from '@/components/capture/CaptureSheet';
@@ -93,6 +93,7 @@ function useContributorFilter(recipes: LocalRecipe[]) {
 export function CookbookRecipes({ cookbook, segments }: { cookbook: Cookbook; segments?: ReactNode }): ReactNode {
   const styles = useStyles();
   const paddingBottom = useBottomPadding();
+  const insets = useSafeAreaInsets();
   const refreshProps = useRefresh();
   const mosaicHeight = useWindowDimensions().width / MOSAIC_ASPECT_RATIO;
   const { isCollapsed, onScroll } = useCoverScroll(mosaicHeight);
@@ -123,16 +124,17 @@ export function CookbookRecipes({ cookbook, segments }: { cookbook: Cookbook; se
   );
   return (
     <Screen background="surfaceRaised" footer={<TimerFooter />} isEdgeToEdge hasLightStatusBar={!isCollapsed}>
-      <FlashList
+      <FlatList
         {...refreshProps}
+        progressViewOffset={insets.top}
         data={visibleRecipes}
         keyExtractor={(recipe) => recipe.id}
         renderItem={({ item }) => <CookbookRecipeRow recipe={item} />}
         ItemSeparatorComponent={RowDivider}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={<EmptyCookbook cookbook={cookbook} onAddRecipe={openCapture} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         onScroll={onScroll}
+        scrollEventThrottle={32}
         contentContainerStyle={{ paddingBottom }}
       />
       <CoverHeader

@@ -87,6 +87,6 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   frontCover: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 10 },
   medallion: { padding: 3, borderRadius: radii.pill, backgroundColor: colors.heroAccent },
   medallionImage: { width: 126, height: 126, borderRadius: radii.pill },
-  title: { width: 156 },
+  title: { width: 148 },
   rule: { width: 32, height: 2, backgroundColor: colors.heroAccent },
 }));

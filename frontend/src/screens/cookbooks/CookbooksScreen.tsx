@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { Cookbook } from '@/api/generated';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -60,13 +59,11 @@ function CookbookList({ onCreate }: { onCreate: () => void }): ReactNode {
     </Card>
   );
   return (
-    <FlashList
+    <FlatList
       {...refreshProps}
       data={items}
       keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
       renderItem={renderItem}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListFooterComponent={footer}
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
     />

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { DeletedRecipe } from '@/api/generated';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -59,7 +58,7 @@ function DeletedRecipeList(): ReactNode {
     return <EmptyState icon="trash-outline" title="Nothing deleted" message={message} />;
   }
   return (
-    <FlashList
+    <FlatList
       data={deletedRecipes}
       keyExtractor={({ recipe }) => recipe.id}
       renderItem={({ item }) => <DeletedRecipeRow {...item} />}

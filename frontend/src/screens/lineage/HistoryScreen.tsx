@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
+import { FlatList } from 'react-native';
 import type { Revision } from '@/api/generated';
 import { Header } from '@/components/common/Header';
 import { Screen, useBottomPadding } from '@/components/common/Screen';
@@ -10,7 +10,7 @@ import { MissingRecipe } from '@/components/recipe/MissingRecipe';
 import { TimerFooter } from '@/components/timers/TimerFooter';
 import { formatCount } from '@/domain/formatting';
 import { useRecipe, type LocalRecipe } from '@/hooks/useRecipes';
-import { usePendingRevisions, useRevisions } from '@/hooks/useRevisions';
+import { usePendingRevisions, useRevisions, useSyncedRevision } from '@/hooks/useRevisions';
 import type { ScreenProps } from '@/navigation/types';
 import { spacing } from '@/styles/theme';
 
@@ -18,13 +18,16 @@ function History({ recipe }: { recipe: LocalRecipe }): ReactNode {
   const paddingBottom = useBottomPadding();
   const query = useRevisions(recipe.id);
   const pendingRevisions = usePendingRevisions(recipe.id);
+  const syncedRevision = useSyncedRevision(recipe.id);
   const pages = query.data?.pages ?? [];
   const pendingIds = new Set(pendingRevisions.map(({ id }) => id));
-  const sentRevisions = pages.flatMap((page) => page.items).filter(({ id }) => !pendingIds.has(id));
-  const revisions = [...pendingRevisions, ...sentRevisions];
+  const fetchedRevisions = pages.flatMap((page) => page.items);
+  const isFetchOutdated = syncedRevision && syncedRevision.number > (fetchedRevisions[0]?.number ?? 0);
+  const sentRevisions = isFetchOutdated ? [syncedRevision, ...fetchedRevisions] : fetchedRevisions;
+  const revisions = [...pendingRevisions, ...sentRevisions.filter(({ id }) => !pendingIds.has(id))];
 
   function renderRevision({ item: revision, index }: { item: Revision; index: number }) {
-    const sentStatus = index === 0 && revision.number === recipe.current_revision ? 'current' : 'past';
+    const sentStatus = index === 0 ? 'current' : 'past';
     return (
       <RevisionRow
         recipe={recipe}
@@ -43,12 +46,11 @@ function History({ recipe }: { recipe: LocalRecipe }): ReactNode {
       footer={<TimerFooter />}
       header={<Header title="History" subtitle={subtitle} trailing={<RecipeThumbnail recipe={recipe} />} hasDivider />}
     >
-      <FlashList
+      <FlatList
         data={revisions}
         keyExtractor={(revision) => revision.id}
         renderItem={renderRevision}
         onEndReached={() => loadNextPage(query)}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListFooterComponent={<PagingFooter query={query} errorTitle="Couldn't load the history" />}
         contentContainerStyle={{ paddingTop: spacing.md, paddingBottom }}
       />
