@@ -1,6 +1,7 @@
 import { setAudioModeAsync, useAudioPlayer, type AudioPlayer } from 'expo-audio';
 import { useEffect, useLayoutEffect } from 'react';
 import { Vibration } from 'react-native';
+import { PLAYBACK_AUDIO_MODE } from '@/capture/audioModes';
 import { VIBRATION_PATTERN_MS } from '@/domain/timers/timer';
 import { showToast } from '@/stores/toast';
 import { useIsForeground } from './useIsForeground';
@@ -35,7 +36,7 @@ export function useTimerAlarm(isRinging: boolean): void {
   const isActive = useIsForeground() && isRinging;
   // The mode is set once in advance, because on iOS setting it stops a voice recording in progress.
   useEffect(() => {
-    void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
+    void setAudioModeAsync(PLAYBACK_AUDIO_MODE);
   }, []);
   // On unmount a layout effect is cleaned up before useAudioPlayer releases the player.
   useLayoutEffect(() => (isActive ? startAlarm(player) : undefined), [isActive, player]);
