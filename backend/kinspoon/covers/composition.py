@@ -23,22 +23,27 @@ from kinspoon.covers.setting.palette import (
 )
 from kinspoon.covers.setting.placement import (
     create_dish_obstacles,
+    create_prop_outline,
     create_utensil_outline,
     place_ingredients,
+    place_tableware,
     place_utensil,
 )
 from kinspoon.covers.setting.props import IngredientProp, UtensilProp
+from kinspoon.covers.setting.tableware import TablewareProp
 from kinspoon.covers.setting.vessels import VESSEL_SPECIFICATIONS
 
 CENTRAL_SQUARE_HALF_WIDTH = HEIGHT / 2
 MAX_DISH_OFFSET = 70
-MAX_PAIRED_DISH_OFFSET = 190
+MAX_PAIRED_DISH_OFFSET = 210
 # A viewpoint at or below this y_scale is low enough to show the wall.
 WALL_MAX_Y_SCALE = 0.45
 MAX_HORIZON_Y = 400
 HORIZON_GAP = 50
 # Enough backgrounds for a new seed to change the picture, whatever the color of the food.
 MIN_BACKGROUND_COUNT = 4
+# A table with this many whole ingredients needs no tableware to look furnished.
+FURNISHED_INGREDIENT_COUNT = 2
 
 
 @dataclass(frozen=True)
@@ -57,6 +62,7 @@ class Composition:
     horizon_y: int
     cloth: Cloth
     utensil: UtensilProp | None
+    tableware: TablewareProp | None
     ingredients: tuple[IngredientProp, ...]
     canvas_seed: int
 
@@ -79,6 +85,9 @@ def compose_cover(plan: CoverPlan, seed: int) -> Composition:
     utensil = place_utensil(rng, layout, open_side, obstacles, horizon_y)
     if utensil:
         obstacles.append(create_utensil_outline(utensil.frame))
+    tableware = select_tableware(rng, plan, background, place_tableware(dishes[-1].vessel_frame, obstacles, horizon_y))
+    if tableware:
+        obstacles.append(create_prop_outline(tableware.frame))
     return Composition(
         dishes=dishes,
         background=background,
@@ -89,6 +98,7 @@ def compose_cover(plan: CoverPlan, seed: int) -> Composition:
             color=background.cloths[rng.integers(len(background.cloths))],
         ),
         utensil=utensil,
+        tableware=tableware,
         ingredients=place_ingredients(rng, plan.whole_ingredients, obstacles, layout.y_scale, horizon_y),
         canvas_seed=plan_hash + seed,
     )
@@ -123,6 +133,21 @@ def list_finishes(plan: CoverPlan, layout: Layout, background: Background) -> li
     finishes = load_palette().finishes[VESSEL_SPECIFICATIONS[layout.vessel].material]
     distinct = filter_by_contrast(finishes, lambda finish: compute_food_contrast(plan, finish.body))
     return filter_by_contrast(distinct, lambda finish: compute_contrast(finish.body, background.table))
+
+
+def select_tableware(
+    rng: Generator, plan: CoverPlan, background: Background, frame: Frame | None
+) -> TablewareProp | None:
+    """Return the tableware for the free space frame, unless the plan's own ingredients furnish the table."""
+    palette = load_palette()
+    suitable = [tableware for tableware, dish_forms in palette.tableware.items() if plan.dish_form in dish_forms]
+    if frame is None or not suitable or len(plan.whole_ingredients) >= FURNISHED_INGREDIENT_COUNT:
+        return None
+    finishes = filter_by_contrast(
+        palette.finishes["enamel"],
+        lambda finish: min(compute_contrast(finish.body, color) for color in (background.table, background.wall)),
+    )
+    return TablewareProp(frame, suitable[0], finishes[rng.integers(len(finishes))])
 
 
 def place_dishes(

@@ -8,6 +8,9 @@ from kinspoon.covers.painting.canvas import HEIGHT, Canvas
 from kinspoon.covers.painting.geometry import Frame
 from kinspoon.covers.plan import CoverPlan
 
+# Recipe Detail hides the rows below this one.
+VISIBLE_BOTTOM = round(HEIGHT * 0.92)
+
 DrawDish = Callable[[Canvas, Frame, CoverPlan], None]
 
 
@@ -50,6 +53,8 @@ class Layout:
     center_y: float = HEIGHT / 2
     # Pixels that the food rises above center_y; props stay clear of it.
     food_height: float = 0.0
+    # Width of the top of the food as a fraction of the vessel's surface; a mound leaves more room for props.
+    food_top_width: float = 1.0
     # Bounds of the vessel's rotation to either side, in radians; None selects the vessel's default.
     angle_range: tuple[float, float] | None = None
     utensil: Utensil | None = None

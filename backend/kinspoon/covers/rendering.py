@@ -9,6 +9,7 @@ from kinspoon.covers.painting.paper import apply_paper_texture
 from kinspoon.covers.plan import CoverPlan
 from kinspoon.covers.setting.backgrounds import draw_background, draw_cloth
 from kinspoon.covers.setting.props import draw_ingredient_prop, draw_utensil_prop
+from kinspoon.covers.setting.tableware import draw_tableware_prop
 from kinspoon.covers.setting.vessels import draw_vessel
 
 
@@ -28,6 +29,8 @@ def render_cover(plan: CoverPlan, seed: int) -> Image.Image:
 def draw_setting(canvas: Canvas, composition: Composition) -> None:
     draw_background(canvas, composition.background, composition.horizon_y)
     draw_cloth(canvas, composition.cloth)
+    if composition.tableware:
+        draw_tableware_prop(canvas, composition.tableware)
     if composition.utensil:
         draw_utensil_prop(canvas, composition.utensil)
     for prop in composition.ingredients:

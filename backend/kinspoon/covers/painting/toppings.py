@@ -18,7 +18,10 @@ from kinspoon.covers.painting.geometry import (
 from kinspoon.covers.painting.layer import Layer, create_layer
 from kinspoon.covers.painting.materials import DEEP_BROWNING, GOLDEN_BROWNING
 from kinspoon.covers.painting.outlines import get_outline
-from kinspoon.covers.painting.shading import draw_edge_highlights, draw_layer, draw_shape, draw_wash
+from kinspoon.covers.painting.shading import draw_edge_highlights, draw_layer, draw_wash
+
+# (noise level at which it starts, tone of GOLDEN_BROWNING) of each band of a cheese blister, from the outside.
+BLISTER_BANDS = ((-0.1, 0.78), (0.7, 0.6), (1.4, 0.42))
 
 
 def draw_granules(canvas: Canvas, centers: Array, radius: float, color_ramp: ColorRamp, tone: float = 0.0) -> None:
@@ -30,9 +33,13 @@ def draw_granules(canvas: Canvas, centers: Array, radius: float, color_ramp: Col
 
 
 def draw_sauce_pool(canvas: Canvas, frame: Frame, color_ramp: ColorRamp) -> Layer:
-    """Draw a glossy puddle that fills frame."""
+    """Draw a glossy puddle that fills frame and is paler where it thins out at its edge."""
     outline = frame.map_points(create_blob(canvas.rng, jitter=0.04, harmonic_count=8, falloff=0.4))
-    pool = draw_shape(canvas, outline, color_ramp, bevel=14, depth=0.7, tone=0.02, shadow=2, ink=0.4, brush=0.02)
+    pool = create_layer(canvas, outline, bevel=14, depth=0.7)
+    ripples = pool.sample_texture(34, stretch=1.8)
+    pool.height += ripples * 1.6
+    pool.tone += 0.14 * color_ramp.luminance * apply_smoothstep(pool.distance, 46, 6) + 0.025 * ripples
+    draw_layer(pool, color_ramp, shadow=2, ink=0.4, brush=0.02)
     draw_edge_highlights(pool, inset=9, opacity=0.7, is_concave=True)
     return pool
 
@@ -65,15 +72,17 @@ def draw_melted_cheese(
 ) -> Layer:
     """Draw blistered cheese over about the fraction coverage of outlines, leaving what is below in the gaps."""
     region = create_layer(canvas, outlines, bevel=0, merge_radius=5)
-    patches = region.sample_texture(blister_size * 1.7, stretch=1.4) + 0.2 * region.sample_texture(16, "fractal")
+    patches = region.sample_texture(blister_size * 1.4, stretch=1.4) + 0.1 * region.sample_texture(16, "fractal")
     threshold = (0.5 - coverage) * 3.6 if coverage < 1 else -10
     mask = region.mask * apply_smoothstep(patches, threshold, threshold + 0.12)
-    cheese = region.create_sublayer(mask, bevel=12, depth=0.5)
-    blisters = cheese.sample_texture(blister_size, stretch=1.3) + 0.35 * cheese.sample_texture(13, "fractal")
-    cheese.height += blur_field(blisters, sigma=3) * 1.6
-    draw_layer(cheese, color_ramp.replace_finish(gloss=0.5), tone=0.08, shadow=2, ink=0.15, brush=0.025, angle=0)
-    draw_wash(cheese, GOLDEN_BROWNING, apply_smoothstep(blisters, -0.1, 1.1) * 0.7, tone=0.52)
-    draw_wash(cheese, DEEP_BROWNING, apply_smoothstep(blisters, 1.0, 1.8) * 0.8, tone=0.5)
+    cheese = region.create_sublayer(mask, bevel=12, depth=0.6)
+    blisters = cheese.sample_texture(blister_size * 0.8, stretch=1.3) + 0.4 * cheese.sample_texture(11, "fractal")
+    cheese.height += blur_field(blisters, sigma=3) * 2.2
+    draw_layer(cheese, color_ramp.replace_finish(gloss=0.7), tone=0.13, shadow=2, ink=0.15, brush=0.025, angle=0)
+    # Multiplying keeps the browning saturated, whereas an opaque wash would look like a stain.
+    for min_height, tone in BLISTER_BANDS:
+        band = apply_smoothstep(blisters, min_height, min_height + 0.4)
+        cheese.multiply_color(GOLDEN_BROWNING.get_color(tone), cheese.mask * band * 0.55)
     return cheese
 
 

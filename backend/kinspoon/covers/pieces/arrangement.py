@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from functools import partial
+from itertools import cycle
 from math import ceil, sqrt, tau
 
 import numpy as np
@@ -31,6 +32,10 @@ GARNISH_COVERAGE = 0.09
 # A garnish of at least this half-length in pixels is one accent rather than a scatter.
 ACCENT_MIN_RADIUS = 66
 MAX_GARNISH_COUNT = 4
+# Centers of the pieces of a cluster, in units of their radius. Only small pieces use the last two.
+CLUSTER_OFFSETS = ((0.1, -0.75), (-0.85, 0.15), (0.85, 0.3), (-1.9, -0.55), (2.0, -0.45))
+SMALL_CLUSTER_PIECE_RADIUS = 36
+MAX_CLUSTER_PIECE_RADIUS = 60
 
 
 def draw_pieces_at(
@@ -134,3 +139,14 @@ def draw_garnish(canvas: Canvas, frame: Frame, garnish: Sequence[Piece], scale: 
     offsets = create_ring_points(len(accents), radius=0.3 * (len(accents) > 1), start=canvas.rng.uniform(0, tau))
     for piece, center in zip(accents, frame.map_points(offsets), strict=True):
         draw_pieces_at(canvas, center[None], piece, scale=scale, y_scale=frame.y_scale)
+
+
+def draw_cluster(canvas: Canvas, frame: Frame, pieces: Sequence[Piece], scale: float = 1.2) -> None:
+    """Draw a few of pieces, in turn and touching each other, around the origin of frame."""
+    if not pieces:
+        return
+    radius = min(get_piece_radius(pieces[0]) * scale, MAX_CLUSTER_PIECE_RADIUS)
+    offsets = np.array(CLUSTER_OFFSETS if radius < SMALL_CLUSTER_PIECE_RADIUS else CLUSTER_OFFSETS[:3])
+    for center, piece in zip(sort_back_to_front(offsets * radius + (frame.x, frame.y)), cycle(pieces)):
+        piece_scale = min(scale, MAX_CLUSTER_PIECE_RADIUS / get_piece_radius(piece))
+        draw_pieces_at(canvas, center[None], piece, scale=piece_scale, y_scale=frame.y_scale)

@@ -14,6 +14,7 @@ from kinspoon.covers.dish_forms import DATA_DIRECTORY
 from kinspoon.covers.plan import FrozenModel
 
 VesselMaterial = Literal["ceramic", "enamel", "wood", "iron", "metal", "paper"]
+Tableware = Literal["teapot", "shakers"]
 Option = TypeVar("Option")
 
 # The contrast at which two adjacent areas stay distinct in a thumbnail.
@@ -37,6 +38,8 @@ class Finish(FrozenModel):
 
 class Palette(FrozenModel):
     backgrounds: tuple[Background, ...] = Field(min_length=2)
+    # The ids of the dish forms that each kind of tableware suits.
+    tableware: dict[Tableware, frozenset[str]]
     finishes: dict[VesselMaterial, tuple[Finish, ...]]
 
 

@@ -7,13 +7,14 @@ import cv2
 import numpy as np
 from numpy.random import Generator
 
-from kinspoon.covers.layout import Layout
+from kinspoon.covers.layout import VISIBLE_BOTTOM, Layout
 from kinspoon.covers.painting.canvas import HEIGHT, WIDTH
 from kinspoon.covers.painting.geometry import (
     UNIT_SQUARE,
     Array,
     Frame,
     compute_hull,
+    create_arc,
     create_superellipse,
     scale_outline,
 )
@@ -21,6 +22,7 @@ from kinspoon.covers.pieces.registry import get_piece_radius
 from kinspoon.covers.plan import Piece
 from kinspoon.covers.setting.flat_vessels import compute_visible_thickness
 from kinspoon.covers.setting.props import IngredientProp, UtensilProp
+from kinspoon.covers.setting.tableware import SIDE_VIEW_MAX_Y_SCALE
 from kinspoon.covers.setting.vessels import VESSEL_SPECIFICATIONS
 
 PROP_GAP = 8
@@ -28,7 +30,16 @@ PROP_RADIUS_RANGE = (62.0, 150.0)
 GROUP_RADIUS = 108.0
 MAX_INGREDIENT_PROP_COUNT = 3
 # Fraction of a prop's radius that must lie between its center and the canvas edge.
-MIN_VISIBLE_FRACTION = 0.85
+MIN_VISIBLE_FRACTION = 0.82
+TABLEWARE_RADIUS_RANGE = (115.0, 200.0)
+# Radius of the body of an item of tableware, as a fraction of its half-width.
+TABLEWARE_BODY_FRACTION = 0.86
+# Standing behind the dish, tableware needs only this fraction clear, and the dish may hide the remainder.
+TABLEWARE_OCCLUDED_BODY_FRACTION = 0.56
+# Pixels that the center of standing tableware may rise above the horizon while its foot stays on the table.
+TABLEWARE_MAX_RISE = 50
+# Score that a position loses for each pixel of the prop that a crop would hide.
+CROP_PENALTY = 0.4
 GRID_STEP = 24
 FOOD_SHOULDER_EXPONENT = 3.5
 UTENSIL_HALF_LENGTH = 255
@@ -52,7 +63,7 @@ def create_dish_obstacles(layout: Layout, frame: Frame) -> list[Array]:
         rise = max(0, layout.food_height - (frame.y - surface[:, 1].min()))
         # Tall food has squarer shoulders than the surface that it stands on.
         shoulders = create_superellipse(FOOD_SHOULDER_EXPONENT)[::4] * np.ptp(surface, axis=0) / 2
-        upper_half = shoulders[shoulders[:, 1] <= 0] + (frame.x, frame.y - rise)
+        upper_half = shoulders[shoulders[:, 1] <= 0] * (layout.food_top_width, 1) + (frame.x, frame.y - rise)
         obstacles.append(compute_hull(surface, upper_half))
     return obstacles
 
@@ -91,20 +102,52 @@ def place_utensil(
     return None
 
 
+def create_candidate_points(top: int, bottom: float = HEIGHT) -> Array:
+    return np.mgrid[0:WIDTH:GRID_STEP, top : int(bottom) : GRID_STEP].reshape(2, -1).T.astype(float)
+
+
+def compute_edge_distances(points: Array) -> Array:
+    distances: Array = np.minimum(points, (WIDTH, HEIGHT) - points).min(axis=1)
+    return distances
+
+
+def place_tableware(dish: Frame, obstacles: list[Array], horizon_y: int) -> Frame | None:
+    """Return the frame of the largest free space behind the center of dish, or None if that is too small."""
+    min_radius, max_radius = TABLEWARE_RADIUS_RANGE
+    top = max(horizon_y - TABLEWARE_MAX_RISE, 0)
+    points = create_candidate_points(top, bottom=max(dish.y - min_radius, top + GRID_STEP))
+    is_standing = dish.y_scale <= SIDE_VIEW_MAX_Y_SCALE
+    clear_fraction = TABLEWARE_OCCLUDED_BODY_FRACTION if is_standing else TABLEWARE_BODY_FRACTION
+    radii = np.minimum(
+        (compute_clearances(points, obstacles) - PROP_GAP) / clear_fraction,
+        compute_edge_distances(points) / TABLEWARE_BODY_FRACTION,
+    )
+    if radii.max() < min_radius:
+        return None
+    x, y = points[radii.argmax()].tolist()
+    return Frame(x, y, min(float(radii.max()), max_radius), y_scale=dish.y_scale)
+
+
+def create_prop_outline(frame: Frame) -> Array:
+    return frame.reset_y_scale().map_points(create_arc(count=24))
+
+
 def place_ingredients(
     rng: Generator, pieces: Sequence[Piece], obstacles: list[Array], y_scale: float, horizon_y: int
 ) -> tuple[IngredientProp, ...]:
     """Give each of pieces in turn a free circle on the table, as near its preferred radius as space allows."""
-    points = np.mgrid[0:WIDTH:GRID_STEP, horizon_y:HEIGHT:GRID_STEP].reshape(2, -1).T.astype(float)
-    edge_distances = np.minimum(points, (WIDTH, HEIGHT) - points).min(axis=1)
-    free_radii = np.minimum(compute_clearances(points, obstacles) - PROP_GAP, edge_distances / MIN_VISIBLE_FRACTION)
+    points = create_candidate_points(top=horizon_y)
+    free_radii = np.minimum(
+        compute_clearances(points, obstacles) - PROP_GAP, compute_edge_distances(points) / MIN_VISIBLE_FRACTION
+    )
     if horizon_y:
-        free_radii = np.minimum(free_radii, (points[:, 1] - horizon_y) / 0.6)
+        free_radii = np.minimum(free_radii, (points[:, 1] - horizon_y) / MIN_VISIBLE_FRACTION)
     props = []
     for piece in pieces[:MAX_INGREDIENT_PROP_COUNT]:
         preferred_radius = np.clip(get_piece_radius(piece) * 1.15, GROUP_RADIUS, PROP_RADIUS_RANGE[1])
         # Among the points with enough space, those nearest to an obstacle or edge score highest.
         scores = np.minimum(free_radii, preferred_radius) - 0.1 * free_radii + rng.uniform(0, 8, len(points))
+        scores -= CROP_PENALTY * compute_cropped_depths(points, np.minimum(free_radii, preferred_radius))
         index = scores.argmax()
         radius = float(min(free_radii[index], preferred_radius))
         if radius < PROP_RADIUS_RANGE[0]:
@@ -113,3 +156,8 @@ def place_ingredients(
         props.append(IngredientProp(Frame(x, y, radius, y_scale=y_scale), piece))
         free_radii = np.minimum(free_radii, np.linalg.norm(points - (x, y), axis=1) - radius - PROP_GAP)
     return tuple(props)
+
+
+def compute_cropped_depths(points: Array, radii: Array) -> Array:
+    """Return how many pixels each circle of radii at points extends beyond the area that every crop shows."""
+    return np.maximum(radii - np.minimum(compute_edge_distances(points), VISIBLE_BOTTOM - points[:, 1]), 0)

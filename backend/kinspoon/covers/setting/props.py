@@ -23,7 +23,7 @@ from kinspoon.covers.setting.vessels import draw_vessel, select_finish
 # Centers and common radius of the pieces of a group, in units of the group's radius, by piece count.
 GROUP_ARRANGEMENTS: dict[int, tuple[list[tuple[float, float]], float]] = {
     1: ([(0, 0)], 1.0),
-    2: ([(-0.3, -0.32), (0.3, 0.32)], 0.58),
+    2: ([(-0.36, -0.36), (0.36, 0.36)], 0.52),
     3: ([(-0.45, -0.32), (0.48, -0.2), (-0.02, 0.52)], 0.45),
     5: ([(-0.55, -0.38), (0.08, -0.3), (-0.28, 0.22), (0.68, 0.1), (0.22, 0.66)], 0.3),
 }

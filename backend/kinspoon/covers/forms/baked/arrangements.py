@@ -1,7 +1,8 @@
 """Layouts for a batch of small round bakes, each drawn by the same function."""
 
+from dataclasses import replace
 from functools import partial
-from math import tau
+from math import pi, tau
 
 import numpy as np
 from numpy.typing import ArrayLike
@@ -28,10 +29,27 @@ from kinspoon.covers.setting.deep_vessels import BAKING_DISH_EXPONENT
 
 PAN_ASPECT = 1.28
 RING_ITEM_COUNT = 6
+# Slightly above the middle, so that the lowest item stays above VISIBLE_BOTTOM.
+BATCH_CENTER_Y = 435
 # Centers in units of the surface frame; staggered rows read as a full batch.
-STAGGERED_CENTERS = ((-0.42, -0.66), (0.42, -0.66), (-0.82, 0), (0, 0), (0.82, 0), (-0.42, 0.66), (0.42, 0.66))
+STAGGERED_CENTERS = ((-0.52, -0.66), (0.42, -0.68), (-0.9, 0.04), (0, 0), (0.9, -0.04), (-0.42, 0.68), (0.52, 0.66))
 PAN_CENTERS = tuple((u, v) for v in (-0.48, 0.48) for u in (-0.84, 0, 0.84))
 QUINCUNX_CENTERS = ((-0.66, -0.5), (0.66, -0.5), (-0.66, 0.5), (0.66, 0.5), (0, 0))
+# Loose arrangements of items that may overlap, from the lowest item to the highest.
+SCATTERED_CENTERS = ((0.2, -0.56), (0.78, 0.06), (0.26, 0.6), (-0.68, 0.5), (-0.14, 0.02), (-0.72, -0.48))
+PILED_CENTERS = ((0.52, -0.5), (0.66, 0.3), (-0.04, 0.62), (-0.68, 0.24), (-0.36, -0.56), (0.06, -0.04))
+SHINGLED_CENTERS = (
+    (0.88, -0.54),
+    (0.32, -0.58),
+    (-0.24, -0.52),
+    (-0.8, -0.58),
+    (0.84, 0.56),
+    (0.3, 0.54),
+    (-0.78, 0.56),
+)
+# A bite is a toothed circle of the unit BITE_RADIUS, centered on the item's rim.
+BITE_RADIUS = 0.56
+BITE_TOOTH_COUNT = 5
 
 
 def draw_batch(
@@ -64,19 +82,52 @@ def create_cluster_centers(radius: float) -> Array:
     return np.vstack([create_ring_points(RING_ITEM_COUNT, radius, start=0.3), [(0, 0)]])
 
 
+def create_bite_clip() -> Array:
+    """Return a unit outline that surrounds an item and its shadow, except for a bite out of its rim at u = 1."""
+    point_count = 80
+    teeth = 1 + 0.16 * np.abs(np.sin(np.linspace(0, pi * BITE_TOOTH_COUNT, point_count)))
+    bite = create_arc(BITE_RADIUS * teeth, 1.5 * pi, 0.5 * pi, point_count) + (1, 0)
+    return np.vstack([create_arc(1.7, 0.5, tau - 0.5), bite])
+
+
+def draw_bitten_item(canvas: Canvas, frame: Frame, plan: CoverPlan, draw_item: DrawDish) -> None:
+    # The bite faces the light, where the item casts no shadow that the clip would cut.
+    bite = replace(frame, angle=canvas.rng.uniform(-2.7, -2.1))
+    with canvas.clip_painting(bite.map_points(create_bite_clip())):
+        draw_item(canvas, frame, plan)
+    draw_crumbs(canvas, bite.create_child(u=1.05, scale=0.34), plan.colors.base)
+
+
+def draw_tasted_batch(
+    canvas: Canvas, frame: Frame, plan: CoverPlan, *, draw_item: DrawDish, centers: ArrayLike, scale: float
+) -> None:
+    """Draw a batch whose last item has a bite taken out of it."""
+    *whole_centers, (u, v) = np.asarray(centers)
+    draw_batch(canvas, frame, plan, draw_item=draw_item, centers=whole_centers, scale=scale)
+    draw_bitten_item(canvas, frame.create_child(u, v, scale), plan, draw_item)
+
+
 def list_overhead_batch_layouts(draw_item: DrawDish, may_overlap: bool = True) -> list[Layout]:
-    draw = partial(draw_batch, draw_item=draw_item)
-    ring = create_cluster_centers(radius=0.76)
-    return [
-        Layout(
-            partial(draw, centers=QUINCUNX_CENTERS, scale=0.5 if may_overlap else 0.43),
-            Vessel.RACK,
-            radius=395,
-            aspect=1.16,
-        ),
-        Layout(partial(draw, centers=ring, scale=0.395 if may_overlap else 0.375), Vessel.PLATE, radius=455),
-        Layout(partial(draw, centers=STAGGERED_CENTERS, scale=0.39), Vessel.TRAY, radius=425, aspect=1.16),
+    """Return a rack, a plate and a tray, and also a board of shingled rows if the items may_overlap."""
+    draw_whole, draw_tasted = (partial(draw, draw_item=draw_item) for draw in (draw_batch, draw_tasted_batch))
+    create_layout = partial(Layout, center_y=BATCH_CENTER_Y)
+    tray = create_layout(
+        partial(draw_tasted, centers=STAGGERED_CENTERS[::-1], scale=0.41), Vessel.TRAY, radius=390, aspect=1.2
+    )
+    if may_overlap:
+        draw_on_rack = partial(draw_tasted, centers=SCATTERED_CENTERS, scale=0.47)
+        draw_on_plate = partial(draw_whole, centers=PILED_CENTERS, scale=0.45)
+    else:
+        draw_on_rack = partial(draw_whole, centers=QUINCUNX_CENTERS, scale=0.44)
+        draw_on_plate = partial(draw_whole, centers=create_cluster_centers(radius=0.76), scale=0.375)
+    layouts = [
+        create_layout(draw_on_rack, Vessel.RACK, radius=375, aspect=1.2),
+        create_layout(draw_on_plate, Vessel.PLATE, radius=440),
+        tray,
     ]
+    draw_on_board = partial(draw_tasted, centers=SHINGLED_CENTERS, scale=0.52)
+    board = create_layout(draw_on_board, Vessel.BOARD, radius=345, aspect=1.3, angle_range=(0.25, 0.4))
+    return [*layouts, board] if may_overlap else layouts
 
 
 def draw_crumbs(canvas: Canvas, frame: Frame, color_ramp: ColorRamp) -> None:
@@ -90,10 +141,10 @@ def create_serving_layout(draw_serving: DrawDish, backdrop: Layout) -> Layout:
     return Layout(
         draw_serving,
         Vessel.PLATE,
-        radius=400,
+        radius=390,
         y_scale=0.52,
-        center_y=670,
-        food_height=450,
+        center_y=640,
+        food_height=440,
         utensil=Utensil.FORK,
         backdrop=backdrop,
     )
@@ -106,7 +157,7 @@ def create_pan_backdrop(draw_pan_contents: DrawDish) -> Layout:
         radius=255,
         aspect=PAN_ASPECT,
         y_scale=0.55,
-        center_y=225,
+        center_y=215,
         angle_range=(0.15, 0.3),
     )
 

@@ -33,9 +33,9 @@ from kinspoon.covers.painting.geometry import (
     scale_outline,
 )
 from kinspoon.covers.painting.layer import Layer, create_layer
-from kinspoon.covers.painting.materials import GOLDEN_BROWNING
+from kinspoon.covers.painting.materials import DEEP_BROWNING, GOLDEN_BROWNING
 from kinspoon.covers.painting.sampling import sample_spaced_region, sort_back_to_front
-from kinspoon.covers.painting.shading import draw_layer, draw_shape
+from kinspoon.covers.painting.shading import draw_layer, draw_shape, draw_wash
 from kinspoon.covers.painting.shadows import cast_shadow, draw_occlusion
 from kinspoon.covers.painting.toppings import draw_sauce_pool
 from kinspoon.covers.pieces.arrangement import scatter_pieces
@@ -43,6 +43,7 @@ from kinspoon.covers.plan import CoverPlan
 from kinspoon.covers.setting.props import UtensilProp, draw_utensil_prop
 
 OVAL_ASPECT = 1.22
+BREAD_CUBE_RADIUS = 0.18
 # The scoop removes this fraction of the radius, over about SCOOP_HALF_ANGLE radians to each side.
 SCOOP_DEPTH = 0.7
 SCOOP_HALF_ANGLE = 0.52
@@ -107,18 +108,30 @@ def draw_baked_dish(
 
 def draw_bread_cubes(canvas: Canvas, frame: Frame, region: Array, bread: ColorRamp) -> None:
     """Heap toasted cubes over the pixel outline region."""
-    radius = frame.size * 0.16
+    rng, radius = canvas.rng, frame.size * BREAD_CUBE_RADIUS
     cast_shadow(create_layer(canvas, scale_outline(region, 0.95), bevel=0), length=6)
-    for x, y in sort_back_to_front(
-        sample_spaced_region(canvas.rng, scale_outline(region, 0.94), ceil(compute_area(region) / (2.3 * radius**2)))
-    ):
-        cube = Frame(x, y, radius * canvas.rng.uniform(0.8, 1.1), canvas.rng.uniform(0, tau))
-        top = cube.map_points(interpolate_spline(canvas.rng.normal(UNIT_SQUARE * 0.78, 0.1), tension=0.25))
-        layer = create_layer(canvas, compute_hull(top, top + (6, 20)), bevel=8, depth=0.7)
-        face = layer.rasterize_mask(top, sigma=1.5)
-        layer.line_tone += canvas.rng.uniform(-0.3, 0.12) * face - 0.5 * face * (1 - blur_field(face, sigma=5))
-        layer.add_pores(scale=5)
-        draw_layer(layer, apply_browning(bread.shift_tone(0.1), weight=0.9), tone=0.18, shadow=8, ink=0.5)
+    count = ceil(compute_area(region) / (2.6 * radius**2))
+    for x, y in sort_back_to_front(sample_spaced_region(rng, scale_outline(region, 0.92), count)):
+        draw_bread_cube(
+            canvas, Frame(x, y - radius * 0.3, radius * rng.uniform(0.85, 1.1), rng.uniform(0, tau), y_scale=0.8), bread
+        )
+
+
+def draw_bread_cube(canvas: Canvas, frame: Frame, bread: ColorRamp) -> None:
+    """Draw a cube with soft, pale sides and a top that is toasted darkest along its edges."""
+    rng = canvas.rng
+    top = frame.map_points(interpolate_spline(rng.normal(UNIT_SQUARE * 0.76, 0.09), tension=0.25))
+    outline = jitter_outline(rng, compute_hull(top, top + np.array((0.12, 0.62)) * frame.size), amplitude=1.4)
+    layer = create_layer(canvas, outline, bevel=12, depth=0.7)
+    face = layer.rasterize_mask(top, sigma=1.5)
+    layer.height += face * 7 + layer.sample_texture(16) * 1.4
+    layer.add_pores(scale=5, strength=0.22)
+    draw_layer(layer, apply_browning(bread.shift_tone(0.16), weight=0.6), tone=0.16, shadow=9, ink=0.6, gloss=0.3)
+    toast = face * (
+        rng.uniform(0.3, 0.9) + 1.3 * (1 - blur_field(face, sigma=9)) + 0.16 * layer.sample_texture(14, "fractal")
+    )
+    layer.multiply_color(GOLDEN_BROWNING.get_color(0.62), toast.clip(0, 1) * layer.mask * 0.8)
+    draw_wash(layer, DEEP_BROWNING, apply_smoothstep(toast, 0.8, 1.4) * 0.75, tone=0.4)
 
 
 def draw_crumb_topping(canvas: Canvas, region: Array, color_ramp: ColorRamp, radius: float) -> Layer:

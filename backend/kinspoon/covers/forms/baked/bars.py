@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from functools import partial
 
 from kinspoon.covers.forms.baked.arrangements import draw_crumbs
+from kinspoon.covers.forms.baked.cereal_bars import list_cereal_bar_layouts
 from kinspoon.covers.forms.baked.finishes import draw_decorations
 from kinspoon.covers.forms.baked.strata import Stratum, Texture, create_strata, draw_block
 from kinspoon.covers.layout import Layout, Vessel
@@ -14,13 +15,15 @@ from kinspoon.covers.pieces.inclusions import THIN_SHAPES
 from kinspoon.covers.plan import CoverPlan
 
 # (u, v, number of stacked bars) on the vessel, from back to front.
-TOWER_STACKS = ((0.56, -0.3, 1), (-0.42, 0.12, 3), (0.46, 0.56, 1))
+TOWER_STACKS = ((0.54, -0.46, 1), (-0.5, 0.08, 3), (0.46, 0.58, 1))
 TERRACE_STACKS = ((0.44, -0.16, 3), (-0.5, 0.36, 2))
 # Height of one bar in units of its half-width.
-HEIGHTS = {"brownie": 0.8, "layered": 0.84, "crumb_top": 0.8, "cereal": 0.74, "fudge": 0.9, "toffee": 0.34}
+HEIGHTS = {"brownie": 0.8, "layered": 0.84, "crumb_top": 0.8, "fudge": 0.9, "toffee": 0.34}
 
 
 def list_layouts(plan: CoverPlan) -> list[Layout]:
+    if plan.variant == "cereal":
+        return list_cereal_bar_layouts()
     draw_tower, draw_terrace = (partial(draw_stacks, stacks=stacks) for stacks in (TOWER_STACKS, TERRACE_STACKS))
     return [
         Layout(draw_tower, Vessel.PLATE, radius=550, y_scale=0.52, center_y=570, food_height=480),
@@ -63,8 +66,6 @@ def list_strata(plan: CoverPlan) -> list[Stratum]:
             return [*icing, *filling, base]
         case "crumb_top":
             return [Stratum(colors.crumb or colors.base, Texture.GRANULAR, thickness=0.4), *filling, base]
-        case "cereal":
-            return [Stratum(colors.base, Texture.GRANULAR, pieces=pieces)]
     return [*icing, Stratum(colors.base, Texture.SMOOTH, pieces=pieces)]
 
 
@@ -73,7 +74,7 @@ def draw_stacks(canvas: Canvas, frame: Frame, plan: CoverPlan, stacks: Sequence[
     frame, side = frame.reset_angle(), int(rng.choice((-1, 1)))
     draw_crumbs(canvas, frame.create_child(-side * 0.45, v=0.72, scale=0.2), strata[-1].color)
     for u, v, count in stacks:
-        base = frame.create_child(u * side, v, scale=0.38, angle=rng.uniform(0.4, 0.8))
+        base = frame.create_child(u * side, v, scale=0.36, angle=rng.uniform(0.4, 0.8))
         for index in range(count * 2 if plan.variant == "toffee" else count):
             layer, top = draw_block(canvas, base, HEIGHTS[plan.variant] * base.size, strata)
             base = top.create_child(rng.normal(0, 0.07), scale=0.95, angle=(-1) ** index * rng.uniform(0.3, 0.45))

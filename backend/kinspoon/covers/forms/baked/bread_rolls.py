@@ -53,7 +53,9 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
             Layout(draw_dish, Vessel.TRAY, radius=425, aspect=1.12),
             Layout(draw_dish, Vessel.RACK, radius=395, aspect=1.12),
         ]
-    pile = Layout(draw_pile, Vessel.ROUND_BOARD, radius=480, y_scale=0.5, center_y=580, food_height=400)
+    pile = Layout(
+        draw_pile, Vessel.ROUND_BOARD, radius=480, y_scale=0.5, center_y=580, food_height=370, food_top_width=0.5
+    )
     if plan.variant == "steamed":
         return [pile, replace(pile, vessel=Vessel.PLATE, radius=530, y_scale=0.44, center_y=610)]
     draw_in_pan = partial(draw_packed_batch, draw_item=draw_pan_roll)
@@ -80,8 +82,11 @@ def draw_roll_crust(layer: Layer, crown: Frame, plan: CoverPlan) -> None:
             apply_smoothstep(layer.distance, 60, 0) if plan.variant == "long" else apply_smoothstep(radius, 0.7, 1.7)
         )
         layer.tone += 0.36 * paleness
+        layer.add_pores(scale=3.5, strength=0.08)
+        if plan.variant in ("round", "seeded") and not plan.garnish:
+            add_slashes(layer, crown)
         crust = colors.crust or apply_browning(colors.base, weight=1)
-        draw_layer(layer, crust.replace_finish(gloss=0.4), tone=-0.04, shadow=13, brush=0.025)
+        draw_layer(layer, crust.replace_finish(gloss=0.4), tone=-0.08, shadow=13, ink=0.8, brush=0.025)
     embed_pieces(layer, plan.pieces, coverage=0.06, scale=0.8)
     if plan.variant == "crossed":
         arm = create_stroke([(-1.4, 0.12), (0, -0.08), (1.4, 0.12)], half_width=0.12, profile=(0.7, 1, 1, 0.7))
@@ -93,6 +98,15 @@ def draw_roll_crust(layer: Layer, crown: Frame, plan: CoverPlan) -> None:
     scatter_pieces(canvas, crown.map_points(create_arc()), seeds, coverage=0.2 if plan.variant == "seeded" else 0.07)
     if colors.dusting:
         draw_dusting(layer, colors.dusting, density=0.45 * apply_smoothstep(layer.distance, 10, 70))
+
+
+def add_slashes(layer: Layer, crown: Frame) -> None:
+    """Score three cuts across the unit disc of crown, which open to show the pale crumb."""
+    slashes = [
+        create_stroke([(u - 0.08, -half_length), (u + 0.08, 0), (u - 0.02, half_length)], half_width=0.13)
+        for u, half_length in ((-0.56, 0.72), (0, 0.98), (0.56, 0.72))
+    ]
+    layer.add_grooves(crown.map_outlines(slashes), sigma=2.5, depth=8, tone=0.36)
 
 
 def draw_pan_roll(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:

@@ -10,13 +10,22 @@ from kinspoon.covers.forms.baked.arrangements import list_overhead_batch_layouts
 from kinspoon.covers.forms.baked.finishes import compute_coat_tone, draw_streusel
 from kinspoon.covers.layout import Layout, Utensil, Vessel
 from kinspoon.covers.painting.canvas import Canvas
-from kinspoon.covers.painting.fields import apply_smoothstep
-from kinspoon.covers.painting.geometry import Frame, create_arc, create_blob, create_scalloped_circle, scale_outline
+from kinspoon.covers.painting.fields import apply_smoothstep, blur_field
+from kinspoon.covers.painting.geometry import (
+    Frame,
+    create_arc,
+    create_blob,
+    create_scalloped_circle,
+    create_superellipse,
+    interpolate_spline,
+    jitter_outline,
+    scale_outline,
+)
 from kinspoon.covers.painting.layer import create_layer
-from kinspoon.covers.painting.materials import BRASS, DARK_WOOD, PAPER
+from kinspoon.covers.painting.materials import BRASS, DARK_WOOD, GOLDEN_BROWNING, PAPER
 from kinspoon.covers.painting.shading import draw_layer, draw_shape
-from kinspoon.covers.painting.shadows import draw_occlusion
-from kinspoon.covers.painting.toppings import draw_drizzle
+from kinspoon.covers.painting.shadows import cast_shadow, draw_occlusion
+from kinspoon.covers.painting.toppings import draw_drizzle, draw_rosette
 from kinspoon.covers.pieces.arrangement import ACCENT_MIN_RADIUS, draw_garnish, draw_pieces_at, scatter_pieces
 from kinspoon.covers.pieces.inclusions import embed_pieces
 from kinspoon.covers.pieces.registry import get_piece_radius
@@ -38,13 +47,19 @@ PYRAMID_POSITIONS = (
 )
 BALL_RADIUS = 0.31
 TIER_HEIGHT = 0.36
+FLUTE_COUNT = 18
+# The top and bottom of the line where the faces of the large ball's cut meet, and the outer edge of each face.
+WEDGE_AXIS = ((0.06, -0.76), (0.1, 1.02))
+WEDGE_FACE_KNOTS = (((-0.2, -0.36), (-0.27, 0.3), (-0.14, 1.0)), ((0.56, -0.42), (0.76, 0.2), (0.52, 0.88)))
 
 
 def list_layouts(plan: CoverPlan) -> list[Layout]:
     draw_dish = draw_large_ball if plan.variant == "large" else draw_pyramid
-    plate = Layout(draw_dish, Vessel.PLATE, radius=520, y_scale=0.44, center_y=640, food_height=520)
+    plate = Layout(
+        draw_dish, Vessel.PLATE, radius=520, y_scale=0.44, center_y=640, food_height=500, food_top_width=0.55
+    )
     if plan.variant == "large":
-        return [plate, replace(plate, vessel=Vessel.ROUND_BOARD, radius=470, y_scale=0.5)]
+        return [plate, replace(plate, radius=500, y_scale=0.56, center_y=590)]
     return [plate, *list_overhead_batch_layouts(draw_cased_ball, may_overlap=False)[1:]]
 
 
@@ -55,13 +70,49 @@ def draw_pyramid(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
 
 
 def draw_large_ball(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
-    draw_confection(canvas, frame.shift_origin(0, -frame.size * 0.48).create_child(scale=0.68).reset_y_scale(), plan)
+    ball = frame.shift_origin(0, -frame.size * 0.36).create_child(scale=0.7).reset_y_scale()
+    cast_shadow(create_layer(canvas, frame.map_points(create_arc(0.6) + (0.03, 0.14)), bevel=0), length=16)
+    if plan.garnish or plan.colors.crumb:
+        draw_confection(canvas, ball, plan)
+    else:
+        draw_uncoated_ball(canvas, ball, plan)
+    draw_wedge_cut(canvas, ball, plan)
     if not plan.sides:
-        draw_utensil_prop(
-            canvas, UtensilProp(frame.create_child(u=0.25, v=0.72, scale=0.68, angle=-0.35), Utensil.KNIFE)
-        )
+        draw_loaded_knife(canvas, frame.create_child(u=0.36, v=0.8, scale=0.66, angle=-0.22).reset_y_scale(), plan)
     for piece in plan.sides[:1]:
         draw_pieces_at(canvas, frame.map_points(create_arc(0.85, 0, pi, count=9)), piece, y_scale=frame.y_scale)
+
+
+def draw_loaded_knife(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
+    draw_utensil_prop(canvas, UtensilProp(frame, Utensil.KNIFE))
+    draw_rosette(canvas, frame.create_child(u=-0.62, scale=0.2), plan.colors.base)
+
+
+def draw_uncoated_ball(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
+    """Draw a ball that a knife has swept into flutes, which meet at its top."""
+    cheese = plan.colors.base.mix_with(GOLDEN_BROWNING, weight=0.55)
+    layer = create_layer(canvas, frame.map_points(create_superellipse(exponent=2.15) * (1.04, 0.96)), depth=0.85)
+    radius, angle = layer.compute_polar_coordinates(frame.create_child(*WEDGE_AXIS[0]))
+    flutes = np.abs(np.sin((angle + 0.35 * radius * np.cos(angle)) * FLUTE_COUNT / 2))
+    layer.height += blur_field(flutes, sigma=2) * np.minimum(radius, 0.8) * 26
+    layer.line_tone -= 0.14 * apply_smoothstep(flutes, 0.25, 0)
+    draw_layer(layer, cheese.replace_finish(gloss=0.4), tone=0.1, shadow=18, brush=0.02)
+    embed_pieces(layer, plan.pieces, coverage=0.12)
+
+
+def draw_wedge_cut(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
+    """Draw the two faces that a removed wedge leaves in the ball at frame; the left one is in shadow."""
+    top, bottom = WEDGE_AXIS
+    cheese = plan.colors.base.mix_with(GOLDEN_BROWNING, weight=0.12).replace_finish(
+        gloss=0, bump_slope=0.16, bump_scale=18
+    )
+    for knots, tone in zip(WEDGE_FACE_KNOTS, (-0.2, 0.1), strict=True):
+        rim = interpolate_spline([top, *knots], closed=False)
+        outline = jitter_outline(canvas.rng, frame.map_points(np.vstack([rim, bottom])), amplitude=2.5)
+        face = create_layer(canvas, outline, bevel=6, depth=-0.6)
+        face.add_pores(scale=9, strength=0.16)
+        draw_layer(face, cheese, tone=tone, ink=0.7, angle=1.2)
+        embed_pieces(face, plan.pieces, coverage=0.14, scale=0.8)
 
 
 def draw_cased_ball(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
@@ -99,7 +150,7 @@ def draw_confection(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         for piece in coating[:2]:
             scatter_pieces(canvas, scale_outline(outline, 0.92), [piece], coverage=0.85, scale=0.7)
         radius, _ = layer.compute_polar_coordinates(frame.shift_origin(-frame.size * 0.3, -frame.size * 0.35))
-        draw_occlusion(layer, apply_smoothstep(radius, 0.8, 1.5) * 0.5)
+        draw_occlusion(layer, apply_smoothstep(radius, 0.6, 1.45) * 0.7)
         return
     if is_smooth and plan.colors.glaze:
         draw_drizzle(

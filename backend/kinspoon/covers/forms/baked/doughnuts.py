@@ -28,7 +28,9 @@ PILE_POSITIONS = ((0.5, -0.3, 0), (-0.48, -0.2, 0), (0.02, -0.25, 1), (0.04, 0.5
 
 
 def list_layouts(plan: CoverPlan) -> list[Layout]:
-    pile = Layout(draw_doughnut_pile, Vessel.PLATE, radius=530, y_scale=0.56, center_y=560, food_height=430)
+    pile = Layout(
+        draw_doughnut_pile, Vessel.PLATE, radius=530, y_scale=0.56, center_y=560, food_height=430, food_top_width=0.6
+    )
     return [pile, *list_overhead_batch_layouts(draw_doughnut)[::2]]
 
 

@@ -12,13 +12,12 @@ from kinspoon.covers.forms.baked.finishes import (
     compute_coat_tone,
     compute_crack_field,
     draw_decorations,
-    draw_frosting,
-    draw_glaze,
+    enrich_brown,
 )
 from kinspoon.covers.layout import Layout, Vessel
 from kinspoon.covers.painting.canvas import Canvas
-from kinspoon.covers.painting.fields import apply_smoothstep, shift_field
-from kinspoon.covers.painting.geometry import Frame, create_arc, create_blob, create_stroke, scale_outline
+from kinspoon.covers.painting.fields import apply_smoothstep, blur_field, shift_field
+from kinspoon.covers.painting.geometry import Array, Frame, create_arc, create_blob, create_stroke, scale_outline
 from kinspoon.covers.painting.layer import Layer, create_layer
 from kinspoon.covers.painting.materials import GOLDEN_BROWNING
 from kinspoon.covers.painting.shading import draw_layer, draw_shape
@@ -52,12 +51,12 @@ def draw_cookie_stack(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     rng, side = canvas.rng, int(canvas.rng.choice((-1, 1)))
     is_sandwiched = plan.variant == "sandwiched"
     draw_item, count, thickness = (
-        (draw_sandwich, 3, THICKNESS * 2.3) if is_sandwiched else (draw_cookie, STACK_COUNT + 1, THICKNESS)
+        (draw_sandwich, 3, THICKNESS * 2.3) if is_sandwiched else (draw_cookie, STACK_COUNT, THICKNESS * 1.25)
     )
     draw_crumbs(canvas, frame.create_child(side * 0.4, v=0.8, scale=0.25), plan.colors.base)
     draw_item(canvas, frame.create_child(-side * 0.55, v=-0.55, scale=0.42), plan)
     base = frame.create_child(side * 0.42, v=0, scale=0.5)
-    for top in create_stack_frames(rng, base, count, thickness * base.size, jitter=0.06):
+    for top in create_stack_frames(rng, base, count, thickness * base.size, jitter=0.1):
         draw_item(canvas, top, plan)
     draw_item(canvas, replace(frame.create_child(-side * 0.42, v=0.1, scale=0.48), y_scale=0.68), plan)
 
@@ -82,15 +81,27 @@ def draw_cookie(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         draw_thumbprint(canvas, frame.create_child(scale=0.46), colors.filling or icing or colors.base)
     elif plan.variant == "iced" and icing:
         outline = frame.map_points(create_blob(canvas.rng, jitter=0.035, harmonic_count=7) * 0.76)
-        layer = draw_frosting(canvas, outline, frame, icing) if colors.frosting else draw_glaze(canvas, outline, icing)
+        layer = draw_icing_swirl(canvas, outline, frame, icing)
     elif icing:
         draw_drizzle(canvas, frame.create_child(scale=0.92), icing, line_count=7, half_width=5)
     draw_decorations(layer, frame.create_child(scale=0.62), plan, scale=0.8)
 
 
+def draw_icing_swirl(canvas: Canvas, outline: Array, frame: Frame, icing: ColorRamp) -> Layer:
+    """Fill the pixel outline with icing that a spoon has spread in a spiral about the origin of frame."""
+    layer = create_layer(canvas, outline, bevel=16, depth=0.8)
+    layer.height += blur_field(np.sin(layer.compute_spiral_phase(frame, turn_count=3.2) * tau), sigma=3) * 3.2
+    draw_layer(
+        layer, icing.replace_finish(gloss=0.6), tone=compute_coat_tone(icing) + 0.06, shadow=4, ink=0.3, brush=0.02
+    )
+    return layer
+
+
 def draw_dough(canvas: Canvas, frame: Frame, plan: CoverPlan) -> Layer:
     has_flakes = any(piece.shape in (PieceShape.FLAKE, PieceShape.SHRED) for piece in plan.pieces)
-    dough = plan.colors.base.replace_finish(gloss=0, bump_slope=0.26 if has_flakes else 0.12, bump_scale=14)
+    dough = enrich_brown(plan.colors.base).replace_finish(
+        gloss=0, bump_slope=0.26 if has_flakes else 0.12, bump_scale=14
+    )
     outline = frame.map_points(
         create_blob(canvas.rng, jitter=0.022, harmonic_count=18, falloff=0.5 if has_flakes else 1.1)
     )
@@ -98,14 +109,16 @@ def draw_dough(canvas: Canvas, frame: Frame, plan: CoverPlan) -> Layer:
     layer = create_layer(canvas, silhouette, bevel=frame.size * 0.25, depth=0.7)
     layer.height += layer.sample_texture(40) * 2.4
     radius, _ = layer.compute_polar_coordinates(frame)
-    layer.tone += 0.14 * apply_smoothstep(radius, 1.05, 0.5) - 0.02
+    # The side wall, beyond the unit radius, is lightened so that the cookies of a stack stay distinct.
+    layer.tone += 0.14 * apply_smoothstep(radius, 1.05, 0.5) + 0.14 * apply_smoothstep(radius, 1.05, 1.3) - 0.02
     if plan.variant == "crisscross":
         add_fork_marks(layer, frame)
     else:
         add_cracks(layer, frame)
     if plan.variant == "chips" and not plan.pieces:
         crackle = compute_crack_field(layer, frame, cell_count=14, width=0.045) * apply_smoothstep(radius, 0.9, 0.6)
-        layer.line_tone += 0.16 * shift_field(crackle, dx=3, dy=4) - 0.34 * crackle
+        layer.line_tone += 0.22 * shift_field(crackle, dx=3, dy=4) - 0.42 * crackle
+        layer.add_pores(scale=3.5, strength=0.16)
     cast_shadow(create_layer(canvas, scale_outline(silhouette[-1], 1.02), bevel=0), length=13)
     draw_layer(layer, dough, tone=compute_coat_tone(dough) - 0.02, ink=0.8)
     layer.multiply_color(GOLDEN_BROWNING.get_color(0.66), layer.mask * apply_smoothstep(radius, 0.6, 1.05) * 0.4)

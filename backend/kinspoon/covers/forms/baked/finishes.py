@@ -1,5 +1,6 @@
 """Browning, cracks, frosting, glaze and streusel, which most baked forms share. Outlines are in pixels."""
 
+from colorsys import rgb_to_hls
 from math import ceil, pi, tau
 
 import cv2
@@ -29,6 +30,9 @@ from kinspoon.covers.plan import CoverPlan
 # Dough darker than this luminance shows no browning.
 BROWNING_MIN_LUMINANCE = 0.3
 BROWNING_FULL_LUMINANCE = 0.6
+# Hue and saturation, from 0 to 1, of the browns that look gray next to a baked crust.
+BROWN_HUE_RANGE = (0.045, 0.11)
+DULL_MAX_SATURATION = 0.56
 STREUSEL_COVERAGE = 1.25
 AREA_PER_SWOOP = 17_000
 
@@ -39,6 +43,15 @@ def apply_browning(color_ramp: ColorRamp, weight: float, browning: ColorRamp = G
         browning, weight = DEEP_BROWNING, weight / 2
     visibility = np.interp(color_ramp.luminance, (BROWNING_MIN_LUMINANCE, BROWNING_FULL_LUMINANCE), (0, 1))
     return color_ramp.mix_with(browning, weight * float(visibility))
+
+
+def enrich_brown(color_ramp: ColorRamp) -> ColorRamp:
+    """Return a spiced or molasses dough with the saturation that baking gives it; other colors are unchanged."""
+    hue, _, saturation = rgb_to_hls(*color_ramp.get_color().tolist())
+    if not BROWN_HUE_RANGE[0] < hue < BROWN_HUE_RANGE[1] or saturation > DULL_MAX_SATURATION:
+        return color_ramp
+    weight = np.interp(color_ramp.luminance, (0.24, 0.34, 0.6, 0.7), (0, 0.7, 0.7, 0))
+    return color_ramp.mix_with(DEEP_BROWNING.shift_tone(color_ramp.luminance - DEEP_BROWNING.luminance), float(weight))
 
 
 def compute_crack_field(layer: Layer, frame: Frame, cell_count: int, width: float) -> Array:
@@ -58,6 +71,11 @@ def compute_coat_tone(color_ramp: ColorRamp) -> float:
     return float(np.interp(color_ramp.luminance, (0.3, 0.95), (0.1, -0.02)))
 
 
+def whip_frosting(color_ramp: ColorRamp) -> ColorRamp:
+    """Return the paler color of frosting that is whipped for piping, which shows on a dark coat of the same."""
+    return color_ramp.shift_tone(float(np.interp(color_ramp.luminance, (0.35, 0.8), (0.3, 0))))
+
+
 def draw_frosting(canvas: Canvas, outline: Array, frame: Frame, color_ramp: ColorRamp) -> Layer:
     """Fill outline with a thick coat whose knife swoops lie in the plane of frame."""
     rng = canvas.rng
@@ -67,8 +85,8 @@ def draw_frosting(canvas: Canvas, outline: Array, frame: Frame, color_ramp: Colo
     swoops = [
         Frame(x, y, rng.uniform(70, 100), rng.uniform(0, tau), frame.y_scale).map_points(swoop) for x, y in centers
     ]
-    layer.add_grooves(swoops, sigma=5, depth=9, tone=-0.08)
-    layer.add_grooves([crest - (8, 14) for crest in swoops], sigma=3, depth=-3, tone=0.07)
+    layer.add_grooves(swoops, sigma=5, depth=11, tone=-0.1)
+    layer.add_grooves([crest - (8, 14) for crest in swoops], sigma=3, depth=-4, tone=0.13)
     draw_layer(
         layer,
         color_ramp.replace_finish(gloss=0.12),

@@ -25,13 +25,18 @@ from kinspoon.covers.painting.geometry import (
     create_ribbon,
     create_stroke,
     jitter_outline,
+    resample_path,
     scale_outline,
 )
-from kinspoon.covers.painting.layer import create_layer
+from kinspoon.covers.painting.layer import Layer, create_layer
 from kinspoon.covers.painting.outlines import get_outline
 from kinspoon.covers.painting.shading import draw_layer, draw_marks, draw_shape
 from kinspoon.covers.painting.solids import compute_front_edge, sweep_outline
+from kinspoon.covers.piece_shapes import PieceShape
+from kinspoon.covers.pieces.arrangement import draw_pieces_at
 from kinspoon.covers.pieces.inclusions import embed_pieces
+from kinspoon.covers.pieces.particles import is_particle
+from kinspoon.covers.pieces.registry import get_piece_radius
 from kinspoon.covers.plan import CoverPlan
 
 # Screen directions of the loaf's width, length and height.
@@ -42,6 +47,8 @@ LOAF_LENGTH = 1.35
 SLICE_THICKNESS = 0.16
 # (offset along the loaf, backward tilt in radians, offset across it) of each slice.
 SLICE_POSES = ((1.05, 1.0, 0.3), (1.45, 1.03, -0.34))
+RIDGE_PIECE_COUNT = 4
+RIDGE_PIECE_RADIUS = 54
 PROFILE_NAMES = {"quick_bread": "quick_bread_profile", "meatloaf": "meatloaf_profile"}
 
 
@@ -74,8 +81,9 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
         radius=380,
         aspect=1.3,
         y_scale=0.6,
-        center_y=570,
+        center_y=560,
         food_height=440,
+        food_top_width=0.85,
         angle_range=(0.25, 0.35),
     )
     return [
@@ -87,7 +95,7 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
 
 def draw_sliced_loaf(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     side = 1 if frame.angle > 0 else -1
-    front = Section(Frame(frame.x + side * 20, frame.y + 10, size=335), side)
+    front = Section(Frame(frame.x + side * 20, frame.y - 10, size=335), side)
     profile = get_outline(PROFILE_NAMES.get(plan.variant, "tin_loaf_profile"))
     crust = get_crust_color(plan)
     draw_loaf_side(canvas, front, profile, crust)
@@ -138,8 +146,29 @@ def draw_loaf_top(canvas: Canvas, front: Section, profile: Array, plan: CoverPla
     elif icing := colors.frosting or colors.glaze:
         coat = scale_outline(outline, 0.93) - (0, 10)
         layer = draw_glaze(canvas, [coat, *create_drips(rng, compute_front_edge(coat)[8:-8], max_length=95)], icing)
-    x, y = ridge[5]
-    draw_decorations(layer, Frame(x, y + 10, size=170, y_scale=0.55), plan)
+    decorate_ridge(layer, ridge, plan)
+
+
+def decorate_ridge(layer: Layer, ridge: Array, plan: CoverPlan) -> None:
+    """Sprinkle the plan's small garnish over the pixel path ridge, and line it with the first large garnish."""
+    row_pieces = [
+        piece
+        for piece in plan.garnish
+        if not is_particle(piece) and piece.shape not in (PieceShape.DICE, PieceShape.SPRIG)
+    ][:1]
+    sprinkled = tuple(piece for piece in plan.garnish if piece not in row_pieces)
+    x, y = ridge.mean(axis=0)
+    top = Frame(x, y + 10, size=170, y_scale=0.55)
+    draw_decorations(layer, top, plan.model_copy(update={"garnish": sprinkled}))
+    for piece in row_pieces:
+        centers = resample_path(ridge[2:], RIDGE_PIECE_COUNT) + (0, 14)
+        draw_pieces_at(
+            layer.canvas,
+            centers,
+            piece,
+            scale=min(1.25, RIDGE_PIECE_RADIUS / get_piece_radius(piece)),
+            y_scale=top.y_scale,
+        )
 
 
 def draw_slice_face(canvas: Canvas, section: Section, profile: Array, plan: CoverPlan) -> None:

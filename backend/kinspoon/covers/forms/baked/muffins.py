@@ -28,44 +28,52 @@ from kinspoon.covers.painting.outlines import get_knots
 from kinspoon.covers.painting.sampling import sample_spaced_disc
 from kinspoon.covers.painting.shading import draw_layer, draw_shape
 from kinspoon.covers.painting.toppings import draw_drizzle, draw_melted_cheese, draw_rosette, draw_sear
-from kinspoon.covers.pieces.arrangement import draw_garnish, scatter_pieces
-from kinspoon.covers.pieces.inclusions import embed_pieces
+from kinspoon.covers.piece_shapes import PieceShape
+from kinspoon.covers.pieces.arrangement import draw_cluster, draw_garnish, scatter_pieces
+from kinspoon.covers.pieces.inclusions import JUICY_SHAPES, embed_pieces
 from kinspoon.covers.pieces.particles import is_particle
 from kinspoon.covers.plan import CoverPlan
 from kinspoon.covers.setting.vessels import select_finish
 
 # (u, v, scale) of each muffin on its vessel, from back to front.
-TRIANGLE_POSITIONS = ((-0.55, -0.4, 0.48), (0.55, -0.44, 0.48), (0, 0.6, 0.6))
-DIAGONAL_POSITIONS = ((0.16, -0.68, 0.47), (0.56, 0.26, 0.46), (-0.38, 0.48, 0.63))
-# Pixels that the tallest variant rises above the vessel.
+TRIANGLE_POSITIONS = ((-0.55, -0.4, 0.48), (0.55, -0.44, 0.48), (0, 0.56, 0.6))
+DIAGONAL_POSITIONS = ((0.1, -0.72, 0.47), (0.6, 0.02, 0.46), (-0.4, 0.44, 0.61))
+# Pieces of these shapes also lie loose beside the muffins.
+LOOSE_SHAPES = JUICY_SHAPES | {PieceShape.WALNUT, PieceShape.ALMOND, PieceShape.CHIP, PieceShape.RAISIN}
+# Pixels that the cakes rise above the center of the vessel.
 CUPCAKE_HEIGHT = 600
+MUFFIN_HEIGHT = 500
 PLEAT_COUNT = 14
 # (half-width, v) of each coil of a frosting swirl, from the bottom.
 SWIRL_COILS = ((0.9, -1.16), (0.7, -1.45), (0.46, -1.71))
 
 
 def list_layouts(plan: CoverPlan) -> list[Layout]:
-    draw_triangle, draw_diagonal = (
-        partial(draw_muffins, positions=positions) for positions in (TRIANGLE_POSITIONS, DIAGONAL_POSITIONS)
-    )
+    draw_triangle = partial(draw_muffins, positions=TRIANGLE_POSITIONS, loose_centers=((-0.66, 0.44), (0.66, 0.4)))
+    draw_diagonal = partial(draw_muffins, positions=DIAGONAL_POSITIONS, loose_centers=((0.34, 0.78),))
+    height = CUPCAKE_HEIGHT if plan.variant == "cupcake" else MUFFIN_HEIGHT
     return [
-        Layout(draw_triangle, Vessel.PLATE, radius=540, y_scale=0.42, center_y=630, food_height=CUPCAKE_HEIGHT),
-        Layout(draw_diagonal, Vessel.ROUND_BOARD, radius=475, y_scale=0.5, center_y=620, food_height=CUPCAKE_HEIGHT),
+        Layout(draw_triangle, Vessel.PLATE, radius=540, y_scale=0.42, center_y=630, food_height=height),
+        Layout(draw_diagonal, Vessel.ROUND_BOARD, radius=475, y_scale=0.5, center_y=620, food_height=height),
         Layout(
             draw_triangle,
             Vessel.RACK,
             radius=450,
             y_scale=0.46,
             center_y=610,
-            food_height=CUPCAKE_HEIGHT,
+            food_height=height,
             angle_range=(0.06, 0.12),
         ),
-        Layout(draw_diagonal, Vessel.PLATE, radius=525, y_scale=0.4, center_y=660, food_height=CUPCAKE_HEIGHT),
+        Layout(draw_diagonal, Vessel.PLATE, radius=525, y_scale=0.4, center_y=645, food_height=height),
     ]
 
 
 def draw_muffins(
-    canvas: Canvas, frame: Frame, plan: CoverPlan, positions: Sequence[tuple[float, float, float]]
+    canvas: Canvas,
+    frame: Frame,
+    plan: CoverPlan,
+    positions: Sequence[tuple[float, float, float]],
+    loose_centers: Sequence[tuple[float, float]],
 ) -> None:
     side = int(canvas.rng.choice((-1, 1)))
     paper = select_finish(canvas.rng, plan.colors.base, "paper").body
@@ -78,6 +86,9 @@ def draw_muffins(
             draw_domed_top(canvas, muffin, plan)
         else:
             draw_flat_top(canvas, muffin, plan)
+    loose_pieces = [piece for piece in (*plan.pieces, *plan.garnish) if piece.shape in LOOSE_SHAPES]
+    for u, v in loose_centers:
+        draw_cluster(canvas, frame.reset_angle().create_child(u * side, v), loose_pieces[:1], scale=1.4)
 
 
 def draw_case(canvas: Canvas, frame: Frame, color_ramp: ColorRamp) -> None:

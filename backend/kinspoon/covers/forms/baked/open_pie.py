@@ -2,14 +2,14 @@
 
 from dataclasses import replace
 from functools import partial
-from math import tau
+from math import atan2, pi, tau
 
 import numpy as np
 
 from kinspoon.covers.color_ramps import ColorRamp
 from kinspoon.covers.forms.baked.arrangements import create_serving_layout, draw_batch
 from kinspoon.covers.forms.baked.finishes import draw_decorations
-from kinspoon.covers.forms.baked.pie_fillings import draw_filling
+from kinspoon.covers.forms.baked.pie_fillings import draw_filling, draw_pastry_leaves
 from kinspoon.covers.forms.baked.pie_shells import CRUST_OVERHANG, FILLING_RADIUS, draw_crimped_rim, get_pastry_color
 from kinspoon.covers.forms.baked.round_cakes import (
     CUT_SECTOR,
@@ -39,6 +39,7 @@ from kinspoon.covers.plan import CoverPlan
 
 TARTLET_CENTERS = ((-0.5, -0.5), (0.5, -0.5), (-0.5, 0.5), (0.5, 0.5))
 GALETTE_FOLD_COUNT = 9
+WREATH_LEAF_COUNT = 12
 # Depth of the filling and height of a cream or meringue top, in units of the pie's radius.
 FILLING_DEPTH = 0.3
 TOPPING_HEIGHT = 0.36
@@ -88,6 +89,10 @@ def get_tall_topping(plan: CoverPlan) -> ColorRamp | None:
     )
 
 
+def is_undecorated(plan: CoverPlan) -> bool:
+    return plan.variant == "custard" and not (plan.garnish or plan.colors.cream or plan.colors.crumb)
+
+
 def draw_whole_pie(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     frame = frame.create_child(scale=CRUST_OVERHANG)
     layer = draw_filled_shell(canvas, frame, plan)
@@ -127,6 +132,13 @@ def draw_cut_pie(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         draw_pieces_at(
             canvas, top.map_points(create_rim_points(count=7, radius=0.42)), plan.pieces[0], y_scale=top.y_scale
         )
+    if is_undecorated(plan):
+        wreath = create_rim_points(WREATH_LEAF_COUNT, radius=0.76)
+        leaves = [
+            top.create_child(u, v, scale=0.2, angle=atan2(v, u) + pi / 2 + 0.5 * (-1) ** index)
+            for index, (u, v) in enumerate(wreath)
+        ]
+        draw_pastry_leaves(canvas, leaves, get_pastry_color(plan))
     decorate_cut_top(layer, top, plan, piping=None if topping else plan.colors.cream)
 
 
@@ -160,6 +172,11 @@ def draw_pie_slice(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         draw_peaks(canvas, centers, tip.size * 0.14, topping, plan.variant == "meringue")
     elif plan.colors.cream:
         draw_rosette(canvas, tip.create_child(u=0.66, scale=0.15), plan.colors.cream)
+    elif is_undecorated(plan):
+        stem = replace(tip.create_child(u=0.78, scale=0.12), y_scale=0.7)
+        draw_pastry_leaves(
+            canvas, [stem.create_child(angle=angle).create_child(u=1) for angle in (4.2, 2.1, pi)], pastry
+        )
     draw_decorations(layer, tip.create_child(u=0.58, scale=0.22), plan, scale=1.1)
 
 

@@ -36,7 +36,7 @@ from kinspoon.covers.painting.solids import (
     sweep_outline,
 )
 from kinspoon.covers.painting.toppings import draw_drizzle, draw_rosette, draw_sauce_pool
-from kinspoon.covers.pieces.arrangement import scatter_pieces
+from kinspoon.covers.pieces.arrangement import draw_cluster
 from kinspoon.covers.pieces.inclusions import embed_pieces
 from kinspoon.covers.pieces.particles import is_particle
 from kinspoon.covers.plan import CoverPlan
@@ -54,7 +54,7 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
             Layout(draw_crepes, Vessel.PLATE, utensil=Utensil.FORK),
             Layout(draw_crepes, Vessel.PLATE, radius=520, y_scale=0.72, center_y=480),
         ]
-    low = Layout(draw_stack, Vessel.PLATE, radius=510, y_scale=0.42, center_y=650, food_height=560)
+    low = Layout(draw_stack, Vessel.PLATE, radius=510, y_scale=0.42, center_y=635, food_height=540, food_top_width=0.85)
     return [low, replace(low, y_scale=0.56, center_y=590, food_height=520, utensil=Utensil.FORK)]
 
 
@@ -65,6 +65,8 @@ def draw_stack(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         "french_toast": (draw_toast, 4, 74),
     }[plan.variant]
     step = compute_visible_thickness(frame, thickness) * 1.08
+    fruit = [piece for piece in plan.garnish if not is_particle(piece)]
+    plan = remove_ingredients(plan, {piece.ingredient for piece in fruit})
     syrup = plan.colors.sauce
     if syrup:
         draw_sauce_pool(canvas, frame.create_child(u=0.02, v=0.14, scale=0.9), syrup)
@@ -77,11 +79,18 @@ def draw_stack(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
             canvas, tops[-1].create_child(scale=1 if plan.variant == "round" else 0.85), syrup, height=count * step
         )
     draw_toppings(face, tops[-1], plan)
-    for u in (-0.85, 0.85):
-        region = frame.create_child(u, v=0.55, scale=0.17).map_points(create_arc())
-        scatter_pieces(
-            canvas, region, [piece for piece in (*plan.garnish, *plan.sides) if not is_particle(piece)], coverage=1
-        )
+    for side in (-1, 1):
+        draw_cluster(canvas, tops[-1].create_child(u=side * 0.54, v=-0.2 + side * 0.1), fruit)
+        plated = [piece for piece in (*fruit, *plan.sides) if not is_particle(piece)]
+        draw_cluster(canvas, frame.create_child(u=side * 0.84, v=0.52), plated)
+
+
+def remove_ingredients(plan: CoverPlan, ingredients: set[str]) -> CoverPlan:
+    """Return plan without ingredients in its batter or garnish, for a caller that arranges those itself."""
+    pieces, garnish = (
+        tuple(piece for piece in group if piece.ingredient not in ingredients) for group in (plan.pieces, plan.garnish)
+    )
+    return plan.model_copy(update={"pieces": pieces, "garnish": garnish})
 
 
 def draw_toppings(face: Layer, frame: Frame, plan: CoverPlan) -> None:

@@ -1,5 +1,6 @@
 """The visible filling of an open pie."""
 
+from collections.abc import Sequence
 from itertools import cycle
 from math import pi, sqrt, tau
 
@@ -10,11 +11,12 @@ from kinspoon.covers.forms.baked.finishes import draw_streusel
 from kinspoon.covers.forms.baked.pie_shells import FILLING_RADIUS, get_pastry_color
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep
-from kinspoon.covers.painting.geometry import Array, Frame, create_arc, create_blob, scale_outline
+from kinspoon.covers.painting.geometry import Array, Frame, create_arc, create_blob, create_stroke, scale_outline
 from kinspoon.covers.painting.layer import Layer, create_layer
 from kinspoon.covers.painting.materials import GOLDEN_BROWNING
 from kinspoon.covers.painting.sampling import sample_spaced_disc
 from kinspoon.covers.painting.shading import draw_layer, draw_wash
+from kinspoon.covers.painting.solids import sweep_outline
 from kinspoon.covers.painting.toppings import draw_melted_cheese
 from kinspoon.covers.piece_shapes import PieceShape
 from kinspoon.covers.pieces.arrangement import scatter_pieces
@@ -62,6 +64,18 @@ def draw_filling(canvas: Canvas, frame: Frame, plan: CoverPlan) -> Layer:
     if colors.crumb:
         draw_streusel(canvas, frame.map_points(create_blob(canvas.rng, jitter=0.08) * 0.5), colors.crumb)
     return layer
+
+
+def draw_pastry_leaves(canvas: Canvas, frames: Sequence[Frame], pastry: ColorRamp) -> None:
+    """Draw a leaf cut from the pastry's trimmings along u of each of frames."""
+    blade = create_stroke([(-1, 0), (0, -0.06), (1, 0)], half_width=0.52, profile=(0.1, 0.75, 1, 0.9, 0.55, 0.03))
+    veins = [create_stroke([(u, 0), (u + 0.34, v)], half_width=0.035) for u in (-0.6, -0.2, 0.2) for v in (-0.32, 0.28)]
+    veins.append(create_stroke([(-0.9, 0), (0.8, 0)], half_width=0.04))
+    for frame in frames:
+        leaf = create_layer(canvas, sweep_outline(frame.map_points(blade), dx=0, dy=6), bevel=10, depth=0.7)
+        leaf.add_grooves(frame.map_outlines(veins), sigma=1.5, depth=3, tone=-0.26)
+        leaf.tone -= 0.2 * apply_smoothstep(leaf.distance, 12, 2)
+        draw_layer(leaf, pastry, tone=0.26, shadow=5, ink=0.7)
 
 
 def draw_docked_base(canvas: Canvas, frame: Frame, outline: Array, pastry: ColorRamp) -> Layer:

@@ -26,10 +26,11 @@ from kinspoon.covers.painting.shading import draw_layer
 from kinspoon.covers.painting.shadows import cast_shadow
 from kinspoon.covers.painting.solids import extrude_edge
 from kinspoon.covers.painting.toppings import draw_rosette
-from kinspoon.covers.pieces.arrangement import draw_pieces_at
+from kinspoon.covers.piece_shapes import PieceShape
+from kinspoon.covers.pieces.arrangement import draw_cluster, draw_pieces_at
 from kinspoon.covers.pieces.particles import is_particle
 from kinspoon.covers.pieces.registry import get_piece_radius
-from kinspoon.covers.plan import CoverPlan
+from kinspoon.covers.plan import CoverPlan, Piece
 from kinspoon.covers.setting.flat_vessels import compute_visible_thickness
 
 # Angles in radians; pi / 2 faces the viewer.
@@ -55,10 +56,10 @@ def list_round_cake_layouts(cake: RoundCake) -> list[Layout]:
         draw_whole, Vessel.CAKE_STAND, radius=465, y_scale=0.4, center_y=415 + rise * 0.62, food_height=rise + 200
     )
     plate = Layout(
-        draw_whole, Vessel.PLATE, radius=490, y_scale=0.52, center_y=450 + rise * 0.5, food_height=rise + 230
+        draw_whole, Vessel.PLATE, radius=480, y_scale=0.52, center_y=445 + rise * 0.5, food_height=rise + 230
     )
     backdrop = Layout(
-        draw_whole, Vessel.PLATE, radius=330, y_scale=0.5, center_y=215 + rise * 0.55, food_height=rise * 0.7 + 150
+        draw_whole, Vessel.PLATE, radius=305, y_scale=0.5, center_y=200 + rise * 0.52, food_height=rise * 0.7 + 150
     )
     return [stand, plate, create_serving_layout(partial(draw_decorated_slice, cake=cake), backdrop)]
 
@@ -142,16 +143,20 @@ def draw_decorated_cake(canvas: Canvas, frame: Frame, plan: CoverPlan, cake: Rou
     decorate_cut_top(layer, top, plan, cake.piping)
 
 
+def is_sprinkled(piece: Piece) -> bool:
+    return is_particle(piece) or piece.shape is PieceShape.DICE
+
+
 def decorate_cut_top(layer: Layer, top: Frame, plan: CoverPlan, piping: ColorRamp | None) -> None:
     """Sprinkle the plan's small garnish on layer, and ring its rim with rosettes of piping and the large garnish."""
     canvas, scale = layer.canvas, top.size / 330
     with canvas.clip_painting(top.map_points(create_remainder(radius=1.1))):
-        sprinkled = tuple(piece for piece in plan.garnish if is_particle(piece))
+        sprinkled = tuple(piece for piece in plan.garnish if is_sprinkled(piece))
         draw_decorations(layer, top.create_child(scale=0.9), plan.model_copy(update={"garnish": sprinkled}))
     if piping:
         for x, y in sort_back_to_front(top.map_points(create_rim_points(count=11, radius=0.85))):
             draw_rosette(canvas, Frame(x, y, 46 * scale), piping)
-    if placed := [piece for piece in plan.garnish if not is_particle(piece)]:
+    if placed := [piece for piece in plan.garnish if not is_sprinkled(piece)]:
         centers = top.map_points(
             create_rim_points(count=8, radius=0.48) if piping else create_rim_points(count=13, radius=0.74)
         )
@@ -182,4 +187,6 @@ def draw_decorated_slice(canvas: Canvas, frame: Frame, plan: CoverPlan, cake: Ro
     if cake.piping:
         for angle in (-0.26, 0, 0.26):
             draw_rosette(canvas, tip.create_child(angle=angle).create_child(u=0.87, scale=0.11), cake.piping)
-    draw_decorations(layer, tip.create_child(u=0.6, scale=0.24), plan, scale=1.2)
+    sprinkled = tuple(piece for piece in plan.garnish if is_sprinkled(piece))
+    draw_decorations(layer, tip.create_child(u=0.56, scale=0.22), plan.model_copy(update={"garnish": sprinkled}))
+    draw_cluster(canvas, tip.create_child(u=0.58), [piece for piece in plan.garnish if not is_sprinkled(piece)])

@@ -11,7 +11,7 @@ from kinspoon.covers.forms.baked.arrangements import (
     create_serving_layout,
     draw_crumbs,
 )
-from kinspoon.covers.forms.baked.finishes import apply_browning, draw_decorations
+from kinspoon.covers.forms.baked.finishes import apply_browning, draw_decorations, whip_frosting
 from kinspoon.covers.forms.baked.strata import (
     Stratum,
     Texture,
@@ -30,6 +30,7 @@ from kinspoon.covers.painting.shadows import draw_occlusion
 from kinspoon.covers.painting.solids import sweep_outline
 from kinspoon.covers.painting.toppings import draw_drizzle, draw_dusting, draw_rosette
 from kinspoon.covers.plan import CoverPlan
+from kinspoon.covers.setting.palette import MIN_CONTRAST, compute_contrast
 
 
 def list_layouts(plan: CoverPlan) -> list[Layout]:
@@ -42,7 +43,10 @@ def list_strata(plan: CoverPlan) -> list[Stratum]:
     cake = Stratum(colors.base, Texture.CRUMB, pieces=plan.pieces)
     match plan.variant:
         case "frosted":
-            return [*create_strata(colors.frosting or colors.cream, Texture.CREAM, thickness=0.3), cake]
+            frosting = colors.frosting or colors.cream
+            if frosting and compute_contrast(frosting, colors.base) < MIN_CONTRAST:
+                frosting = frosting.shift_tone(0.13)
+            return [*create_strata(frosting, Texture.CREAM, thickness=0.34), cake]
         case "streusel":
             streusel = Stratum(colors.crumb or colors.base, Texture.GRANULAR, thickness=0.45)
             return (
@@ -78,6 +82,8 @@ def draw_square(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     layer, top = draw_block(canvas, base, base.size * (0.9 if len(strata) == 1 else 1.1), strata)
     if plan.colors.cream and plan.variant == "plain":
         draw_rosette(canvas, top.create_child(scale=0.45), plan.colors.cream)
+    elif plan.colors.frosting and plan.variant == "frosted" and not plan.garnish:
+        draw_rosette(canvas, top.create_child(scale=0.45), whip_frosting(plan.colors.frosting))
     draw_topping(layer, top, plan, scale=1.2)
 
 

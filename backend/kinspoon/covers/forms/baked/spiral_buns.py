@@ -5,6 +5,7 @@ from functools import partial
 
 import numpy as np
 
+from kinspoon.covers.color_ramps import ColorRamp
 from kinspoon.covers.forms.baked.arrangements import (
     PAN_CENTERS,
     create_cluster_centers,
@@ -19,14 +20,17 @@ from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep, blur_field
 from kinspoon.covers.painting.geometry import Array, Frame, compute_hull, create_blob, scale_outline
 from kinspoon.covers.painting.layer import Layer, create_layer
-from kinspoon.covers.painting.materials import DEEP_BROWNING, IVORY
+from kinspoon.covers.painting.materials import DEEP_BROWNING, GOLDEN_BROWNING, IVORY
 from kinspoon.covers.painting.shading import draw_layer, draw_wash
 from kinspoon.covers.pieces.arrangement import scatter_pieces
 from kinspoon.covers.plan import CoverPlan
 from kinspoon.covers.setting.flat_vessels import compute_visible_thickness
 
-TURN_COUNT = 2.7
+TURN_COUNT = 2.4
 LARGE_COIL_TURN_COUNT = 5.2
+GOLDEN_MIN_LUMINANCE = 0.45
+# As a fraction of the coil's half-width.
+ICING_HALF_WIDTH = 0.32
 
 
 def list_layouts(plan: CoverPlan) -> list[Layout]:
@@ -37,7 +41,7 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
             Layout(draw_coil, Vessel.PLATE, radius=520, y_scale=0.66, center_y=520, food_height=380),
         ]
     draw_buns = partial(draw_packed_batch, draw_item=partial(draw_bun, wall_height=0))
-    draw_in_pan = partial(draw_buns, centers=PAN_CENTERS, scale=0.51)
+    draw_in_pan = partial(draw_buns, centers=PAN_CENTERS, scale=0.53)
     return [
         create_pan_layout(draw_in_pan, y_scale=1),
         Layout(
@@ -47,8 +51,14 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
     ]
 
 
+def get_dough_color(plan: CoverPlan) -> ColorRamp:
+    """The spice is in the seam, so any dough but a chocolate one bakes golden."""
+    base = plan.colors.base
+    return base.mix_with(GOLDEN_BROWNING, weight=0.85) if base.luminance > GOLDEN_MIN_LUMINANCE else base
+
+
 def draw_served_bun(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
-    draw_bun(canvas, replace(frame.create_child(scale=0.86), y_scale=0.62), plan, wall_height=170)
+    draw_bun(canvas, replace(frame.create_child(scale=0.86), y_scale=0.62), plan, wall_height=140)
 
 
 def draw_bun(
@@ -56,7 +66,7 @@ def draw_bun(
 ) -> None:
     """Draw a bun that stands on the unit disc of frame; wall_height is its true height in pixels."""
     colors = plan.colors
-    dough = apply_browning(colors.base, weight=0.92).replace_finish(gloss=0.2, bump_slope=0.05, bump_scale=16)
+    dough = get_dough_color(plan).replace_finish(gloss=0.4, bump_slope=0.05, bump_scale=16)
     height = compute_visible_thickness(frame, wall_height)
     frame = frame.shift_origin(0, -height)
     outline = frame.map_points(create_blob(canvas.rng, jitter=0.022))
@@ -74,8 +84,8 @@ def draw_bun(
     draw_layer(layer, dough, tone=0.02, shadow=0 if height else 10)
     filling = colors.filling or apply_browning(colors.base, weight=1, browning=DEEP_BROWNING)
     ooze = seam + 0.07 * layer.sample_texture(16, "fractal")
-    draw_wash(layer, filling, apply_smoothstep(ooze, 0.45, 0.75) * 0.85)
-    draw_wash(layer, filling, apply_smoothstep(ooze, 0.76, 0.94), tone=0.2)
+    draw_wash(layer, filling, apply_smoothstep(ooze, 0.58, 0.74) * 0.9)
+    draw_wash(layer, filling, apply_smoothstep(ooze, 0.78, 0.88), tone=0.18)
     draw_icing(layer, frame, seam, plan)
     is_sticky = plan.variant == "sticky_nut"
     scatter_pieces(
@@ -90,6 +100,7 @@ def draw_bun(
 
 
 def draw_icing(layer: Layer, frame: Frame, seam: Array, plan: CoverPlan) -> None:
+    """Pipe the icing along the crest of the coil, where the field seam is 0, or glaze a sticky bun all over."""
     icing = plan.colors.frosting or plan.colors.glaze
     if icing is None:
         return
@@ -97,15 +108,9 @@ def draw_icing(layer: Layer, frame: Frame, seam: Array, plan: CoverPlan) -> None
         draw_layer(layer, icing.replace_finish(gloss=1.3), ink=0, opacity=0.55)
         return
     radius, _ = layer.compute_polar_coordinates(frame)
-    thickness = 0.2 * layer.sample_texture(frame.size * 0.4) + 0.5 - seam * 0.6 - 0.6 * radius**2
-    coat = layer.create_sublayer(
-        layer.mask * apply_smoothstep(blur_field(thickness, sigma=3), 0.1, 0.14), bevel=10, depth=0.7
+    half_width = (
+        ICING_HALF_WIDTH * apply_smoothstep(radius, 0.98, 0.62) * (1 + 0.14 * layer.sample_texture(frame.size * 0.4))
     )
-    draw_layer(
-        coat,
-        icing.replace_finish(gloss=0.6).mix_with(IVORY, icing.luminance * 0.6),
-        shadow=2,
-        ink=0.12,
-        brush=0.02,
-        opacity=0.95,
-    )
+    coat = layer.create_sublayer(layer.mask * apply_smoothstep(half_width - seam, 0.05, 0.09), bevel=10, depth=0.8)
+    finish = icing.replace_finish(gloss=0.8).mix_with(IVORY, icing.luminance * 0.7)
+    draw_layer(coat, finish, tone=0.06, shadow=2.5, ink=0.2, brush=0.02)

@@ -15,6 +15,7 @@ from kinspoon.covers.forms.baked.finishes import (
     draw_frosting,
     draw_glaze,
     draw_streusel,
+    enrich_brown,
 )
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep, shift_field
@@ -27,7 +28,7 @@ from kinspoon.covers.painting.geometry import (
     scale_outline,
 )
 from kinspoon.covers.painting.layer import Layer, create_layer
-from kinspoon.covers.painting.materials import IVORY
+from kinspoon.covers.painting.materials import GOLDEN_BROWNING
 from kinspoon.covers.painting.shading import draw_layer, draw_wash
 from kinspoon.covers.painting.shadows import cast_shadow, draw_occlusion
 from kinspoon.covers.painting.solids import compute_drop, compute_front_edge, shade_faces, sweep_outline
@@ -35,7 +36,7 @@ from kinspoon.covers.pieces.arrangement import scatter_pieces
 from kinspoon.covers.pieces.inclusions import embed_pieces
 from kinspoon.covers.plan import Piece
 
-CEREAL_CLUSTER_RADIUS = 9
+CUT_STREUSEL_RADIUS = 9
 
 
 class Texture(Enum):
@@ -49,7 +50,7 @@ class Texture(Enum):
     CREAM = auto()
     # Jam, fruit filling and poured chocolate.
     GLOSSY = auto()
-    # Streusel and cereal.
+    # Streusel.
     GRANULAR = auto()
 
 
@@ -93,13 +94,15 @@ def draw_cut_face(canvas: Canvas, edge: Array, height: float, strata: Sequence[S
 def draw_section(layer: Layer, outline: Array, stratum: Stratum) -> None:
     match stratum.texture:
         case Texture.CRUMB | Texture.BROWNIE:
-            layer.add_pores()
+            layer.add_pores(scale=7, strength=0.22)
             rim = apply_smoothstep(layer.distance, 26, 0)
             # A cake browns at its edges, whereas a brownie is darkest in its moist center.
             layer.tone -= 0.16 * (1 - rim) if stratum.texture is Texture.BROWNIE else 0.1 * rim
             draw_layer(
                 layer,
-                stratum.color.replace_finish(gloss=0, bump_slope=0.18, bump_scale=7),
+                enrich_brown(stratum.color).replace_finish(
+                    gloss=0.25 if stratum.texture is Texture.BROWNIE else 0, bump_slope=0.26, bump_scale=8
+                ),
                 tone=0.06 + compute_coat_tone(stratum.color) / 2,
                 ink=0.3,
                 angle=0,
@@ -123,7 +126,7 @@ def draw_section(layer: Layer, outline: Array, stratum: Stratum) -> None:
                     layer.canvas,
                     outline,
                     apply_browning(stratum.color, weight=0.7).shift_tone(-0.08),
-                    CEREAL_CLUSTER_RADIUS,
+                    CUT_STREUSEL_RADIUS,
                 )
     embed_pieces(layer, stratum.pieces, coverage=0.3 if stratum.texture is Texture.GLOSSY else 0.09, scale=0.85)
 
@@ -157,7 +160,7 @@ def draw_cracked_top(layer: Layer, frame: Frame, batter: ColorRamp) -> None:
     cracks = compute_crack_field(layer, frame, cell_count=20, width=0.03)
     layer.line_tone += 0.16 * shift_field(cracks, dx=0, dy=3) * (1 - cracks) - 0.5 * cracks
     layer.tone += 0.12 * apply_smoothstep(layer.sample_texture(46, "fractal", stretch=2), 0, 1)
-    crust = batter.shift_tone(0.26 * (1 - batter.luminance)).mix_with(IVORY, weight=0.1)
+    crust = batter.shift_tone(0.32 * (1 - batter.luminance)).mix_with(GOLDEN_BROWNING, weight=0.12)
     draw_layer(layer, crust.replace_finish(gloss=0.3), tone=0.04, ink=0.35, brush=0.028, angle=0)
 
 
@@ -170,7 +173,8 @@ def draw_smooth_top(layer: Layer, frame: Frame, stratum: Stratum) -> None:
 
 
 def draw_browned_top(layer: Layer, batter: ColorRamp) -> None:
-    crust = apply_browning(batter, weight=0.8).replace_finish(gloss=0, bump_slope=0.12, bump_scale=16)
+    crust = apply_browning(enrich_brown(batter), weight=0.8).replace_finish(gloss=0.3, bump_slope=0.16, bump_scale=16)
+    layer.add_pores(scale=4)
     layer.tone -= 0.16 * apply_smoothstep(layer.distance, 36, 0)
     layer.add_browning(strength=0.1, scale=60)
     draw_layer(layer, crust, tone=compute_coat_tone(crust) + 0.08, ink=0.35, brush=0.028, angle=0)

@@ -1,9 +1,11 @@
 """Bone-in drumsticks and thighs, on a platter or in a pan."""
 
+from collections.abc import Sequence
 from math import tau
 
 from kinspoon.covers.forms.plated.meats import draw_bone_end, draw_fried_coating, draw_roasted_skin, get_seared_color
 from kinspoon.covers.forms.plated.plating import (
+    darken_brown_sauce,
     draw_finishing_garnish,
     draw_pan_sauce,
     draw_sides,
@@ -19,7 +21,14 @@ from kinspoon.covers.pieces.arrangement import scatter_pieces
 from kinspoon.covers.plan import CoverPlan
 
 # (u, v, angle, outline name) of each piece, from back to front.
-PIECE_POSES = (
+PAN_POSES = (
+    (-0.12, -0.62, -0.1, "thigh"),
+    (0.6, -0.14, -1.3, "drumstick"),
+    (0.42, 0.5, -0.6, "thigh"),
+    (-0.7, 0.16, 1.3, "drumstick"),
+    (-0.14, 0.26, 1.85, "drumstick"),
+)
+PLATED_POSES = (
     (-0.28, -0.5, -0.3, "thigh"),
     (0.46, -0.34, -0.9, "drumstick"),
     (-0.52, 0.14, 2.5, "drumstick"),
@@ -30,28 +39,31 @@ PIECE_POSES = (
 
 def list_layouts(plan: CoverPlan) -> list[Layout]:
     if plan.variant == "in_sauce":
-        return list_pan_layouts(draw_chicken_pieces)
-    return list_plate_layouts(draw_chicken_pieces)
+        return list_pan_layouts(draw_chicken_in_sauce)
+    return list_plate_layouts(draw_plated_chicken)
 
 
-def draw_chicken_pieces(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
-    if plan.variant == "in_sauce":
-        draw_pan_sauce(
-            canvas,
-            frame,
-            plan.colors.sauce or get_seared_color(plan.colors.base),
-            (*plan.pieces, *list_vegetable_sides(plan)),
-        )
-        main = frame.create_child(scale=0.9, angle=canvas.rng.uniform(0, tau))
-    else:
-        main = draw_sides(canvas, frame, plan)
-        main = main.create_child(v=-0.1, scale=0.96) if list_vegetable_sides(plan) else main
-        scatter_pieces(canvas, main.map_points(create_arc(0.85)), plan.pieces, coverage=0.4, y_scale=frame.y_scale)
-    for u, v, angle, outline_name in PIECE_POSES:
-        draw_chicken_piece(
-            canvas, main.create_child(u, v, scale=0.6, angle=angle + canvas.rng.normal(0, 0.1)), outline_name, plan
-        )
+def draw_chicken_in_sauce(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
+    sauce = darken_brown_sauce(plan.colors.sauce or get_seared_color(plan.colors.base))
+    draw_pan_sauce(canvas, frame, sauce, (*plan.pieces, *list_vegetable_sides(plan)))
+    draw_chicken_pieces(canvas, frame.create_child(scale=0.92, angle=canvas.rng.uniform(0, tau)), PAN_POSES, plan)
+    draw_finishing_garnish(canvas, frame, frame.create_child(scale=1.1), plan)
+
+
+def draw_plated_chicken(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
+    main = draw_sides(canvas, frame, plan)
+    main = main.create_child(v=-0.1, scale=0.96) if list_vegetable_sides(plan) else main
+    scatter_pieces(canvas, main.map_points(create_arc(0.85)), plan.pieces, coverage=0.4, y_scale=frame.y_scale)
+    draw_chicken_pieces(canvas, main, PLATED_POSES, plan)
     draw_finishing_garnish(canvas, frame, main.create_child(scale=1.15), plan)
+
+
+def draw_chicken_pieces(
+    canvas: Canvas, frame: Frame, poses: Sequence[tuple[float, float, float, str]], plan: CoverPlan
+) -> None:
+    for u, v, angle, outline_name in poses:
+        piece = frame.create_child(u, v, scale=0.56, angle=canvas.rng.normal(angle, 0.08))
+        draw_chicken_piece(canvas, piece, outline_name, plan)
 
 
 def draw_chicken_piece(canvas: Canvas, frame: Frame, outline_name: str, plan: CoverPlan) -> None:

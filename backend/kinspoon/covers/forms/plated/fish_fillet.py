@@ -19,13 +19,14 @@ from kinspoon.covers.painting.outlines import get_outline
 from kinspoon.covers.painting.shading import draw_marks
 from kinspoon.covers.painting.shadows import draw_occlusion
 from kinspoon.covers.painting.solids import sweep_outline
-from kinspoon.covers.painting.toppings import draw_sauce_pool
+from kinspoon.covers.painting.toppings import draw_sauce_pool, draw_sear
 from kinspoon.covers.pieces.arrangement import scatter_pieces
 from kinspoon.covers.plan import CoverPlan
 
 MUSCLE_LINE_COUNT = 13
 # (u, v, scale, angle) of each portion when no side shares the plate.
 PAIR_POSES = ((0.05, -0.38, 0.8, 0.04), (-0.05, 0.26, 0.84, -0.04))
+SINGLE_POSE = (0, -0.06, 1.1, 0)
 
 
 def list_layouts(plan: CoverPlan) -> list[Layout]:
@@ -37,7 +38,7 @@ def draw_fish_plate(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     if sauce and plan.variant != "battered":
         draw_sauce_pool(canvas, frame.create_child(v=0.08, scale=0.9), sauce)
     main = draw_sides(canvas, frame, plan)
-    for pose in [(0, 0, 1, 0)] if list_vegetable_sides(plan) else PAIR_POSES:
+    for pose in [SINGLE_POSE] if list_vegetable_sides(plan) else PAIR_POSES:
         draw_portion(canvas, main.create_child(*pose), plan)
     scatter_pieces(canvas, main.map_points(create_arc() * (0.5, 0.42)), plan.pieces, coverage=0.28, scale=0.8)
     if sauce and plan.variant == "battered":
@@ -67,6 +68,10 @@ def draw_portion(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         draw_fried_coating(
             canvas, scale_outline(outline, 0.95) - (0, 8), colors.crust or colors.base, thickness=6, roughness=9
         )
+    else:
+        # Without marks of cooking, the pale muscle lines make the fillet look raw.
+        draw_sear(top, strength=0.3)
+        draw_grill_marks(top, angles=[frame.angle - 0.7], opacity=0.42)
 
 
 def create_muscle_lines(rng: Generator, frame: Frame) -> list[Array]:

@@ -4,7 +4,7 @@ from math import tau
 
 import numpy as np
 
-from kinspoon.covers.forms.plated.meats import draw_lacquer, get_seared_color
+from kinspoon.covers.forms.plated.meats import draw_lacquer, draw_spooned_sauce, get_seared_color
 from kinspoon.covers.forms.plated.plating import (
     draw_dip_bowl,
     draw_finishing_garnish,
@@ -15,7 +15,6 @@ from kinspoon.covers.forms.plated.plating import (
 )
 from kinspoon.covers.layout import Layout
 from kinspoon.covers.painting.canvas import Canvas
-from kinspoon.covers.painting.fields import apply_smoothstep
 from kinspoon.covers.painting.geometry import Frame, create_arc, create_blob, create_ring_points
 from kinspoon.covers.painting.layer import create_layer
 from kinspoon.covers.painting.sampling import sort_back_to_front
@@ -70,8 +69,4 @@ def draw_meatball(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     if plan.variant == "glazed":
         draw_lacquer(layer, colors.glaze or colors.sauce)
     elif plan.variant == "in_sauce" and colors.sauce:
-        radius, _ = layer.compute_polar_coordinates(frame.create_child(canvas.rng.normal(0, 0.2), v=-0.3))
-        spoonful = layer.mask * apply_smoothstep(radius + 0.15 * layer.sample_texture(30), 0.46, 0.42)
-        draw_layer(
-            layer.create_sublayer(spoonful, bevel=9, depth=0.6), colors.sauce, tone=0.06, ink=0, opacity=0.85, gloss=0.8
-        )
+        draw_spooned_sauce(layer, frame.create_child(canvas.rng.normal(0, 0.2), v=-0.3, scale=0.52), colors.sauce)

@@ -13,6 +13,7 @@ from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep
 from kinspoon.covers.painting.geometry import Frame, create_arc, create_blob, scale_outline
 from kinspoon.covers.painting.layer import create_layer
+from kinspoon.covers.painting.materials import DEEP_BROWNING
 from kinspoon.covers.painting.shading import draw_layer
 from kinspoon.covers.piece_shapes import PieceShape
 from kinspoon.covers.pieces.arrangement import (
@@ -24,11 +25,17 @@ from kinspoon.covers.pieces.arrangement import (
 )
 from kinspoon.covers.pieces.registry import draw_piece, get_piece_radius
 from kinspoon.covers.plan import CoverPlan, Piece
+from kinspoon.covers.setting.palette import compute_contrast
 from kinspoon.covers.setting.vessels import draw_vessel, select_finish
 
 CITRUS_SHAPES = (PieceShape.CITRUS_WEDGE, PieceShape.CITRUS_WHEEL)
 BUNDLED_SHAPES = (PieceShape.SPEAR, PieceShape.POD)
+# Vegetables in these cuts brown in the pan around a roast.
+ROASTED_SHAPES = (PieceShape.HALF, PieceShape.CHUNK, PieceShape.WEDGE)
+BROWN_SAUCE_MAX_CONTRAST = 14
 MAX_SIDE_COUNT = 2
+# In radians; food on a rising diagonal looks less rigid than level food.
+PLATING_ANGLE_RANGE = (-0.5, -0.15)
 MAX_HEAPED_PIECE_RADIUS = 100
 # Angles in radians of the back of the vessel, which the sides share.
 SIDE_ARC = (pi + 0.42, tau - 0.42)
@@ -36,8 +43,8 @@ SIDE_ARC = (pi + 0.42, tau - 0.42)
 
 def list_plate_layouts(draw_dish: DrawDish) -> list[Layout]:
     return [
-        Layout(draw_dish, Vessel.PLATE, radius=465, utensil=Utensil.FORK),
-        Layout(draw_dish, Vessel.PLATE, radius=530, y_scale=0.8, center_y=460),
+        Layout(draw_dish, Vessel.PLATE, radius=455, center_y=440, utensil=Utensil.FORK),
+        Layout(draw_dish, Vessel.PLATE, radius=530, y_scale=0.8, center_y=450),
     ]
 
 
@@ -50,7 +57,9 @@ def list_carving_layouts(draw_dish: DrawDish) -> list[Layout]:
 
 
 def list_platter_layouts(draw_dish: DrawDish) -> list[Layout]:
-    platter = Layout(draw_dish, Vessel.PLATE, radius=550, y_scale=0.56, center_y=560, food_height=450)
+    platter = Layout(
+        draw_dish, Vessel.PLATE, radius=550, y_scale=0.56, center_y=560, food_height=450, food_top_width=0.8
+    )
     return [platter, replace(platter, vessel=Vessel.ROUND_BOARD, radius=505, y_scale=0.6, center_y=550)]
 
 
@@ -60,12 +69,12 @@ def list_vegetable_sides(plan: CoverPlan) -> list[Piece]:
 
 def draw_sides(canvas: Canvas, frame: Frame, plan: CoverPlan) -> Frame:
     """Draw the plan's sides along the back of frame and return the slightly rotated frame left for the main item."""
-    frame = frame.create_child(angle=canvas.rng.uniform(-0.45, 0.3))
+    frame = frame.create_child(angle=canvas.rng.uniform(*PLATING_ANGLE_RANGE))
     sides = list_vegetable_sides(plan)
     for piece, (start, end) in zip(sides, pairwise(np.linspace(*SIDE_ARC, len(sides) + 1)), strict=True):
         if piece.shape in BUNDLED_SHAPES:
-            bundle = frame.create_child(angle=(start + end) / 2).create_child(u=0.64, angle=pi / 2)
-            draw_bundle(canvas, bundle.create_child(scale=0.66 if len(sides) == 1 else 0.48), piece)
+            bundle = frame.create_child(angle=(start + end) / 2).create_child(u=0.6, angle=pi / 2)
+            draw_bundle(canvas, bundle.create_child(scale=0.76 if len(sides) == 1 else 0.48), piece)
         elif get_piece_radius(piece) > MAX_HEAPED_PIECE_RADIUS:
             draw_pieces_at(canvas, frame.map_points(create_arc(0.62, start, end, count=4)[1:-1]), piece, scale=1.2)
         else:
@@ -80,9 +89,18 @@ def draw_bundle(canvas: Canvas, frame: Frame, piece: Piece) -> None:
 
 
 def draw_trimmings(canvas: Canvas, frame: Frame, plan: CoverPlan, start: float, end: float) -> None:
-    """Lay the plan's sides along the rim of frame between the angles start and end."""
+    """Lay the plan's vegetables along the rim of frame between the angles start and end."""
     region = frame.map_points(np.vstack([create_arc(0.98, start, end), create_arc(0.76, end, start)]))
-    scatter_pieces(canvas, region, plan.sides, coverage=2, scale=1.1, y_scale=frame.y_scale)
+    vegetables = [
+        piece.model_copy(update={"is_browned": piece.is_browned or piece.shape in ROASTED_SHAPES})
+        for piece in list_vegetable_sides(plan)
+    ]
+    scatter_pieces(canvas, region, vegetables, coverage=2.2, scale=1.25, y_scale=frame.y_scale)
+
+
+def darken_brown_sauce(sauce: ColorRamp) -> ColorRamp:
+    """Return sauce, darkened if it is so close to the color of browned meat that the two would merge."""
+    return sauce.shift_tone(-0.2) if compute_contrast(sauce, DEEP_BROWNING) < BROWN_SAUCE_MAX_CONTRAST else sauce
 
 
 def draw_pan_sauce(canvas: Canvas, frame: Frame, sauce: ColorRamp, pieces: Sequence[Piece]) -> None:
@@ -90,6 +108,7 @@ def draw_pan_sauce(canvas: Canvas, frame: Frame, sauce: ColorRamp, pieces: Seque
     outline = frame.map_points(create_blob(canvas.rng, jitter=0.008, harmonic_count=20) * 1.03)
     layer = create_layer(canvas, outline, bevel=14, depth=-0.6)
     layer.tone += 0.05 * layer.sample_texture(60, "fractal") - 0.22 * apply_smoothstep(layer.distance, 34, 0)
+    layer.height += layer.sample_concentric_texture(frame, scale=30, name="smooth", period=120) * 2.5
     draw_layer(layer, sauce.replace_finish(gloss=0.8, bump_slope=0.14, bump_scale=24), ink=0.3, brush=0.03)
     scatter_pieces(canvas, scale_outline(outline, 0.86), pieces, coverage=0.55, scale=0.9, y_scale=frame.y_scale)
 

@@ -15,9 +15,10 @@ from kinspoon.covers.forms.plated.plating import (
 from kinspoon.covers.layout import Layout, Vessel
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.geometry import UNIFORM_PROFILE, Frame, create_arc, create_stroke
-from kinspoon.covers.painting.materials import IVORY
-from kinspoon.covers.painting.outlines import get_outline
+from kinspoon.covers.painting.materials import GOLDEN_BROWNING, IVORY
+from kinspoon.covers.painting.outlines import get_knots, get_outline
 from kinspoon.covers.painting.shading import draw_shape
+from kinspoon.covers.painting.toppings import draw_sauce_pool
 from kinspoon.covers.pieces.arrangement import scatter_pieces
 from kinspoon.covers.plan import CoverPlan
 
@@ -37,6 +38,9 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
 def draw_trussed_bird(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     (width, height), tone = BIRD_BUILDS[plan.variant]
     bird = Frame(frame.x - 10, frame.y - 110, size=400 * width, angle=-0.07, y_scale=height / width)
+    draw_sauce_pool(
+        canvas, frame.create_child(v=0.1, scale=0.86), plan.colors.base.mix_with(GOLDEN_BROWNING, weight=0.4)
+    )
     draw_trimmings(canvas, frame, plan, start=pi, end=tau)
     draw_leg(canvas, bird.create_child(u=0.06, v=-0.58, scale=0.88, angle=0.38), plan, tone)
     breastbone = create_stroke([(-0.8, -0.42), (-0.38, -0.56), (0.12, -0.46), (0.6, -0.18)], half_width=0.008)
@@ -57,8 +61,7 @@ def draw_leg(canvas: Canvas, frame: Frame, plan: CoverPlan, tone: float) -> None
 
 def draw_twine(canvas: Canvas, knot: Frame) -> None:
     turn = np.array([(-0.07, -0.2), (-0.03, -0.03), (0.01, 0.13), (0.04, 0.27)])
-    bow = np.array([(0, 0), (-0.11, -0.09), (-0.15, -0.01), (0, 0), (0.13, -0.06), (0.13, 0.01), (0, 0)])
-    for knots in (turn, turn + (0.03, -0.01), bow):
+    for knots in (turn, turn + (0.03, -0.01), get_knots("twine_bow")):
         draw_shape(
             canvas,
             knot.map_points(create_stroke(knots, half_width=0.009, profile=UNIFORM_PROFILE)),

@@ -7,7 +7,7 @@ from kinspoon.covers.forms.plated.plating import draw_dip_bowl, draw_finishing_g
 from kinspoon.covers.layout import Layout
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.geometry import Frame, create_superellipse
-from kinspoon.covers.painting.materials import RARE_CENTER
+from kinspoon.covers.painting.materials import DEEP_BROWNING, IVORY, RARE_CENTER
 from kinspoon.covers.painting.outlines import get_outline
 from kinspoon.covers.plan import CoverPlan
 
@@ -19,7 +19,13 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
 
 
 def draw_steak(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
-    flesh, is_tuna = plan.colors.base, plan.variant == "tuna"
+    is_tuna = plan.variant == "tuna"
+    # Tuna turns from red to beige where it touches the pan.
+    flesh = (
+        plan.colors.base.mix_with(IVORY.mix_with(DEEP_BROWNING, weight=0.55), weight=0.85)
+        if is_tuna
+        else plan.colors.base
+    )
     main = draw_sides(canvas, frame, plan).create_child(v=-0.04).reset_y_scale()
     if plan.variant == "lamb":
         draw_bone_end(canvas, main.create_child(u=-0.7, v=-0.3, scale=0.36, angle=-2.2))
