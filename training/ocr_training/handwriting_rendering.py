@@ -101,6 +101,8 @@ def render_handwriting(label: str, fonts: WeightedSampler[Font]) -> MatLike:
     space_scale = random.choice([0.8, 1.1, 1.6, 2.4])
     capital_probability = random.choice([0, 0, 0.2, 0.7])
     is_uppercase = not canvas.uses_stroke_letters and sample_boolean(0.05)
+    if sample_boolean(0.03):
+        canvas.draw_bullet()
     for word in label.split():
         stem = word.rstrip(".")
         if stem != "t" and is_uppercase:

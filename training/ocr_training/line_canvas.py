@@ -15,6 +15,8 @@ CANVAS_HEIGHT = 160
 BASELINE_ROW = 90
 DIGIT_HEIGHT = 31
 SUBPIXEL_BITS = 3
+CHECKBOX_POINTS = ((-1, -1), (1, -1), (1, 1), (-1, 1), (-1, -1))
+CHECK_MARK_POINTS = ((-0.9, 0.2), (-0.5, -0.6), (1, 1))
 
 
 class LineCanvas(ABC):
@@ -40,6 +42,19 @@ class LineCanvas(ABC):
         points = [(np.asarray(path) * (1, -1) + (self.cursor, baseline)) * 2**SUBPIXEL_BITS for path in paths]
         polylines = [path.astype(np.int32) for path in points]
         cv2.polylines(self.pixels, polylines, False, (255,), 2, cv2.LINE_8, SUBPIXEL_BITS)
+
+    def draw_bullet(self) -> None:
+        """Draw a dot, a ring, a checkbox or a check mark. None is in the label, so none is read as a digit."""
+        shape, size = random.choice(["dot", "dot", "ring", "box", "box", "check"]), random.randint(22, 40)
+        center = (int(self.cursor), BASELINE_ROW - 12)
+        if shape == "dot":
+            cv2.circle(self.pixels, center, random.randint(3, 10), (255,), cv2.FILLED)
+        elif shape == "ring":
+            cv2.circle(self.pixels, center, size // 2, (255,), 2)
+        else:
+            points = CHECKBOX_POINTS if shape == "box" else CHECK_MARK_POINTS
+            self.draw_paths([np.multiply(points, size / 2)], center[1] - random.uniform(-2, 10))
+        self.cursor += size / 2 + random.uniform(8, 45)
 
     def draw_stacked_fraction(self, digits: str, scale: float, bar_height: float) -> None:
         bar_row = BASELINE_ROW - bar_height

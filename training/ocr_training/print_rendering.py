@@ -25,11 +25,6 @@ class PrintCanvas(LineCanvas):
         self.draw_glyph(self.font[character], 0, baseline + offset, scale**0.8, scale)
         self.cursor += self.letter_spacing
 
-    def draw_bullet(self) -> None:
-        center = (int(self.cursor), BASELINE_ROW - 12)
-        cv2.circle(self.pixels, center, random.randint(3, 10), (255,), cv2.FILLED)
-        self.cursor += uniform(18, 45)
-
     def draw_fraction(self, fraction: str, follows_digit: bool) -> None:
         digits = FRACTIONS[fraction]
         if sample_boolean(0.33):
@@ -55,7 +50,7 @@ def render_print(label: str, font: Font) -> MatLike:
     canvas = PrintCanvas(len(label), font)
     space_width = font["n"].advance * (1 if canvas.is_monospaced else uniform(0.28, 0.8))
     convert_case = random.choices([str, str.capitalize, str.upper], [70, 17, 13])[0]
-    if sample_boolean(0.06):
+    if sample_boolean(0.2):
         canvas.draw_bullet()
     for word_index, word in enumerate(label.split()):
         for index, character in enumerate(word if word.rstrip(".") == "t" else convert_case(word)):

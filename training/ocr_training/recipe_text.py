@@ -115,6 +115,11 @@ class RecipeTextSampler:
             ["{}-inch", "({} oz.)", "{}-ounce", "{} g", "{} ml", "{}-" + random.choice("5678")]
         ).format(number)
 
+    def sample_unusual_amount(self) -> str:
+        decimal = f"{random.randint(0, 9)}.{random.choice([5, 5, 25, 75, random.randint(1, 9)])}"
+        quantity = random.choice([decimal, random.randint(5, 25), random.randint(5, 60)])
+        return f"{quantity} {random.choice(['kg', 'g', 'ml', 'oz', 'lb', 'cups', self.names.sample_item()])}"
+
     def sample_heading(self) -> str:
         if sample_boolean(0.4):
             return self.sample_phrase("headings")
@@ -140,6 +145,7 @@ class RecipeTextSampler:
             self.sample_step_fragment: 9,
             self.sample_heading: 5,
             self.sample_conjunction: 4,
+            self.sample_unusual_amount: 1,
         }
         line = WeightedSampler(weights.items()).sample_item()()
         return re.sub(r"\band\b", "&", line) if sample_boolean(0.4) else line
@@ -152,5 +158,6 @@ class RecipeTextSampler:
             self.sample_amount: 30,
             self.sample_published_ingredient: 3,
             self.sample_size: 3,
+            self.sample_unusual_amount: 4,
         }
         return WeightedSampler(weights.items()).sample_item()()

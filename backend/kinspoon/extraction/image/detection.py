@@ -25,6 +25,7 @@ SMOOTHING_RADIUS = 3.5
 
 def detect_fragments(gray: MatLike, scale: float) -> list[TextLine]:
     """Return the pieces of text lines in gray, which the network sees resized by scale."""
+    scale = max(scale, INPUT_SIZE_MULTIPLE / min(gray.shape))
     resized = cv2.resize(gray, None, fx=scale, fy=scale, interpolation=cv2.INTER_AREA if scale < 1 else cv2.INTER_CUBIC)
     padded = np.pad(resized, [(0, -side % INPUT_SIZE_MULTIPLE) for side in resized.shape], mode="edge")
     maps = run_network("detector", padded / 255)[0]

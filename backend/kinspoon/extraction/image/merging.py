@@ -39,7 +39,9 @@ def merge_readings(words: Sequence[Word], recognized_text: str) -> str:
         else:
             parts.append(_copy_case(join_words(aligned_words), " ".join(tokens[start:end])))
     merged_text = " ".join(filter(None, parts))
-    has_lost_unit = split_amount(recognized_text)[0].unit and not split_amount(merged_text)[0].unit
+    recognized_amount, merged_amount = (split_amount(text)[0] for text in (recognized_text, merged_text))
+    has_same_quantity = merged_amount.quantity in (None, recognized_amount.quantity)
+    has_lost_unit = has_same_quantity and recognized_amount.unit and not merged_amount.unit
     return recognized_text if has_lost_unit else merged_text
 
 

@@ -6,27 +6,31 @@ from kinspoon.extraction.image.detection import detect_fragments
 from kinspoon.extraction.image.line_images import crop_ink_strip
 from kinspoon.extraction.image.line_joining import join_by_wording, join_fragments
 from kinspoon.extraction.image.recognition import PREVIEW_SEARCH, recognize_line
-from kinspoon.extraction.image.text_line import TextLine, select_longest_lines
+from kinspoon.extraction.image.text_line import TextLine, compute_typical_x_height, select_longest_lines
 
-MAX_DETECTION_PIXEL_COUNT = 2_500_000
+MAX_DETECTION_PIXEL_COUNT = 3_000_000
 DETECTION_X_HEIGHT = 7.5
-HEADING_SCALE = 0.45
+MIN_ESTIMATE_RATIO = 0.85
+TYPICAL_HEADING_SIZE_RATIO = 2.2
 MIN_HEADING_SIZE_RATIO = 1.4
 MIN_HEADING_LENGTH = 5
 MAX_FRAGMENT_COUNT = 250
 
 
-def segment_lines(gray: MatLike, x_height: float) -> list[TextLine]:
+def segment_lines(gray: MatLike, estimated_x_height: float) -> list[TextLine]:
     """Detect the body text at the size that suits the network, and headings in a second, smaller image."""
-    scale = min(DETECTION_X_HEIGHT / x_height, (MAX_DETECTION_PIXEL_COUNT / gray.size) ** 0.5)
-    lines = _detect_lines(gray, scale)
-    for heading in _detect_lines(gray, scale * HEADING_SCALE):
+    lines = _detect_lines(gray, estimated_x_height)
+    x_height = compute_typical_x_height(lines) if lines else estimated_x_height
+    if x_height < MIN_ESTIMATE_RATIO * estimated_x_height:
+        lines = _detect_lines(gray, x_height)
+    for heading in _detect_lines(gray, TYPICAL_HEADING_SIZE_RATIO * x_height):
         if heading.x_height >= MIN_HEADING_SIZE_RATIO * x_height and heading.length >= MIN_HEADING_LENGTH:
             lines = _add_heading(lines, heading)
     return join_by_wording(lines, lambda line: recognize_line(crop_ink_strip(gray, line), PREVIEW_SEARCH).text)
 
 
-def _detect_lines(gray: MatLike, scale: float) -> list[TextLine]:
+def _detect_lines(gray: MatLike, x_height: float) -> list[TextLine]:
+    scale = min(DETECTION_X_HEIGHT / x_height, (MAX_DETECTION_PIXEL_COUNT / gray.size) ** 0.5)
     return join_fragments(select_longest_lines(detect_fragments(gray, scale), MAX_FRAGMENT_COUNT))
 
 

@@ -1,18 +1,19 @@
-"""The choice between Tesseract and the recognizer, and the decision to flag a line."""
+"""The choice between Tesseract and the recognizer, line by line."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
 from cv2.typing import MatLike
 
 from kinspoon.extraction.image.corrections import remove_margin_mark, repair_punctuation
+from kinspoon.extraction.image.flagging import is_amount_doubtful
 from kinspoon.extraction.image.line_images import STRIP_X_HEIGHT, crop_ink_strip
 from kinspoon.extraction.image.merging import MIN_CERTAIN_CONFIDENCE, merge_readings
 from kinspoon.extraction.image.recognition import (
     HANDWRITING_SEARCH,
     PRINT_SEARCH,
     PRINTED_AMOUNT_SEARCH,
-    Reading,
     list_amounts,
     recognize_line,
 )
@@ -23,9 +24,11 @@ MIN_PRINTED_PAGE_CONFIDENCE = 0.68
 MIN_PRINTED_LINE_CONFIDENCE = 0.62
 MAX_FIRST_WORD_OFFSET = 2 * STRIP_X_HEIGHT
 MIN_REREADING_LEGIBILITY = 0.3
-MIN_AMOUNT_PROBABILITY = 0.92
 MIN_WORDING_PROBABILITY = 0.75
-MIN_UNFLAGGED_CONFIDENCE = 0.45
+
+# Tesseract's readings of list markers. A bullet stays in the strip, because it could be a misread fraction.
+_CHECKBOX = re.compile(r"[\[({|LC][_-]?[\]|J)]{1,2}")
+_BULLET = re.compile(r"[¢*+«•]")
 
 
 @dataclass(frozen=True)
@@ -50,16 +53,6 @@ def transcribe_lines(gray: MatLike, lines: Sequence[TextLine]) -> list[Transcrib
     return [_correct_marks(line) for line in transcriptions]
 
 
-def is_amount_doubtful(text: str, reading: Reading, words: Sequence[Word] = ()) -> bool:
-    """The amounts in text are certain when both engines read them, or when the recognizer is sure of them."""
-    amounts = list_amounts(text)
-    if amounts != list_amounts(reading.text):
-        return True
-    if words and amounts == list_amounts(join_words(words)):
-        return False
-    return reading.amount_probability < MIN_AMOUNT_PROBABILITY or reading.confidence < MIN_UNFLAGGED_CONFIDENCE
-
-
 def _is_printed(line_confidence: float, page_confidence: float) -> bool:
     """Decide by Tesseract's confidence. The less it reads of the page, the surer it must be of the line."""
     blended_confidence = (line_confidence + page_confidence) / 2
@@ -78,6 +71,10 @@ def _transcribe_handwriting(line: TextLine, strip: MatLike) -> TranscribedLine:
 
 
 def _transcribe_print(line: TextLine, strip: MatLike, words: Sequence[Word]) -> TranscribedLine:
+    if len(words) > 1 and _CHECKBOX.fullmatch(words[0].text):
+        strip, words = strip[:, max(0, words[1].left - STRIP_X_HEIGHT // 2) :], words[1:]
+    elif words and _BULLET.fullmatch(words[0].text):
+        words = words[1:]
     confidence = compute_mean_confidence(words)
     if _is_certain_prose(words):
         return TranscribedLine(line, join_words(words), confidence, needs_review=False, is_printed=True)

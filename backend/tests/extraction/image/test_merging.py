@@ -1,9 +1,9 @@
 import pytest
 
+from kinspoon.extraction.image.flagging import is_amount_doubtful
 from kinspoon.extraction.image.merging import merge_readings
 from kinspoon.extraction.image.recognition import Reading
 from kinspoon.extraction.image.tesseract import Word
-from kinspoon.extraction.image.transcription import is_amount_doubtful
 
 
 def build_words(text, confidence=0.9):
@@ -36,6 +36,14 @@ def test_accepts_amount_that_both_engines_read():
 
 def test_doubts_amount_on_which_engines_differ():
     assert is_amount_doubtful("8 cups rice", build_reading("3 cups rice", 1), build_words("8 cups rice"))
+
+
+def test_doubts_mixed_number_that_tesseract_reads_as_fraction():
+    assert is_amount_doubtful("1½ cup rice", build_reading("1½ cup rice", 1), build_words("1/2 cup rice"))
+
+
+def test_doubts_one_with_plural_unit():
+    assert is_amount_doubtful("1 cups rice", build_reading("1 cups rice", 1))
 
 
 @pytest.mark.parametrize(("amount_probability", "is_doubtful"), [(0.7, True), (0.999, False)])

@@ -1,5 +1,5 @@
 import pytest
-from PIL import ExifTags, Image, ImageOps
+from PIL import ExifTags, Image, ImageDraw, ImageOps
 
 from dev.sample_images import PRINTED_STEPS, PRINTED_TITLE, draw_printed_page, photograph_on_table
 
@@ -42,6 +42,13 @@ def test_reads_page_at_angle_in_uneven_light(extract_draft, list_rows):
 
 def test_reads_light_text_on_dark_page(extract_draft, list_rows):
     assert list_rows(extract_draft(ImageOps.invert(draw_printed_page()))) == EXPECTED_ROWS
+
+
+def test_ignores_checkboxes_before_quantities(extract_draft, list_rows):
+    page = draw_printed_page()
+    for top in range(308, 450, 44):
+        ImageDraw.Draw(page).rectangle((48, top, 72, top + 24), outline="gray", width=2)
+    assert list_rows(extract_draft(page)) == EXPECTED_ROWS
 
 
 def test_measures_regions_after_exif_rotation(draft, extract_draft):
