@@ -1,15 +1,20 @@
 """Phrase matching that ignores case, accents, punctuation and plural endings."""
 
 import re
+import tomllib
 import unicodedata
 from collections.abc import Iterable
 from dataclasses import dataclass
+from functools import cache
 from typing import Annotated, Generic, TypeVar
 
-from pydantic import AfterValidator
+from pydantic import AfterValidator, TypeAdapter
+
+from kinspoon.covers.dish_forms import DATA_DIRECTORY
 
 Value = TypeVar("Value")
 
+PHRASE_SET_PREFIX = "@"
 SYMBOL_REPLACEMENTS = str.maketrans({"&": " and ", "×": " x ", "'": "", "’": "", "ø": "o", "æ": "ae", "ı": "i"})
 TOKEN_PATTERN = re.compile(r"[^\W\d_]+|\d+")
 # Unifies "9-inch by 13" and "9x13".
@@ -35,8 +40,26 @@ def normalize_text(text: str) -> str:
     return normalized
 
 
-Phrase = Annotated[str, AfterValidator(normalize_text)]
-Phrases = tuple[Phrase, ...]
+@cache
+def load_phrase_sets() -> dict[str, list[str]]:
+    content = (DATA_DIRECTORY / "phrase_sets.toml").read_text(encoding="utf-8")
+    return TypeAdapter(dict[str, list[str]]).validate_python(tomllib.loads(content))
+
+
+def expand_phrase(phrase: str) -> list[str]:
+    """Return the members of the set that phrase refers to, as in "@loaf_pan", or else phrase alone."""
+    if not phrase.startswith(PHRASE_SET_PREFIX):
+        return [phrase]
+    if members := load_phrase_sets().get(phrase.removeprefix(PHRASE_SET_PREFIX)):
+        return members
+    raise ValueError(f"unknown phrase set {phrase!r}")
+
+
+def normalize_phrases(phrases: Iterable[str]) -> tuple[str, ...]:
+    return tuple(normalize_text(member) for phrase in phrases for member in expand_phrase(phrase))
+
+
+Phrases = Annotated[tuple[str, ...], AfterValidator(normalize_phrases)]
 
 
 def contains_phrase(normalized_text: str, phrases: Iterable[str]) -> bool:
@@ -50,6 +73,10 @@ class PhraseMatch(Generic[Value]):
     value: Value
     phrase: str
     word_index: int
+
+    @property
+    def end_index(self) -> int:
+        return self.word_index + len(self.phrase.split())
 
 
 class PhraseIndex(Generic[Value]):
@@ -71,7 +98,7 @@ class PhraseIndex(Generic[Value]):
             match = self._find_longest_match(words, word_index)
             if match:
                 matches.append(match)
-            word_index += len(match.phrase.split()) if match else 1
+            word_index = match.end_index if match else word_index + 1
         return matches
 
     def _find_longest_match(self, words: list[str], word_index: int) -> PhraseMatch[Value] | None:

@@ -20,6 +20,15 @@ def build_recipe(title, ingredient_names="", step=""):
         ("Cookies and cream fudge", "bars"),
         ("Trout with dill sauce", "fish_fillet"),
         ("Pork chops and gravy", "cutlets"),
+        ("Pork tacos & slaw", "tacos"),
+        ("Meatball and rice soup", "chunky_soup"),
+        ("Quinoa and bean salad", "chopped_salad"),
+        ("Crab and artichoke dip", "dip"),
+        ("Sea bass, fennel, orange", "fish_fillet"),
+        ("Tart of plums and almonds", "open_pie"),
+        ("Cream of leek soup", "smooth_soup"),
+        ("Muffins that taste like doughnuts", "muffins"),
+        ("Mushrooms on toast", "sandwich"),
         ("Tacos de pollo", "tacos"),
         ("Pancakes, egg free", "pancakes"),
         ("Kjötsúpa (Icelandic lamb soup)", "chunky_soup"),
@@ -65,13 +74,35 @@ def test_method_selects_the_form_of_an_unnamed_dish():
     assert classify_recipe(recipe).dish_form == "drop_cookies"
 
 
+@pytest.mark.parametrize(
+    ("recipe", "expected_form"),
+    [
+        (build_recipe("Chicken cobbler", "chicken, onion", "Bake."), "casserole"),
+        (build_recipe("Salmon mousse", "salmon, chives", "Chill."), "dip"),
+        (build_recipe("Ham baguette", "baguette, ham", "Split and fill."), "sandwich"),
+        (build_recipe("Church spaghetti", "spaghetti, mozzarella", "Bake in a 9x13 pan."), "casserole"),
+        (build_recipe("Greek pitas", "pitas, lamb", "Fill."), "tacos"),
+    ],
+)
+def test_method_overrules_the_title(recipe, expected_form):
+    assert classify_recipe(recipe).dish_form == expected_form
+
+
+def test_dish_named_in_the_steps_selects_the_form():
+    recipe = build_recipe("Sunday special", "flour, butter", "Mix in the bowl. Cool the scones on a rack.")
+
+    assert classify_recipe(recipe).dish_form == "scones"
+
+
 def test_baked_sweet_named_after_a_flavor_follows_its_method():
     recipe = build_recipe("Coffee dreams", "flour, sugar, coffee", "Bake and cut into bars.")
 
     assert classify_recipe(recipe).dish_form == "bars"
 
 
-@pytest.mark.parametrize("title", ["", "Sunday special", "肉じゃが", "Mum's usual with tomato sauce"])
+@pytest.mark.parametrize(
+    "title", ["", "Sunday special", "Crispy whatnots", "肉じゃが", "Mum's usual with tomato sauce"]
+)
 def test_unknown_dish_falls_back_to_a_still_life(title):
     assert classify_recipe(build_recipe(title, "onions")).dish_form == "still_life"
 

@@ -1,6 +1,6 @@
 import pytest
 
-from kinspoon.covers.phrases import PhraseIndex, contains_phrase, normalize_text
+from kinspoon.covers.phrases import PhraseIndex, contains_phrase, normalize_phrases, normalize_text
 
 
 @pytest.mark.parametrize(
@@ -40,3 +40,12 @@ def test_index_prefers_the_longest_phrase():
 def test_index_rejects_a_phrase_with_two_values():
     with pytest.raises(ValueError, match="'pie' has two values"):
         PhraseIndex([("pie", 1), ("pie", 2)])
+
+
+def test_phrase_set_expands_to_its_members():
+    assert "loaf tin" in normalize_phrases(["@loaf_pan"])
+
+
+def test_unknown_phrase_set_raises_an_error():
+    with pytest.raises(ValueError, match="unknown phrase set '@cauldron'"):
+        normalize_phrases(["@cauldron"])

@@ -2,7 +2,7 @@ import pytest
 
 from kinspoon.covers.dish_forms import list_dish_forms
 from kinspoon.covers.piece_shapes import PieceShape
-from kinspoon.covers.planning import plan_cover
+from kinspoon.covers.planning import compute_recipe_fingerprint, plan_cover
 from kinspoon.covers.planning.colors import plan_colors
 from kinspoon.covers.planning.profiles import get_form_profile
 from kinspoon.covers.recipe import CoverIngredient, CoverRecipe
@@ -117,17 +117,79 @@ def test_pan_count_sets_the_layer_count():
     assert plan_recipe("Layer cake", FLOUR, step="Grease three 8-inch round cake pans.").layer_count == 3
 
 
-@pytest.mark.parametrize("title", ["Ricotta cake", "Ricotta dip", "Lasagna"])
-def test_small_quantity_edit_keeps_the_fingerprint(title):
-    before, after = (plan_recipe(title, FLOUR, CoverIngredient("ricotta", grams, "g")) for grams in (200, 250))
+def test_blended_food_leaves_no_pieces():
+    kale = CoverIngredient("kale", 200, "g", "chopped")
+    plan = plan_recipe("Penne", kale, step="Put the oil in a blender. Add the kale. Blitz until smooth.")
 
-    assert before.compute_fingerprint() == after.compute_fingerprint()
+    assert plan.pieces == ()
 
 
-def test_new_visible_ingredient_changes_the_fingerprint():
-    before, after = plan_recipe("Muffins", FLOUR), plan_recipe("Muffins", FLOUR, CoverIngredient("raisins", 1, "cup"))
+def test_food_shredded_in_a_processor_keeps_its_pieces():
+    plan = plan_recipe("Slaw", CoverIngredient("cabbage", 1), step="In a food processor, shred it all: cabbage too.")
 
-    assert before.compute_fingerprint() != after.compute_fingerprint()
+    assert list_names(plan.pieces) == ["cabbage"]
+
+
+def test_pureed_title_vegetable_garnishes_its_soup():
+    plan = plan_recipe("Broccoli soup", CoverIngredient("broccoli", 1), step="Put the broccoli in a blender.")
+
+    assert list_names(plan.garnish) == ["broccoli"]
+
+
+@pytest.mark.parametrize(
+    ("step", "expected_shapes"), [("Hard-boil the eggs.", [PieceShape.EGG_HALF]), ("Whisk the eggs with oil.", [])]
+)
+def test_egg_shows_only_when_the_steps_cook_it_alone(step, expected_shapes):
+    plan = plan_recipe("Salad", CoverIngredient("eggs", 4), step=step)
+
+    assert [piece.shape for piece in plan.pieces] == expected_shapes
+
+
+def test_title_protein_leads_heavier_ingredients():
+    plan = plan_recipe("Chicken soup", CoverIngredient("black beans", 3, "can"), CoverIngredient("chicken", 100, "g"))
+
+    assert list_names(plan.pieces) == ["chicken", "black bean"]
+
+
+@pytest.mark.parametrize(
+    ("name", "expected_shape"), [("dried basil", PieceShape.FLECK), ("fresh or dried basil", PieceShape.LEAF_CLUSTER)]
+)
+def test_only_a_fresh_herb_shows_its_leaves(name, expected_shape):
+    assert plan_recipe("Penne", CoverIngredient(name)).garnish[0].shape is expected_shape
+
+
+def test_heavy_toppings_do_not_displace_the_herb():
+    toppings = [CoverIngredient(name, 1, "cup") for name in ("walnuts", "almonds", "parmesan")]
+
+    assert "basil" in list_names(plan_recipe("Penne", *toppings, CoverIngredient("basil", 1, "sprig")).garnish)
+
+
+def test_raw_tomatoes_make_no_sauce_under_a_fillet():
+    plan = plan_recipe("Grilled cod", CoverIngredient("cod", 4), CoverIngredient("tomatoes", 3), step="Grill.")
+
+    assert plan.colors.sauce is None
+
+
+def compute_salad_fingerprint(*ingredients):
+    return compute_recipe_fingerprint(CoverRecipe("Salad", ingredients))
+
+
+def test_new_visible_ingredient_changes_the_fingerprint_of_a_full_dish():
+    foods = [CoverIngredient(name) for name in ("apple", "beet", "carrot", "celery", "corn", "cucumber", "feta")]
+
+    assert compute_salad_fingerprint(*foods) != compute_salad_fingerprint(*foods, CoverIngredient("tuna"))
+
+
+def test_new_cut_changes_the_fingerprint():
+    diced, sliced = (CoverIngredient("carrots", note=note) for note in ("diced", "sliced"))
+
+    assert compute_salad_fingerprint(diced) != compute_salad_fingerprint(sliced)
+
+
+def test_invisible_ingredient_keeps_the_fingerprint():
+    carrots = CoverIngredient("carrots")
+
+    assert compute_salad_fingerprint(carrots) == compute_salad_fingerprint(carrots, CoverIngredient("salt"))
 
 
 @pytest.mark.parametrize(("dish_form_id", "variant"), VARIANTS)

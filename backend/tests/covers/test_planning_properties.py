@@ -1,9 +1,11 @@
 """Properties of the plans of generated recipes. derandomize makes every run use the same examples."""
 
+from dataclasses import replace
+
 from hypothesis import given, settings, strategies
 
 from kinspoon.covers.dish_forms import list_dish_forms
-from kinspoon.covers.planning import plan_cover
+from kinspoon.covers.planning import compute_recipe_fingerprint, plan_cover
 from kinspoon.covers.planning.catalog import load_catalog
 from kinspoon.covers.recipe import CoverIngredient, CoverRecipe
 from kinspoon.covers.vocabulary import list_dish_names
@@ -51,3 +53,12 @@ def test_dissolved_product_shows_no_food(title, name, dish_form_id):
 @given(strategies.text(), strategies.builds(CoverIngredient, strategies.text(), QUANTITIES), DISH_FORM_IDS)
 def test_any_text_gives_a_plan_of_the_chosen_form(text, ingredient, dish_form_id):
     assert plan_cover(CoverRecipe(text, (ingredient,), (text,)), dish_form_id).dish_form == dish_form_id
+
+
+@settings(derandomize=True, deadline=None, max_examples=80)
+@given(TITLES, INGREDIENTS, QUANTITIES, strategies.lists(INGREDIENTS, max_size=10))
+def test_quantity_edit_keeps_the_fingerprint(title, ingredient, quantity, others):
+    before = CoverRecipe(title, (ingredient, *others))
+    after = CoverRecipe(title, (replace(ingredient, quantity=quantity), *others))
+
+    assert compute_recipe_fingerprint(before) == compute_recipe_fingerprint(after)

@@ -2,9 +2,9 @@
 
 from dataclasses import dataclass
 from functools import cache
-from typing import Self
+from typing import Annotated, Self
 
-from pydantic import model_validator
+from pydantic import AfterValidator, model_validator
 
 from kinspoon.covers.dish_forms import get_dish_form
 from kinspoon.covers.phrases import PhraseIndex, Phrases
@@ -13,7 +13,8 @@ from kinspoon.covers.recipe_text import Condition, DataModel, load_data_file
 DISH_NAMES_PATH = "dishes/names.toml"
 FAMILY_PATHS = ("dishes/dish_families.toml", "dishes/ingredient_families.toml")
 ANY_VARIANT = "any"
-SIDE_DISH_FORMS = frozenset({"dip", "pouring_sauce", "preserve_jar", "mash_bowl", "fried_pieces", "cooked_vegetables"})
+
+DishFormId = Annotated[str, AfterValidator(lambda dish_form_id: get_dish_form(dish_form_id).id)]
 
 
 def validate_variant(dish_form: str, variant: str | None) -> None:
@@ -45,7 +46,16 @@ class Family(DataModel):
     is_ingredient: bool = False
     # A side yields to a main dish before "and": "pork chops and gravy".
     is_side: bool = False
+    # A complete dish is the head noun before "and" and an accompaniment: "pork tacos and slaw".
+    is_complete: bool = False
     rules: tuple[FormRule, ...] = ()
+
+
+class Courses(DataModel):
+    side_forms: frozenset[DishFormId]
+    complete_forms: frozenset[DishFormId]
+    accompaniments: Phrases
+    components: Phrases
 
 
 class VariantRule(Condition):
@@ -56,7 +66,13 @@ class VariantRule(Condition):
 class Vocabulary:
     name_index: PhraseIndex[Family]
     families: dict[str, Family]
+    override_rules: dict[str, tuple[FormRule, ...]]
     variant_rules: dict[str, tuple[VariantRule, ...]]
+
+
+@cache
+def load_courses() -> Courses:
+    return load_data_file("dishes/courses.toml", Courses)
 
 
 def load_unambiguous_families() -> list[Family]:
@@ -64,7 +80,8 @@ def load_unambiguous_families() -> list[Family]:
     return [
         Family.model_construct(
             names=names,
-            is_side=dish_form in SIDE_DISH_FORMS,
+            is_side=dish_form in load_courses().side_forms,
+            is_complete=dish_form in load_courses().complete_forms,
             rules=(FormRule(dish_form=dish_form, variant=None if variant == ANY_VARIANT else variant),),
         )
         for dish_form, names_by_variant in names_by_form.items()
@@ -76,10 +93,13 @@ def load_ambiguous_families() -> dict[str, Family]:
     families: dict[str, Family] = {}
     for path in FAMILY_PATHS:
         families |= load_data_file(path, dict[str, Family])
-    referenced_ids = {rule.family for family in families.values() for rule in family.rules if rule.family}
+    return families
+
+
+def validate_delegations(rule_lists: list[tuple[FormRule, ...]], families: dict[str, Family]) -> None:
+    referenced_ids = {rule.family for rules in rule_lists for rule in rules if rule.family}
     if unknown_ids := referenced_ids - families.keys():
         raise ValueError(f"rules refer to unknown families {sorted(unknown_ids)}")
-    return families
 
 
 def load_variant_rules() -> dict[str, tuple[VariantRule, ...]]:
@@ -93,6 +113,8 @@ def load_variant_rules() -> dict[str, tuple[VariantRule, ...]]:
 @cache
 def load_vocabulary() -> Vocabulary:
     families = load_ambiguous_families()
+    override_rules = load_data_file("dishes/overrides.toml", dict[DishFormId, tuple[FormRule, ...]])
+    validate_delegations([*(family.rules for family in families.values()), *override_rules.values()], families)
     all_families = [*load_unambiguous_families(), *families.values()]
     name_index = PhraseIndex((name, family) for family in all_families for name in family.names)
-    return Vocabulary(name_index, families, load_variant_rules())
+    return Vocabulary(name_index, families, override_rules, load_variant_rules())

@@ -1,5 +1,5 @@
 """Turns a recipe into the CoverPlan that the renderer draws."""
 
-from kinspoon.covers.planning.planner import plan_cover
+from kinspoon.covers.planning.planner import compute_recipe_fingerprint, plan_cover
 
-__all__ = ["plan_cover"]
+__all__ = ["compute_recipe_fingerprint", "plan_cover"]

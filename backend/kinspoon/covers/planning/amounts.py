@@ -1,6 +1,4 @@
-"""Coarse weight estimates, which rank ingredients and weight their tints."""
-
-import math
+"""Weight estimates, which rank ingredients and weight their tints."""
 
 from kinspoon.covers.planning.catalog import CatalogEntry
 from kinspoon.covers.recipe import CoverIngredient
@@ -39,9 +37,6 @@ GRAMS_PER_UNIT = {
 MAX_UNMEASURED_GRAMS = 60.0
 MIN_GRAMS = 0.1
 MAX_GRAMS = 10_000.0
-# Estimates snap to 7, 22, 70, 220, 700 g and so on, so that a small change of quantity leaves the plan unchanged.
-REFERENCE_GRAMS = 220.0
-STEP_RATIO = math.sqrt(10)
 
 
 def convert_to_grams(ingredient: CoverIngredient, entry: CatalogEntry) -> float:
@@ -55,5 +50,4 @@ def convert_to_grams(ingredient: CoverIngredient, entry: CatalogEntry) -> float:
 
 
 def estimate_grams(ingredient: CoverIngredient, entry: CatalogEntry) -> float:
-    grams = min(max(convert_to_grams(ingredient, entry), MIN_GRAMS), MAX_GRAMS)
-    return REFERENCE_GRAMS * STEP_RATIO ** round(math.log(grams / REFERENCE_GRAMS, STEP_RATIO))
+    return min(max(convert_to_grams(ingredient, entry), MIN_GRAMS), MAX_GRAMS)

@@ -17,6 +17,9 @@ DEFAULTS_TABLE = "defaults"
 
 class Cut(StrEnum):
     PUREED = auto()
+    DRIED = auto()
+    BOILED = auto()
+    SCRAMBLED = auto()
     BALLS = auto()
     GROUND = auto()
     SHREDDED = auto()
@@ -35,7 +38,7 @@ class CatalogEntry(DataModel):
     tags: frozenset[str]
     color: ColorRampField
     skin_color: ColorRampField | None = None
-    # The shape when the recipe names none of the cuts. An entry without a shape dissolves.
+    # The shape when the recipe names none of the cuts. A food without a shape dissolves.
     shape: PieceShape | None = None
     # Size multiplier of shape and of the shapes in cuts.
     scale: float = Field(default=1.0, gt=0)

@@ -7,7 +7,8 @@ import numpy as np
 
 from kinspoon.covers.color_ramps import ColorRamp, format_color, parse_color
 from kinspoon.covers.plan import DishColors
-from kinspoon.covers.planning.foods import MELTABLE_TAG, Food
+from kinspoon.covers.planning.cuts import MELTABLE_TAG
+from kinspoon.covers.planning.foods import Food
 from kinspoon.covers.planning.profiles import ALL_FOODS_TAG, ColorRule, FormProfile, load_color_sources
 from kinspoon.covers.recipe_text import RecipeText
 

@@ -4,7 +4,7 @@ import re
 from dataclasses import dataclass
 from itertools import pairwise
 
-from kinspoon.covers.phrases import normalize_text
+from kinspoon.covers.phrases import PhraseMatch, normalize_text
 from kinspoon.covers.planning.catalog import CatalogEntry, load_catalog_index
 from kinspoon.covers.recipe import CoverIngredient
 
@@ -16,7 +16,11 @@ ABSENT_FOOD_PATTERN = re.compile(r"\b(?:\w+ free(?! range)|no \w+)\b")
 STATE_PATTERN = re.compile(r"\b(?:canned|boiled|poached|ground|sliced|slivered|mashed)\b")
 # After another food, these nouns name its part or kind: "cod steak" is cod.
 GENERIC_NOUNS = ("meat", "mince", "steak", "fish", "pepper", "nut", "seed", "berry")
+# These nouns are also tags. After a food with that tag they add nothing: "angel hair pasta".
+CATEGORY_NOUNS = frozenset({"pasta", "cheese"})
 CANNED_UNITS = frozenset({"can", "tin"})
+# By the teaspoon, these bare names mean the ground spice rather than the fresh plant.
+GROUND_SPICE_NAMES = frozenset({"coriander", "red pepper"})
 
 
 @dataclass(frozen=True)
@@ -39,6 +43,11 @@ def select_first_alternative(words: list[str]) -> str:
     return first if index.find_matches(first) else select_first_alternative(words[separator_index + 1 :])
 
 
+def ends_with_generic_noun(food_text: str, food: PhraseMatch[CatalogEntry]) -> bool:
+    nouns = (*GENERIC_NOUNS, *(CATEGORY_NOUNS & food.value.tags))
+    return food_text.endswith(tuple(f"{food.phrase} {noun}" for noun in nouns))
+
+
 def match_name(name: str) -> list[FoodMatch]:
     """Match each food of "A and B", the first of "A or B", and the last noun of a compound."""
     index = load_catalog_index()
@@ -49,7 +58,7 @@ def match_name(name: str) -> list[FoodMatch]:
         matches = index.find_matches(food_text)
     if not matches:
         return []
-    if len(matches) > 1 and food_text.endswith(tuple(f"{matches[-2].phrase} {noun}" for noun in GENERIC_NOUNS)):
+    if len(matches) > 1 and ends_with_generic_noun(food_text, matches[-2]):
         matches.pop()
     *modifiers, head = matches
     if head.value.is_product:
@@ -81,4 +90,6 @@ def match_ingredient(ingredient: CoverIngredient) -> list[FoodMatch]:
     states = STATE_PATTERN.findall(normalize_text(ingredient.description))
     if ingredient.unit in CANNED_UNITS:
         states.append("canned")
+    if ingredient.unit == "tsp" and normalize_text(ingredient.description) in GROUND_SPICE_NAMES:
+        states.append("ground")
     return [apply_state(food, states) for food in match_name(ingredient.name) or match_name(ingredient.description)]

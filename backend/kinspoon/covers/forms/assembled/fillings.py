@@ -10,6 +10,7 @@ from kinspoon.covers.painting.layer import create_layer
 from kinspoon.covers.painting.materials import GOLDEN_BROWNING
 from kinspoon.covers.painting.shading import draw_layer
 from kinspoon.covers.pieces.arrangement import scatter_pieces
+from kinspoon.covers.pieces.particles import is_particle
 from kinspoon.covers.pieces.registry import get_piece_radius
 from kinspoon.covers.plan import CoverPlan, Piece
 
@@ -26,6 +27,9 @@ def draw_filling(canvas: Canvas, region: Array, binder: ColorRamp, pieces: Seque
     draw_layer(mass, binder.replace_finish(gloss=0.4, bump_slope=0.25, bump_scale=10), shadow=6, ink=0.4)
     coverage = min(1.3, 0.4 * len(pieces))
     scatter_pieces(canvas, scale_outline(region, 0.9), limit_piece_sizes(pieces, max_radius), coverage=coverage)
+    if pieces and is_particle(pieces[0]):
+        # Particles are scattered first, so minced meat would lie hidden under the vegetables.
+        scatter_pieces(canvas, scale_outline(region, 0.85), cut_to_bite_size(pieces[:1]), coverage=0.35)
 
 
 def find_body_piece(plan: CoverPlan) -> Piece | None:
@@ -38,4 +42,4 @@ def roast_piece(piece: Piece) -> Piece:
     red, green, _ = piece.color.get_color()
     if red <= green:
         return piece
-    return stain_piece(piece, GOLDEN_BROWNING, weight=0.3).model_copy(update={"is_browned": True})
+    return stain_piece(piece, GOLDEN_BROWNING, weight=0.25).model_copy(update={"is_browned": True})

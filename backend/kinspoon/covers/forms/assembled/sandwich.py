@@ -7,6 +7,8 @@ from kinspoon.covers.forms.assembled.buns import draw_bun_crown, draw_bun_heel
 from kinspoon.covers.forms.assembled.fillings import draw_filling, limit_piece_sizes
 from kinspoon.covers.forms.assembled.layouts import create_platter_layouts
 from kinspoon.covers.forms.assembled.strata import draw_filling_stack
+from kinspoon.covers.forms.bowls.sides import find_piece
+from kinspoon.covers.forms.bowls.toppings import FANNED_SHAPES, draw_topping_group
 from kinspoon.covers.layout import Layout, Vessel
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep
@@ -90,6 +92,14 @@ def draw_long_roll(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     draw_marks(canvas, top.map_outlines(slashes), plan.colors.base, tone=0.45, dryness=0.2, clip=crown)
 
 
+def draw_toast_toppings(canvas: Canvas, toast: Frame, region: Array, plan: CoverPlan) -> None:
+    fanned = find_piece(plan.garnish, FANNED_SHAPES)
+    if fanned:
+        draw_topping_group(canvas, toast.create_child(scale=0.72), fanned)
+    scatter_pieces(canvas, region, limit_piece_sizes(plan.pieces, 70), coverage=0.25 if fanned else 0.65, scale=1.2)
+    draw_garnish(canvas, toast.create_child(scale=0.65), [piece for piece in plan.garnish if piece is not fanned])
+
+
 def draw_toasts(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     for u, v, angle in TOAST_POSES:
         toast = frame.create_child(u, v, scale=0.58, angle=angle)
@@ -101,5 +111,4 @@ def draw_toasts(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
             draw_filling(canvas, region, plan.colors.filling, pieces=(), max_radius=0)
         if plan.colors.cheese:
             draw_melted_cheese(canvas, region, plan.colors.cheese)
-        scatter_pieces(canvas, scale_outline(region, 0.8), limit_piece_sizes(plan.pieces, 70), coverage=0.65, scale=1.2)
-        draw_garnish(canvas, toast.create_child(scale=0.65), plan.garnish)
+        draw_toast_toppings(canvas, toast, scale_outline(region, 0.8), plan)

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 
 from kinspoon.covers.color_ramps import ColorRamp
+from kinspoon.covers.painting.materials import DEEP_BROWNING
 from kinspoon.covers.piece_shapes import PieceShape
 from kinspoon.covers.plan import Piece
 
@@ -19,14 +20,18 @@ def stain_piece(piece: Piece, sauce: ColorRamp, weight: float) -> Piece:
     return piece.model_copy(update={"color": color})
 
 
+def cut_piece(piece: Piece) -> list[Piece]:
+    """Strips, shreds and crumbles of meat become wider and less regular than those of vegetables."""
+    if piece.is_browned and piece.shape is PieceShape.STRIP:
+        seared = stain_piece(piece, DEEP_BROWNING, weight=0.45)
+        return [reshape_piece(seared, PieceShape.SLAB, 0.75)]
+    if piece.is_browned and piece.shape is PieceShape.CRUMBLE:
+        browned = stain_piece(piece, DEEP_BROWNING, weight=0.35)
+        return [reshape_piece(browned, PieceShape.CRUMBLE, 0.85), reshape_piece(browned, PieceShape.CRUMBLE, 1.3)]
+    if piece.is_browned and piece.shape is PieceShape.SHRED:
+        return [reshape_piece(piece, PieceShape.WEDGE, 0.75), reshape_piece(piece, PieceShape.CHUNK, 0.62)]
+    return [reshape_piece(piece, piece.shape, SIZE_FACTORS.get(piece.shape, 1))]
+
+
 def cut_to_bite_size(pieces: Sequence[Piece]) -> list[Piece]:
-    """Resize pieces. Strips and shreds of meat become wider than those of vegetables."""
-    bites = []
-    for piece in pieces:
-        if piece.is_browned and piece.shape is PieceShape.STRIP:
-            bites.append(reshape_piece(piece, PieceShape.WEDGE, 1.05))
-        elif piece.is_browned and piece.shape is PieceShape.SHRED:
-            bites += [reshape_piece(piece, PieceShape.WEDGE, 0.75), reshape_piece(piece, PieceShape.CHUNK, 0.62)]
-        else:
-            bites.append(reshape_piece(piece, piece.shape, SIZE_FACTORS.get(piece.shape, 1)))
-    return bites
+    return [bite for piece in pieces for bite in cut_piece(piece)]

@@ -13,7 +13,8 @@ from kinspoon.covers.forms.bowls.sides import draw_sides
 from kinspoon.covers.forms.bowls.toppings import draw_cream_dollop
 from kinspoon.covers.layout import Layout, Utensil
 from kinspoon.covers.painting.canvas import Canvas
-from kinspoon.covers.painting.geometry import Frame, create_arc
+from kinspoon.covers.painting.geometry import Frame, create_arc, create_blob
+from kinspoon.covers.painting.toppings import draw_melted_cheese
 from kinspoon.covers.pieces.arrangement import draw_garnish, scatter_pieces
 from kinspoon.covers.plan import CoverPlan
 
@@ -34,5 +35,8 @@ def draw_chunky_soup(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         scatter_pieces(canvas, region, pieces, coverage=0.52, scale=1.15, y_scale=frame.y_scale, sauce=broth)
     if plan.variant == "red":
         draw_cream_dollop(canvas, level, plan)
+    if plan.colors.cheese:
+        crust = level.map_points(create_blob(canvas.rng, jitter=0.05, harmonic_count=10) * 0.72)
+        draw_melted_cheese(canvas, crust, plan.colors.cheese, coverage=1)
     draw_garnish(canvas, level.create_child(scale=0.62), plan.garnish, GARNISH_SCALE)
     draw_sides(canvas, frame, plan.sides)

@@ -1,7 +1,7 @@
 """A glass of a cold drink with its garnish on the rim."""
 
 from collections.abc import Sequence
-from math import tau
+from math import pi, tau
 
 import numpy as np
 
@@ -21,17 +21,33 @@ from kinspoon.covers.forms.bowls.toppings import HERB_SHAPES, draw_topping_clust
 from kinspoon.covers.layout import Layout
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep
-from kinspoon.covers.painting.geometry import UNIFORM_PROFILE, Frame, create_dabs, create_stroke, create_superellipse
+from kinspoon.covers.painting.geometry import (
+    UNIFORM_PROFILE,
+    Frame,
+    compute_hull,
+    create_arc,
+    create_dabs,
+    create_stroke,
+    create_superellipse,
+    jitter_outline,
+)
 from kinspoon.covers.painting.layer import Layer, create_layer
 from kinspoon.covers.painting.materials import GLASS, PAPER
-from kinspoon.covers.painting.sampling import sample_spaced_disc
+from kinspoon.covers.painting.sampling import sample_spaced_disc, sample_spaced_region
 from kinspoon.covers.painting.shading import draw_layer, draw_marks, draw_shape, draw_wash
 from kinspoon.covers.painting.toppings import draw_dusting
 from kinspoon.covers.pieces.registry import draw_piece, get_piece_radius
 from kinspoon.covers.plan import CoverPlan, Piece
 
-GLASS_SHAPES = {"iced": "tumbler", "smoothie": "tall_glass", "cocktail": "coupe", "foam": "tall_glass"}
-STRAW_VARIANTS = frozenset({"iced", "smoothie"})
+GLASS_SHAPES = {
+    "iced": "tumbler",
+    "smoothie": "tall_glass",
+    "slush": "tumbler",
+    "cocktail": "coupe",
+    "foam": "tall_glass",
+}
+STRAW_VARIANTS = frozenset({"iced", "smoothie", "slush"})
+ICE_CRYSTAL_COUNT = 110
 RIM_GARNISH_RADIUS = 100
 # A garnish of at least this natural radius in pixels can be notched onto the rim.
 MIN_RIM_GARNISH_RADIUS = 40
@@ -51,6 +67,18 @@ def draw_ice_cubes(canvas: Canvas, glass: Container, drink: ColorRamp) -> None:
         layer = create_layer(canvas, cube.map_points(create_superellipse(6)), bevel=16)
         opacity = 0.35 + 0.4 * apply_smoothstep(layer.distance, 16, 4)
         draw_layer(layer, GLASS.mix_with(drink, 0.3), tone=0.22, ink=0.2, opacity=opacity, gloss=1.4)
+
+
+def draw_crushed_ice(canvas: Canvas, glass: Container, contents: Layer, drink: ColorRamp) -> None:
+    """Fleck contents with crystals and heap more of them above the rim."""
+    ice = drink.mix_with(PAPER, 0.2).replace_finish(gloss=1.2, bump_slope=0.4, bump_scale=12)
+    draw_bubbles(contents, ice, tone=0.9, radius=8)
+    rim = glass.create_section(1, GLASS_THICKNESS)
+    crown = rim.reset_y_scale().map_points(create_arc(1, pi, tau) * (0.9, 0.55))
+    heap = compute_hull(rim.map_points(create_arc(0.94)), crown)
+    draw_shape(canvas, jitter_outline(canvas.rng, heap, amplitude=4, harmonic_count=40), ice, tone=0.06, ink=0.2)
+    centers = sample_spaced_region(canvas.rng, heap, ICE_CRYSTAL_COUNT)
+    draw_marks(canvas, create_dabs(canvas.rng, centers, radius=6, jitter=0.3), PAPER, tone=1, opacity=0.75)
 
 
 def draw_straw(canvas: Canvas, surface: Frame, drink: ColorRamp) -> None:
@@ -99,13 +127,16 @@ def draw_drink(canvas: Canvas, glass: Container, plan: CoverPlan) -> None:
         draw_wash(contents, drink, contents.mask * 0.25)
         draw_ice_cubes(canvas, glass, drink)
     draw_glass_front(canvas, glass)
+    if plan.variant == "slush":
+        draw_crushed_ice(canvas, glass, contents, drink)
     if plan.colors.cream:
         top = draw_foam_head(canvas, glass, plan.colors.cream)
     if plan.colors.dusting:
         draw_dusting(top, plan.colors.dusting, density=0.3)
     if plan.variant in STRAW_VARIANTS:
         draw_straw(canvas, glass.create_surface(), drink)
-    draw_drink_garnish(canvas, glass, plan.garnish)
+    # A second garnish would hide the heap of ice.
+    draw_drink_garnish(canvas, glass, plan.garnish[:1] if plan.variant == "slush" else plan.garnish)
 
 
 def draw_bottle_and_glass(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:

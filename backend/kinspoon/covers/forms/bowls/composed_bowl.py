@@ -17,6 +17,7 @@ from kinspoon.covers.pieces.arrangement import draw_garnish, heap_pieces
 from kinspoon.covers.pieces.particles import is_particle
 from kinspoon.covers.plan import CoverPlan
 
+MIN_SECTOR_COUNT = 5
 MAX_SECTOR_COUNT = 6
 
 
@@ -34,9 +35,10 @@ def draw_composed_bowl(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     else:
         base = next((piece for piece in toppings if piece.color == plan.colors.base), toppings[0])
         heap_pieces(canvas, frame.map_points(create_arc(0.82)), [base], scale=1.1)
-    # With fewer than four toppings, the base shows in the remaining sectors.
-    angles = canvas.rng.uniform(0, tau) + np.arange(len(toppings)) * tau / max(len(toppings), 4)
-    draw_topping_groups(canvas, frame, toppings, angles, radius=0.54 - 0.03 * len(toppings))
+    # One or two toppings take two sectors each, and the base shows in those that remain.
+    sectors = [piece for piece in toppings for _ in range(2 if len(toppings) <= 2 else 1)]
+    angles = canvas.rng.uniform(0, tau) + np.arange(len(sectors)) * tau / max(len(sectors), MIN_SECTOR_COUNT)
+    draw_topping_groups(canvas, frame, sectors, angles, radius=0.6 - 0.035 * len(sectors))
     draw_cream_dollop(canvas, frame, plan)
     draw_garnish(canvas, frame.create_child(scale=0.5), plan.garnish, GARNISH_SCALE)
     draw_sides(canvas, frame, plan.sides)

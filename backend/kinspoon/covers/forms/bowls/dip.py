@@ -9,17 +9,16 @@ from kinspoon.covers.forms.bowls.layouts import (
     create_plate_layout,
 )
 from kinspoon.covers.forms.bowls.liquids import create_liquid_frame, draw_pieces_in_gravy
-from kinspoon.covers.forms.bowls.mounds import GARNISH_SCALE, clip_behind_rim
+from kinspoon.covers.forms.bowls.mounds import GARNISH_SCALE, clip_behind_rim, draw_spatula
 from kinspoon.covers.forms.bowls.purees import draw_swirled_surface
 from kinspoon.covers.forms.bowls.sides import draw_sides
+from kinspoon.covers.forms.bowls.toppings import draw_garnish_crescent
 from kinspoon.covers.layout import Layout, Utensil, Vessel
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep
-from kinspoon.covers.painting.geometry import Frame, create_ring_points, create_stroke
-from kinspoon.covers.painting.layer import create_layer
-from kinspoon.covers.painting.materials import IVORY, WOOD
+from kinspoon.covers.painting.geometry import Frame, create_ring_points
+from kinspoon.covers.painting.materials import IVORY
 from kinspoon.covers.painting.sampling import sort_back_to_front
-from kinspoon.covers.painting.shading import draw_layer
 from kinspoon.covers.painting.toppings import draw_dusting, draw_rosette
 from kinspoon.covers.piece_shapes import PieceShape
 from kinspoon.covers.pieces.arrangement import draw_garnish
@@ -35,6 +34,7 @@ MAX_DIPPER_RADIUS = 112
 INNER_BOWL_SCALE = 0.8
 ROSETTE_COUNT = 9
 ROSETTE_RADIUS = 92
+POOLED_VARIANTS = frozenset({"oil_pool", "potted"})
 SALSA_CUT = {"shape": PieceShape.DICE, "scale": 1.1}
 
 
@@ -53,13 +53,13 @@ def draw_dip(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         draw_pieces_in_gravy(canvas, frame, dice, colors.base)
     else:
         with clip_behind_rim(canvas, frame):
-            oil = colors.glaze if plan.variant == "oil_pool" else None
+            oil = colors.glaze if plan.variant in POOLED_VARIANTS else None
             surface = draw_swirled_surface(canvas, level, colors.base, oil)
             embed_pieces(surface, plan.pieces, coverage=0.09, scale=0.75)
             if colors.dusting:
                 radius = surface.compute_polar_coordinates(level)[0] + 0.2 * surface.sample_texture(90)
                 draw_dusting(surface, colors.dusting, apply_smoothstep(radius, 0.7, 0.1) * 0.36)
-    draw_garnish(canvas, level.create_child(scale=0.55), plan.garnish, GARNISH_SCALE)
+    draw_garnish_crescent(canvas, level, plan.garnish)
 
 
 def draw_dip_platter(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
@@ -75,12 +75,6 @@ def draw_dip_platter(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
 def draw_dip_with_dippers(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     draw_dip(canvas, frame, plan)
     draw_sides(canvas, frame, plan.sides)
-
-
-def draw_spatula(canvas: Canvas, frame: Frame) -> None:
-    handle = create_stroke([(0.3, -0.2), (0.85, -0.95)], half_width=0.055, profile=(2.8, 2.8, 2.6, 1, 0.9, 1, 1.1))
-    layer = create_layer(canvas, frame.reset_y_scale().map_points(handle), bevel=12, merge_radius=8)
-    draw_layer(layer, WOOD, tone=0.08, angle=-0.85)
 
 
 def draw_frosting(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:

@@ -14,6 +14,7 @@ from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.geometry import Frame, create_arc
 from kinspoon.covers.piece_shapes import PieceShape
 from kinspoon.covers.pieces.arrangement import draw_garnish, scatter_pieces
+from kinspoon.covers.pieces.particles import is_particle
 from kinspoon.covers.plan import CoverPlan
 
 STRAND_HALF_WIDTHS = {"spaghetti": 6.8, "ribbons": 15.0, "asian_noodles": 8.0}
@@ -37,16 +38,20 @@ def draw_long_pasta(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     tossed_sauce = None if ladled_sauce else sauce
     nest = replace(frame.create_child(v=-0.12, scale=1.08), y_scale=0.68) if is_low_view(frame) else frame
     with clip_behind_rim(canvas, frame):
-        color = pasta.mix_with(tossed_sauce or pasta, 0.28)
+        color = pasta.mix_with(tossed_sauce or pasta, 0.18)
         draw_noodle_nest(canvas, nest, color, STRAND_HALF_WIDTHS[plan.variant], tossed_sauce)
     pieces = cut_to_bite_size(plan.pieces)
     if ladled_sauce:
         pieces = [
-            stain_piece(piece, ladled_sauce, 0.3) if piece.shape is PieceShape.CRUMBLE else piece for piece in pieces
+            stain_piece(piece, ladled_sauce, 0.4) if piece.shape is PieceShape.CRUMBLE else piece for piece in pieces
         ]
         draw_ladled_sauce(canvas, create_top_frame(frame, 0.58), ladled_sauce)
+    if tossed_sauce and not pieces:
+        # With nothing else on the noodles, a spoonful of the sauce gives the garnish a contrasting ground.
+        draw_ladled_sauce(canvas, create_top_frame(frame, 0.4), tossed_sauce)
+        draw_garnish(canvas, create_top_frame(frame, 0.8), list(filter(is_particle, plan.garnish)), GARNISH_SCALE)
     region = create_top_frame(frame, 0.44 if ladled_sauce else 0.74).map_points(create_arc())
-    coverage = 0.8 if ladled_sauce else min(0.5, 0.2 + 0.08 * len(plan.pieces))
+    coverage = 0.8 if ladled_sauce else min(0.6, 0.36 + 0.07 * len(plan.pieces))
     scatter_pieces(canvas, region, pieces, coverage=coverage, scale=1.15)
     draw_garnish(canvas, create_top_frame(frame, 0.5), plan.garnish, GARNISH_SCALE)
     draw_sides(canvas, frame, plan.sides)

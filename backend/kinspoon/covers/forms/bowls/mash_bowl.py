@@ -1,11 +1,13 @@
 """A peaked mash with melting butter, or a level porridge with toppings."""
 
+from itertools import cycle, islice
+
 import numpy as np
 
 from kinspoon.covers.color_ramps import ColorRamp
 from kinspoon.covers.forms.bowls.bite_sizes import stain_piece
 from kinspoon.covers.forms.bowls.layouts import create_bowl_layouts, create_mound_layouts
-from kinspoon.covers.forms.bowls.liquids import create_liquid_frame, draw_cream_swirl
+from kinspoon.covers.forms.bowls.liquids import create_liquid_frame, draw_cream_swirl, draw_liquid
 from kinspoon.covers.forms.bowls.mounds import GARNISH_SCALE, clip_behind_rim, create_top_frame
 from kinspoon.covers.forms.bowls.purees import draw_peaked_mound
 from kinspoon.covers.forms.bowls.toppings import draw_topping_groups
@@ -50,7 +52,10 @@ def draw_mash(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
 
 
 def draw_porridge_surface(canvas: Canvas, level: Frame, plan: CoverPlan) -> None:
-    layer = create_layer(canvas, level.map_points(create_blob(canvas.rng, 0.012, 24, 0.4)), bevel=90, depth=0.6)
+    if plan.colors.cream:
+        draw_liquid(canvas, level, plan.colors.cream)
+        level = level.create_child(scale=0.9)
+    layer = create_layer(canvas, level.map_points(create_blob(canvas.rng, 0.018, 24, 0.4)), bevel=90, depth=0.6)
     layer.height += layer.sample_texture(70) * 7 + layer.sample_concentric_texture(level, 45, "smooth", 60) * 3
     draw_layer(layer, plan.colors.base.replace_finish(gloss=0.8, bump_slope=0.24, bump_scale=15), shadow=5, ink=0.3)
     grains = [stain_piece(piece, plan.colors.base, weight=0.5) for piece in plan.pieces]
@@ -58,7 +63,7 @@ def draw_porridge_surface(canvas: Canvas, level: Frame, plan: CoverPlan) -> None
     if plan.colors.dusting:
         phase = layer.compute_spiral_phase(level, turn_count=3)
         inside = apply_smoothstep(layer.compute_polar_coordinates(level)[0], 0.85, 0.6)
-        draw_dusting(layer, plan.colors.dusting, apply_smoothstep(np.abs(phase - 0.5), 0.3, 0.05) * inside * 0.7)
+        draw_dusting(layer, plan.colors.dusting, apply_smoothstep(np.abs(phase - 0.5), 0.3, 0.05) * inside * 0.9)
 
 
 def draw_porridge(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
@@ -69,7 +74,9 @@ def draw_porridge(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     if plan.colors.sauce:
         draw_cream_swirl(canvas, level.create_child(scale=0.68), plan.colors.sauce, plan.colors.base, turn_count=2.4)
     if plan.colors.glaze and not toppings:
-        draw_melting_butter(canvas, level.create_child(scale=0.26), plan.colors.glaze)
-    angles = canvas.rng.uniform(3.2, 4.2) + np.arange(len(toppings)) * 1.15
-    draw_topping_groups(canvas, level.create_child(scale=0.92), toppings, angles, radius=0.4)
+        draw_melting_butter(canvas, level.create_child(scale=0.34), plan.colors.glaze)
+    # The toppings repeat until they span the same arc, however few they are.
+    groups = list(islice(cycle(toppings), MAX_TOPPING_COUNT))
+    angles = canvas.rng.uniform(3.2, 3.9) + np.arange(len(groups)) * 1.1
+    draw_topping_groups(canvas, level, groups, angles, radius=0.4)
     draw_garnish(canvas, level.create_child(scale=0.6), [piece for piece in plan.garnish if piece not in toppings])

@@ -18,7 +18,11 @@ from kinspoon.covers.painting.geometry import (
     create_arc,
     create_blob,
     create_ribbon,
+    create_stroke,
 )
+from kinspoon.covers.painting.layer import create_layer
+from kinspoon.covers.painting.materials import WOOD
+from kinspoon.covers.painting.shading import draw_layer
 from kinspoon.covers.pieces.arrangement import heap_pieces, scatter_pieces
 from kinspoon.covers.plan import Piece
 
@@ -27,7 +31,7 @@ OPENING_SCALE = 1.135
 # Height of a mound above the back of the rim, in units of the surface radius.
 MOUND_RISE = 0.24
 # Garnish is drawn larger than life so that it shows in a thumbnail.
-GARNISH_SCALE = 1.2
+GARNISH_SCALE = 1.35
 
 
 def is_low_view(frame: Frame) -> bool:
@@ -80,3 +84,10 @@ def draw_mound(
             band = create_ribbon(crest, half_width=16, profile=UNIFORM_PROFILE)
             scatter_pieces(canvas, band, pieces[:3], coverage=1.8, scale=scale, sauce=sauce)
     return region
+
+
+def draw_spatula(canvas: Canvas, frame: Frame) -> None:
+    """Stand a wooden spatula at the back right of a bowl in a low view."""
+    handle = create_stroke([(0.3, -0.2), (0.85, -0.95)], half_width=0.055, profile=(2.8, 2.8, 2.6, 1, 0.9, 1, 1.1))
+    layer = create_layer(canvas, frame.reset_y_scale().map_points(handle), bevel=12, merge_radius=8)
+    draw_layer(layer, WOOD, tone=0.08, angle=-0.85)

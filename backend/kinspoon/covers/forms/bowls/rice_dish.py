@@ -1,6 +1,6 @@
 """A mound of grains with pieces mixed through it."""
 
-from kinspoon.covers.forms.bowls.bite_sizes import cut_to_bite_size
+from kinspoon.covers.forms.bowls.bite_sizes import cut_to_bite_size, stain_piece
 from kinspoon.covers.forms.bowls.grains import LONG_GRAIN, ROUND_GRAIN, SHORT_GRAIN, draw_grain_bed
 from kinspoon.covers.forms.bowls.layouts import create_bowl_layouts, create_mound_layouts, create_skillet_layout
 from kinspoon.covers.forms.bowls.mounds import (
@@ -8,14 +8,17 @@ from kinspoon.covers.forms.bowls.mounds import (
     clip_behind_rim,
     create_mound_region,
     create_top_frame,
+    draw_spatula,
     get_piece_y_scale,
 )
 from kinspoon.covers.forms.bowls.sides import draw_sides
 from kinspoon.covers.layout import Layout, Utensil
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep
-from kinspoon.covers.painting.geometry import Frame, jitter_outline, scale_outline
+from kinspoon.covers.painting.geometry import Array, Frame, create_blob, jitter_outline, scale_outline
+from kinspoon.covers.painting.materials import DEEP_BROWNING, IVORY
 from kinspoon.covers.painting.shading import draw_wash
+from kinspoon.covers.piece_shapes import PieceShape
 from kinspoon.covers.pieces.arrangement import draw_garnish, scatter_pieces
 from kinspoon.covers.plan import CoverPlan
 
@@ -30,6 +33,21 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
     return [*create_bowl_layouts(draw_rice_dish, utensil), create_skillet_layout(draw_rice_dish)]
 
 
+def draw_toasted_grains(canvas: Canvas, region: Array, plan: CoverPlan) -> None:
+    """Vary a bed of small grains with darker and paler ones, which keeps it from reading as one flat mass."""
+    grain = plan.create_body_piece(PieceShape.PEA, scale=0.56)
+    germ = plan.create_body_piece(PieceShape.SMALL_RING, scale=0.8)
+    grains = [stain_piece(grain, DEEP_BROWNING, weight=0.5), stain_piece(germ, IVORY, weight=0.8)]
+    scatter_pieces(canvas, region, grains, coverage=0.2)
+
+
+def draw_served_portion(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
+    """Lift a portion of the mound on a spatula."""
+    draw_spatula(canvas, frame.shift_origin(-20, 90).create_child(scale=1.25))
+    portion = frame.reset_y_scale().map_points(create_blob(canvas.rng, jitter=0.04) * (0.3, 0.22) + (0.27, -0.02))
+    draw_grain_bed(canvas, portion, plan.colors.base, GRAIN_STYLES[plan.variant])
+
+
 def draw_rice_dish(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     region, grain = create_mound_region(canvas, frame), plan.colors.base
     with clip_behind_rim(canvas, frame):
@@ -41,6 +59,8 @@ def draw_rice_dish(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         )
         if plan.variant == "risotto":
             draw_wash(bed, grain, apply_smoothstep(bed.sample_texture(50), -0.6, 0.8) * 0.65, tone=0.6)
+        if plan.variant == "small_grains":
+            draw_toasted_grains(canvas, region, plan)
         scatter_pieces(
             canvas,
             scale_outline(region, 0.88),
@@ -49,5 +69,7 @@ def draw_rice_dish(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
             scale=1.15,
             y_scale=get_piece_y_scale(frame),
         )
+    if not plan.pieces:
+        draw_served_portion(canvas, frame, plan)
     draw_garnish(canvas, create_top_frame(frame), plan.garnish, GARNISH_SCALE)
     draw_sides(canvas, frame, plan.sides)

@@ -3,6 +3,7 @@
 from kinspoon.covers.forms.bowls.bite_sizes import cut_to_bite_size
 from kinspoon.covers.forms.bowls.grains import GrainStyle, draw_grain_bed
 from kinspoon.covers.forms.bowls.layouts import create_bowl_layouts, create_skillet_layout
+from kinspoon.covers.forms.bowls.liquids import draw_pieces_in_gravy
 from kinspoon.covers.forms.bowls.mounds import (
     GARNISH_SCALE,
     clip_behind_rim,
@@ -12,7 +13,7 @@ from kinspoon.covers.forms.bowls.mounds import (
     get_piece_y_scale,
 )
 from kinspoon.covers.forms.bowls.sides import find_piece
-from kinspoon.covers.layout import Layout, Utensil
+from kinspoon.covers.layout import Layout, Utensil, Vessel
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.geometry import Frame, scale_outline
 from kinspoon.covers.painting.toppings import draw_granules
@@ -38,7 +39,15 @@ ORZO = GrainStyle(radius=9, aspect=2.7, spacing=46)
 PASTA_SCALE = 1.25
 
 
+def is_in_deep_sauce(plan: CoverPlan) -> bool:
+    """Macaroni lies level in its sauce, whereas other shapes are only coated and form a mound."""
+    return plan.variant == "elbows" and plan.colors.sauce is not None
+
+
 def list_layouts(plan: CoverPlan) -> list[Layout]:
+    if is_in_deep_sauce(plan):
+        handled_dish = Layout(draw_short_pasta, Vessel.POT, radius=420, utensil=Utensil.SPOON)
+        return [handled_dish, create_skillet_layout(draw_short_pasta)]
     layouts = create_bowl_layouts(draw_short_pasta, Utensil.FORK)
     return layouts if plan.variant == "cold_salad" else [*layouts, create_skillet_layout(draw_short_pasta)]
 
@@ -47,7 +56,8 @@ def create_pasta_piece(plan: CoverPlan) -> Piece:
     listed = find_piece(plan.pieces, PASTA_SHAPES)
     shape = listed.shape if listed and plan.variant in MIXED_SHAPE_VARIANTS else SHAPES_BY_VARIANT[plan.variant]
     color = plan.colors.base.mix_with(plan.colors.sauce or plan.colors.base, 0.25).replace_finish(gloss=0.6)
-    return plan.create_body_piece(shape).model_copy(update={"color": color})
+    is_roasted = shape is PieceShape.GNOCCHI and plan.colors.sauce is None
+    return plan.create_body_piece(shape).model_copy(update={"color": color, "is_browned": is_roasted})
 
 
 def draw_short_pasta(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
@@ -57,6 +67,8 @@ def draw_short_pasta(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     with clip_behind_rim(canvas, frame):
         if pasta.shape is PieceShape.GRAIN:
             draw_grain_bed(canvas, scale_outline(region, 1.08), pasta.color, ORZO)
+        elif sauce and is_in_deep_sauce(plan):
+            draw_pieces_in_gravy(canvas, frame, [pasta], sauce)
         else:
             draw_mound(canvas, frame, [pasta], PASTA_SCALE, sauce)
         coverage = min(0.42, 0.12 + 0.08 * len(mix_ins))

@@ -2,14 +2,13 @@
 
 from kinspoon.covers.forms.bowls.layouts import create_bowl_layouts
 from kinspoon.covers.forms.bowls.liquids import create_liquid_frame, draw_cream_swirl, draw_liquid
-from kinspoon.covers.forms.bowls.mounds import GARNISH_SCALE, clip_behind_rim
-from kinspoon.covers.forms.bowls.sides import draw_sides, find_piece
+from kinspoon.covers.forms.bowls.mounds import clip_behind_rim
+from kinspoon.covers.forms.bowls.sides import draw_sides
+from kinspoon.covers.forms.bowls.toppings import draw_garnish_crescent
 from kinspoon.covers.layout import Layout, Utensil, Vessel
 from kinspoon.covers.painting.canvas import Canvas
-from kinspoon.covers.painting.geometry import Frame, create_arc
+from kinspoon.covers.painting.geometry import Frame
 from kinspoon.covers.painting.materials import IVORY
-from kinspoon.covers.piece_shapes import PieceShape
-from kinspoon.covers.pieces.arrangement import draw_garnish, scatter_pieces
 from kinspoon.covers.plan import CoverPlan
 
 
@@ -25,8 +24,5 @@ def draw_smooth_soup(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     # Without cream, the swirl is the paler trail that a ladle leaves in the soup itself.
     swirl_color = plan.colors.cream or soup.mix_with(IVORY, 0.22)
     draw_cream_swirl(canvas, level.create_child(scale=0.68), swirl_color, soup, turn_count=3.4)
-    draw_garnish(canvas, level.create_child(scale=0.55), plan.garnish, GARNISH_SCALE)
-    if croutons := find_piece(plan.garnish, {PieceShape.CUBE}):
-        region = level.create_child(0.3, 0.2).map_points(create_arc(0.25))
-        scatter_pieces(canvas, region, [croutons], coverage=0.6, scale=GARNISH_SCALE, y_scale=frame.y_scale)
+    draw_garnish_crescent(canvas, level, plan.garnish)
     draw_sides(canvas, frame, plan.sides)

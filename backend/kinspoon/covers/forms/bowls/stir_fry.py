@@ -35,7 +35,7 @@ def draw_stir_fry(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     if plan.variant == "hash":
         pieces = [piece.model_copy(update={"is_browned": True}) for piece in pieces]
     if sauce:
-        pieces = [stain_piece(piece, sauce, weight=0.25 if piece.is_browned else 0.04) for piece in pieces]
+        pieces = [stain_piece(piece, sauce, weight=0.3 if piece.is_browned else 0.04) for piece in pieces]
     if sauce and not is_low_view(frame):
         draw_sauce_pool(canvas, frame.create_child(scale=0.94), sauce.replace_finish(gloss=1.0))
     region = draw_mound(canvas, frame, pieces, PIECE_SCALE, sauce)

@@ -7,9 +7,10 @@ from itertools import chain, cycle
 import numpy as np
 
 from kinspoon.covers.forms.bowls.bite_sizes import cut_to_bite_size
+from kinspoon.covers.forms.bowls.mounds import GARNISH_SCALE
 from kinspoon.covers.forms.bowls.sides import find_piece
 from kinspoon.covers.painting.canvas import Canvas
-from kinspoon.covers.painting.geometry import Array, Frame, create_blob, scale_outline
+from kinspoon.covers.painting.geometry import Array, Frame, create_arc, create_blob, create_ribbon, scale_outline
 from kinspoon.covers.piece_shapes import PieceShape
 from kinspoon.covers.pieces.arrangement import draw_garnish, draw_pieces_at, scatter_pieces
 from kinspoon.covers.pieces.particles import is_particle
@@ -37,6 +38,10 @@ CLUSTER_RADIUS_RANGE = (28, 88)
 MAX_REPEATED_RADIUS = 60
 
 
+def is_solid(piece: Piece) -> bool:
+    return not is_particle(piece) and piece.shape not in HERB_SHAPES
+
+
 def draw_topping_group(canvas: Canvas, frame: Frame, piece: Piece) -> None:
     """Fill the unit disc of frame with piece: slices fan out along v, and other cuts form a pile."""
     if piece.shape is PieceShape.EGG_HALF:
@@ -62,7 +67,7 @@ def draw_topping_groups(canvas: Canvas, frame: Frame, pieces: Sequence[Piece], a
 
 def draw_topping_cluster(canvas: Canvas, frame: Frame, pieces: Sequence[Piece]) -> None:
     """Crown the small surface of a glass or a scoop: herbs at the back, a few fruits, then sprinkled particles."""
-    solids = [piece for piece in pieces if not is_particle(piece) and piece.shape not in HERB_SHAPES]
+    solids = [piece for piece in pieces if is_solid(piece)]
     if herb := find_piece(pieces, HERB_SHAPES):
         draw_pieces_at(canvas, frame.map_points([(0.25, -0.5)]), herb, scale=0.9)
     # Small fruits repeat until every position is taken; a large slice appears once.
@@ -71,6 +76,17 @@ def draw_topping_cluster(canvas: Canvas, frame: Frame, pieces: Sequence[Piece]) 
         scale = float(np.clip(get_piece_radius(piece) * 1.35, *CLUSTER_RADIUS_RANGE)) / get_piece_radius(piece)
         draw_pieces_at(canvas, center[None] - (0, 14), piece, scale=scale, y_scale=0.7)
     draw_garnish(canvas, frame.create_child(scale=0.7), [piece for piece in pieces if is_particle(piece)], 1.1)
+
+
+def draw_garnish_crescent(canvas: Canvas, frame: Frame, garnish: Sequence[Piece]) -> None:
+    """Finish the level surface frame: solid pieces gather in an arc, and herbs and particles lie at the center."""
+    solids = [piece for piece in garnish if is_solid(piece)]
+    start = canvas.rng.uniform(-0.9, 0.6)
+    crescent = frame.map_points(create_ribbon(create_arc(0.48, start, start + 2.4), half_width=0.2))
+    scatter_pieces(canvas, crescent, cut_to_bite_size(solids), coverage=1.1, scale=1.1, y_scale=frame.y_scale)
+    draw_garnish(
+        canvas, frame.create_child(scale=0.55), [piece for piece in garnish if not is_solid(piece)], GARNISH_SCALE
+    )
 
 
 def draw_cream_dollop(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
