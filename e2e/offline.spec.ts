@@ -1,6 +1,7 @@
 import type { Recipe } from '../frontend/src/api/generated';
 import { findButton, findText, openRecipe, pressButton } from './support/actions';
 import { callApi } from './support/api';
+import { waitForSavedRecipe } from './support/capture';
 import { createFamily, disconnectServer, editFamilyRecipe } from './support/family';
 import { expect, test } from './support/test';
 
@@ -46,4 +47,19 @@ test('an offline edit survives a restart and is sent when the server is back', a
   await expect(findText(page, 'Waiting to sync')).toBeHidden({ timeout: 60_000 });
   const { content } = await callApi<Recipe>(alice, 'GET', `/recipes/${recipe.id}`);
   expect(content.title).toBe('Lemon Ricotta Cake');
+});
+
+test('an offline edit by a removed member can be saved to My recipes', async ({ openApp }) => {
+  const { alice, bruno, cookbook } = await createFamily();
+  const page = await openApp(bruno);
+  await openRecipe(page, 'Ricotta Cake');
+  await page.context().setOffline(true);
+  await editFamilyRecipe(page, { 'Ingredient 1 quantity': '1,5', 'Ingredient 1 unit': 'KG' });
+  await pressButton(page, 'Back');
+  await callApi(alice, 'DELETE', `/cookbooks/${cookbook.id}/members/${bruno.profile.id}`);
+  await page.context().setOffline(false);
+  await pressButton(page, 'Save to My recipes');
+
+  const { content } = await waitForSavedRecipe(bruno);
+  expect(content.ingredients[0]).toMatchObject({ quantity: 1.5, unit: 'kg', name: 'ricotta' });
 });

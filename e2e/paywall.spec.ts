@@ -1,4 +1,4 @@
-import { findButton, pressButton } from './support/actions';
+import { findButton, pressButton, pressButtons } from './support/actions';
 import { callApi, createUser } from './support/api';
 import { chooseSource } from './support/capture';
 import { expect, test } from './support/test';
@@ -18,6 +18,15 @@ test('a trial unlocks the premium sources', async ({ openApp }) => {
   await pressButton(page, 'Start 7-day free trial');
   await pressButton(page, 'Continue');
   await pressButton(page, 'New recipe');
+
+  await expect(findButton(page, 'Card scan')).toBeVisible();
+});
+
+test('Restore purchases recovers a purchase whose receipt never reached the server', async ({ openApp }) => {
+  const page = await openApp(await createUser('Anna'));
+  await chooseSource(page, 'Card scan, locked');
+  await page.route('**/billing/receipts', (route) => route.abort(), { times: 1 });
+  await pressButtons(page, 'Start 7-day free trial', 'OK', 'Restore purchases', 'Continue', 'New recipe');
 
   await expect(findButton(page, 'Card scan')).toBeVisible();
 });

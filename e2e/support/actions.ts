@@ -13,6 +13,10 @@ export async function pressButton(page: Page, name: string | RegExp): Promise<vo
   await findButton(page, name).click();
 }
 
+export async function pressButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) await pressButton(page, name);
+}
+
 export async function fillField(page: Page, name: string | RegExp, text: string): Promise<void> {
   await page.getByRole('textbox', { name, exact: true }).fill(text);
 }

@@ -51,6 +51,11 @@ export async function openCookbook(page: Page, name = 'Rossi Family'): Promise<v
   await page.getByRole('button', { name: `${name}, ` }).click();
 }
 
+export async function enterInviteCode(page: Page, code: string): Promise<void> {
+  await fillField(page, 'Invite code', code);
+  await pressButton(page, 'Continue');
+}
+
 /** From Recipe Detail, changes Editor fields by their labels and answers the reason sheet. */
 export async function editFamilyRecipe(page: Page, values: Record<string, string>, reason?: string): Promise<void> {
   await pressButton(page, 'Edit recipe');

@@ -17,21 +17,21 @@ function buildStorageState({ token, expires_at, profile }: User) {
 
 interface Fixtures {
   /** Opens the app on a separate device, signed in if user is given. An uncaught error in it fails the test. */
-  openApp: (user?: User) => Promise<Page>;
+  openApp: (user?: User, path?: string) => Promise<Page>;
 }
 
 export const test = baseTest.extend<Fixtures>({
   openApp: async ({ browser }, provideFixture) => {
     const contexts: BrowserContext[] = [];
     const uncaughtErrors: string[] = [];
-    await provideFixture(async (user) => {
+    await provideFixture(async (user, path = '/') => {
       const context = await browser.newContext({ storageState: user && buildStorageState(user) });
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => uncaughtErrors.push(error.stack ?? error.message));
       const devtools = await context.newCDPSession(page);
       await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
-      await page.goto('/');
+      await page.goto(path);
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
