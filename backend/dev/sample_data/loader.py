@@ -79,11 +79,10 @@ def create_family(session: DatabaseSession, family: SampleFamily) -> LoadedFamil
     family_cookbook = create_family_cookbook(session, family.family_cookbook, users)
     for days_ago in family.pending_invite_ages_in_days:
         create_invite(session, family_cookbook, get_past_time(days_ago))
-    personal_cookbooks = [
+    for name in family.personal_cookbooks:
         cookbooks.insert_cookbook(session, owner_id=owner.id, name=name, kind=CookbookKind.PERSONAL)
-        for name in family.personal_cookbooks
-    ]
-    return LoadedFamily(users_by_name, {cookbook.name: cookbook for cookbook in [family_cookbook, *personal_cookbooks]})
+    owned_cookbooks = cookbooks.load_cookbooks(session, user_id=owner.id)
+    return LoadedFamily(users_by_name, {cookbook.name: cookbook for cookbook in owned_cookbooks})
 
 
 def write_revision(session: DatabaseSession, family: LoadedFamily, sample: SampleRecipe, number: int) -> None:
