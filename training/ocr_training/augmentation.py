@@ -49,7 +49,7 @@ def add_ruled_lines(image: MatLike) -> MatLike:
     for start in (row, row - uniform(21, 34)):
         cv2.line(rules, (0, int(start)), (image.shape[1], int(start + rise)), (intensity,), 1, cv2.LINE_AA)
     opacity = np.clip(0.8 + sample_noise(image.shape, 20, 14) * uniform(0, 0.5), 0, 1)
-    return np.maximum(image, rules * opacity / 255)
+    return cv2.max(image, rules * opacity / 255)
 
 
 def add_divider(image: MatLike) -> MatLike:
@@ -57,12 +57,12 @@ def add_divider(image: MatLike) -> MatLike:
     divider = np.zeros(image.shape, np.uint8)
     column = random.choice([random.randint(1, 8), image.shape[1] - random.randint(2, 14)])
     cv2.line(divider, (column + random.randint(-1, 5), 0), (column - 2, LINE_HEIGHT), (255,), 1, cv2.LINE_AA)
-    return np.maximum(image, divider * np.float32(uniform(0.3, 1) / 255))
+    return cv2.max(image, divider * np.float32(uniform(0.3, 1) / 255))
 
 
 def augment_line(image: MatLike, output_width: int, neighbors: Sequence[MatLike], warp_strength: float) -> MatLike:
     """Return float32 ink in [0, 1], with strokes of the lines above and below, fading, rules, blur and noise."""
-    ink = warp_line(add_neighbors(image, neighbors), output_width, warp_strength).astype(np.float32) / 255
+    ink: MatLike = warp_line(add_neighbors(image, neighbors), output_width, warp_strength).astype(np.float32) / 255
     ink = scale_to_unit_range(ink) ** uniform(0.7, 1.4)
     ink *= np.clip(1 + sample_noise(ink.shape, 10, 12) * uniform(0, 0.25), 0.3, 1.3)
     if sample_boolean(0.15):

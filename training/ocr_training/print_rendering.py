@@ -49,11 +49,12 @@ class PrintCanvas(LineCanvas):
 def render_print(label: str, font: Font) -> MatLike:
     canvas = PrintCanvas(len(label), font)
     space_width = font["n"].advance * (1 if canvas.is_monospaced else uniform(0.28, 0.8))
-    convert_case = random.choices([str, str.capitalize, str.upper], [70, 17, 13])[0]
+    case_index = random.choices(range(3), [70, 17, 13])[0]
     if sample_boolean(0.2):
         canvas.draw_bullet()
     for word_index, word in enumerate(label.split()):
-        for index, character in enumerate(word if word.rstrip(".") == "t" else convert_case(word)):
+        cased_word = word if word.rstrip(".") == "t" else (word, word.capitalize(), word.upper())[case_index]
+        for index, character in enumerate(cased_word):
             if character in FRACTIONS:
                 canvas.draw_fraction(character, follows_digit=index > 0)
             else:

@@ -102,7 +102,7 @@ def extract_page_ink(gray: MatLike) -> MatLike:
     threshold = cv2.threshold((sample * 255).astype(np.uint8), 0, 255, cv2.THRESH_OTSU)[0] / 255
     lower = float(np.median(sample))
     upper = max(float(np.percentile(sample[sample >= threshold], 80)), lower + 0.12)
-    return np.clip((ink - lower) / (upper - lower), 0, 1)
+    return np.asarray((ink - lower) / (upper - lower), np.float32).clip(0, 1)
 
 
 def straighten_line(ink: MatLike, line: Transcription, scale: float) -> LineCrop | None:
@@ -132,4 +132,4 @@ def resize_crop(crop: LineCrop, vertical_scale: float) -> MatLike:
     layers = np.stack(
         [cv2.resize(patch, (width, STORED_LINE_HEIGHT), interpolation=cv2.INTER_AREA) for patch in patches]
     )
-    return (layers * (255 / layers.max())).astype(np.uint8)
+    return np.asarray(layers * (255 / layers.max()), np.uint8)

@@ -11,7 +11,6 @@ MIN_PROSE_COLUMN_LINE_COUNT = 4
 
 # Lengths in x-heights.
 MAX_ROW_OFFSET = 1.1
-MAX_OVERLAP = 1.5
 MAX_WORD_GAP = 4
 MAX_AMOUNT_WIDTH = 14
 MAX_AMOUNT_GAP = 14
@@ -78,8 +77,8 @@ def _join_neighbors(
 
 def _is_left_neighbor(line: TextLine, fragment: TextLine, max_gap: float) -> bool:
     x_height = line.x_height if line.width > fragment.width else fragment.x_height
-    row_offset = abs(float(line.centerline[-1, 1] - fragment.centerline[0, 1])) / x_height
-    return row_offset < MAX_ROW_OFFSET and -MAX_OVERLAP < (fragment.left - line.right) / x_height < max_gap
+    row_offset = abs(line.interpolate_row(fragment.left) - fragment.interpolate_row(fragment.left)) / x_height
+    return row_offset < MAX_ROW_OFFSET and (fragment.left - line.right) / x_height < max_gap
 
 
 def _starts_column(fragment: TextLine, fragments: Sequence[TextLine]) -> bool:

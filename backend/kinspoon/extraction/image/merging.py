@@ -81,11 +81,11 @@ def _starts_with_amount(tokens: list[str]) -> bool:
     return bool(amount.unit or is_count or _DIMENSION.search(" ".join(tokens[:3])))
 
 
-def _copy_case(model_text: str, text: str) -> str:
-    if model_text.isupper() and sum(map(str.isalpha, model_text)) > 2:
+def _copy_case(reference_text: str, text: str) -> str:
+    if reference_text.isupper() and sum(map(str.isalpha, reference_text)) > 2:
         return text.upper()
     capitalized_text = text[:1].upper() + text[1:]
-    return capitalized_text if model_text[:1] == capitalized_text[:1] and text[1:2].isalpha() else text
+    return capitalized_text if reference_text[:1] == capitalized_text[:1] and text[1:2].isalpha() else text
 
 
 def _fold_token(token: str) -> str:

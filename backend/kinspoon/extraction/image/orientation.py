@@ -9,7 +9,7 @@ import numpy as np
 from kinspoon.extraction.image.detection import detect_fragments
 from kinspoon.extraction.image.line_images import crop_ink_strip
 from kinspoon.extraction.image.page import Page
-from kinspoon.extraction.image.recognition import PREVIEW_SEARCH, recognize_line
+from kinspoon.extraction.image.recognition import QUICK_SEARCH, recognize_line
 from kinspoon.extraction.image.rectification import find_card_corners, rectify_card
 from kinspoon.extraction.image.text_line import (
     TextLine,
@@ -109,5 +109,5 @@ def _count_legible_characters(preview: _Preview, is_inverted: bool) -> float:
     strips = [crop_ink_strip(preview.page.gray, line)[:, :SAMPLE_WIDTH] for line in lines]
     if is_inverted:
         strips = [cv2.rotate(strip, cv2.ROTATE_180) for strip in strips]
-    readings = [recognize_line(strip, PREVIEW_SEARCH) for strip in strips]
+    readings = [recognize_line(strip, QUICK_SEARCH) for strip in strips]
     return fmean(reading.legibility * len(reading.text) for reading in readings)

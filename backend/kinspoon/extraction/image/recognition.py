@@ -46,7 +46,7 @@ HANDWRITING_SEARCH = SearchOptions(
 )
 PRINT_SEARCH = SearchOptions((View(12, 1),), beam_width=4)
 PRINTED_AMOUNT_SEARCH = SearchOptions((View(12, 1), View(13.5, 1.05), View(10.5, 1, -2)), beam_width=4)
-PREVIEW_SEARCH = SearchOptions((View(9.5, 0.95),), beam_width=4)
+QUICK_SEARCH = SearchOptions((View(9.5, 0.95),), beam_width=4)
 
 
 @dataclass(frozen=True)

@@ -5,7 +5,7 @@ from cv2.typing import MatLike
 from kinspoon.extraction.image.detection import detect_fragments
 from kinspoon.extraction.image.line_images import crop_ink_strip
 from kinspoon.extraction.image.line_joining import join_by_wording, join_fragments
-from kinspoon.extraction.image.recognition import PREVIEW_SEARCH, recognize_line
+from kinspoon.extraction.image.recognition import QUICK_SEARCH, recognize_line
 from kinspoon.extraction.image.text_line import TextLine, compute_typical_x_height, select_longest_lines
 
 MAX_DETECTION_PIXEL_COUNT = 3_000_000
@@ -26,7 +26,7 @@ def segment_lines(gray: MatLike, estimated_x_height: float) -> list[TextLine]:
     for heading in _detect_lines(gray, TYPICAL_HEADING_SIZE_RATIO * x_height):
         if heading.x_height >= MIN_HEADING_SIZE_RATIO * x_height and heading.length >= MIN_HEADING_LENGTH:
             lines = _add_heading(lines, heading)
-    return join_by_wording(lines, lambda line: recognize_line(crop_ink_strip(gray, line), PREVIEW_SEARCH).text)
+    return join_by_wording(lines, lambda line: recognize_line(crop_ink_strip(gray, line), QUICK_SEARCH).text)
 
 
 def _detect_lines(gray: MatLike, x_height: float) -> list[TextLine]:

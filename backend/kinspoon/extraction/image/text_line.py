@@ -7,6 +7,9 @@ from functools import cached_property
 import numpy as np
 from cv2.typing import MatLike
 
+MIN_RELIABLE_LENGTH = 3
+"""The centerline of a shorter fragment may follow a numerator or a capital's loop rather than the line."""
+
 
 @dataclass(frozen=True, eq=False)
 class TextLine:
@@ -69,8 +72,11 @@ def select_longest_lines(lines: Sequence[TextLine], line_count: int) -> list[Tex
 
 
 def concatenate_lines(first: TextLine, second: TextLine) -> TextLine:
+    first_points = first.centerline.copy()
+    if first.width < MIN_RELIABLE_LENGTH * second.x_height < second.width:
+        first_points[:, 1] = second.interpolate_row(first.right)
     return TextLine(
-        centerline=np.concatenate([first.centerline, second.centerline[second.centerline[:, 0] > first.right]]),
+        centerline=np.concatenate([first_points, second.centerline[second.centerline[:, 0] > first.right]]),
         x_height=(first.x_height * first.width + second.x_height * second.width) / (first.width + second.width),
         is_light_on_dark=max(first, second, key=lambda line: line.width).is_light_on_dark,
         start_probability=first.start_probability,

@@ -14,6 +14,7 @@ from kinspoon.extraction.image.recognition import (
     HANDWRITING_SEARCH,
     PRINT_SEARCH,
     PRINTED_AMOUNT_SEARCH,
+    QUICK_SEARCH,
     list_amounts,
     recognize_line,
 )
@@ -25,6 +26,7 @@ MIN_PRINTED_LINE_CONFIDENCE = 0.62
 MAX_FIRST_WORD_OFFSET = 2 * STRIP_X_HEIGHT
 MIN_REREADING_LEGIBILITY = 0.3
 MIN_WORDING_PROBABILITY = 0.75
+MAX_SHORT_PAGE_LENGTH = 750
 
 # Tesseract's readings of list markers. A bullet stays in the strip, because it could be a misread fraction.
 _CHECKBOX = re.compile(r"[\[({|LC][_-]?[\]|J)]{1,2}")
@@ -44,10 +46,11 @@ def transcribe_lines(gray: MatLike, lines: Sequence[TextLine]) -> list[Transcrib
     strips = [crop_ink_strip(gray, line) for line in lines]
     words_by_line = read_words(strips)
     page_confidence = compute_mean_confidence([word for words in words_by_line for word in words])
+    is_long_page = sum(line.length for line in lines) > MAX_SHORT_PAGE_LENGTH
     transcriptions = [
         _transcribe_print(line, strip, words)
         if _is_printed(compute_mean_confidence(words), page_confidence)
-        else _transcribe_handwriting(line, strip)
+        else _transcribe_handwriting(line, strip, is_long_page)
         for line, strip, words in zip(lines, strips, words_by_line, strict=True)
     ]
     return [_correct_marks(line) for line in transcriptions]
@@ -64,8 +67,11 @@ def _correct_marks(line: TranscribedLine) -> TranscribedLine:
     return replace(line, text=repair_punctuation(text), needs_review=line.needs_review or text != line.text)
 
 
-def _transcribe_handwriting(line: TextLine, strip: MatLike) -> TranscribedLine:
-    reading = recognize_line(strip, HANDWRITING_SEARCH)
+def _transcribe_handwriting(line: TextLine, strip: MatLike, is_long_page: bool) -> TranscribedLine:
+    """To bound the time for a long page, only its lines with amounts get the thorough search."""
+    reading = recognize_line(strip, QUICK_SEARCH if is_long_page else HANDWRITING_SEARCH)
+    if is_long_page and list_amounts(reading.text) and reading.legibility >= MIN_REREADING_LEGIBILITY:
+        reading = recognize_line(strip, HANDWRITING_SEARCH)
     needs_review = is_amount_doubtful(reading.text, reading) or reading.wording_probability < MIN_WORDING_PROBABILITY
     return TranscribedLine(line, reading.text, reading.legibility, needs_review, is_printed=False)
 
