@@ -23,7 +23,6 @@ from kinspoon.covers.setting.palette import (
 )
 from kinspoon.covers.setting.placement import (
     create_dish_obstacles,
-    create_prop_outline,
     create_utensil_outline,
     place_ingredients,
     place_tableware,
@@ -42,8 +41,10 @@ MAX_HORIZON_Y = 400
 HORIZON_GAP = 50
 # Enough backgrounds for a new seed to change the picture, whatever the color of the food.
 MIN_BACKGROUND_COUNT = 4
-# A table with this many whole ingredients needs no tableware to look furnished.
-FURNISHED_INGREDIENT_COUNT = 2
+# The tone offset of the shaded edge of a piece, which is what borders the vessel.
+SHADED_TONE = -0.15
+# A smaller teapot looks like a toy beside the dish.
+MIN_TEAPOT_RADIUS = 150
 
 
 @dataclass(frozen=True)
@@ -85,9 +86,8 @@ def compose_cover(plan: CoverPlan, seed: int) -> Composition:
     utensil = place_utensil(rng, layout, open_side, obstacles, horizon_y)
     if utensil:
         obstacles.append(create_utensil_outline(utensil.frame))
-    tableware = select_tableware(rng, plan, background, place_tableware(dishes[-1].vessel_frame, obstacles, horizon_y))
-    if tableware:
-        obstacles.append(create_prop_outline(tableware.frame))
+    ingredients = place_ingredients(rng, plan.whole_ingredients, obstacles, layout.y_scale, horizon_y)
+    tableware_frame = place_tableware(dishes[0].vessel_frame, obstacles, ingredients, horizon_y)
     return Composition(
         dishes=dishes,
         background=background,
@@ -98,8 +98,8 @@ def compose_cover(plan: CoverPlan, seed: int) -> Composition:
             color=background.cloths[rng.integers(len(background.cloths))],
         ),
         utensil=utensil,
-        tableware=tableware,
-        ingredients=place_ingredients(rng, plan.whole_ingredients, obstacles, layout.y_scale, horizon_y),
+        tableware=select_tableware(rng, plan, background, tableware_frame) if tableware_frame else None,
+        ingredients=ingredients,
         canvas_seed=plan_hash + seed,
     )
 
@@ -129,25 +129,31 @@ def select_background(plan: CoverPlan, index: int) -> Background:
 
 
 def list_finishes(plan: CoverPlan, layout: Layout, background: Background) -> list[Finish]:
-    """Return the finishes of the layout's vessel that contrast with the food and, among those, with the table."""
+    """Return the finishes of the layout's vessel that contrast with the food, the table and the first side."""
     finishes = load_palette().finishes[VESSEL_SPECIFICATIONS[layout.vessel].material]
     distinct = filter_by_contrast(finishes, lambda finish: compute_food_contrast(plan, finish.body))
-    return filter_by_contrast(distinct, lambda finish: compute_contrast(finish.body, background.table))
+    distinct = filter_by_contrast(distinct, lambda finish: compute_contrast(finish.body, background.table))
+    if plan.sides:
+        return filter_by_contrast(
+            distinct, lambda finish: compute_contrast(finish.body, plan.sides[0].color.shift_tone(SHADED_TONE))
+        )
+    return distinct
 
 
-def select_tableware(
-    rng: Generator, plan: CoverPlan, background: Background, frame: Frame | None
-) -> TablewareProp | None:
-    """Return the tableware for the free space frame, unless the plan's own ingredients furnish the table."""
+def select_tableware(rng: Generator, plan: CoverPlan, background: Background, frame: Frame) -> TablewareProp | None:
+    """Return an item for the free space frame, or None if the palette lists none for the plan's dish form."""
     palette = load_palette()
-    suitable = [tableware for tableware, dish_forms in palette.tableware.items() if plan.dish_form in dish_forms]
-    if frame is None or not suitable or len(plan.whole_ingredients) >= FURNISHED_INGREDIENT_COUNT:
+    items = [item for group in palette.tableware if plan.dish_form in group.dish_forms for item in group.items]
+    if frame.size < MIN_TEAPOT_RADIUS:
+        items = [item for item in items if item != "teapot"]
+    if not items:
         return None
+    colors_behind = (background.table, background.wall) if frame.y_scale <= WALL_MAX_Y_SCALE else (background.table,)
     finishes = filter_by_contrast(
-        palette.finishes["enamel"],
-        lambda finish: min(compute_contrast(finish.body, color) for color in (background.table, background.wall)),
+        palette.finishes["stoneware"],
+        lambda finish: min(compute_contrast(finish.body, color) for color in colors_behind),
     )
-    return TablewareProp(frame, suitable[0], finishes[rng.integers(len(finishes))])
+    return TablewareProp(frame, items[rng.integers(len(items))], finishes[rng.integers(len(finishes))])
 
 
 def place_dishes(

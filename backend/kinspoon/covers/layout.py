@@ -55,6 +55,8 @@ class Layout:
     food_height: float = 0.0
     # Width of the top of the food as a fraction of the vessel's surface; a mound leaves more room for props.
     food_top_width: float = 1.0
+    # Pixels that the top of the food lies right of the center on a vessel with a positive angle, and left otherwise.
+    food_top_offset: float = 0.0
     # Bounds of the vessel's rotation to either side, in radians; None selects the vessel's default.
     angle_range: tuple[float, float] | None = None
     utensil: Utensil | None = None

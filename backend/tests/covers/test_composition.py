@@ -147,3 +147,12 @@ def test_cloth_lies_below_the_horizon():
         if composition.horizon_y
     ]
     assert min(gaps) > 0
+
+
+def test_green_side_is_not_served_on_a_green_plate():
+    asparagus = Piece(ingredient="asparagus", shape="spear", color="#5E7764")
+    plan = create_plan("fish_fillet", "pink", base="#F58648").model_copy(update={"sides": (asparagus,)})
+
+    plate_colors = [compose_cover(plan, seed).dishes[-1].finish.body for seed in range(20)]
+
+    assert asparagus.color not in plate_colors

@@ -11,6 +11,7 @@ from dev.render_covers import read_recipes
 from kinspoon.covers.composition import compose_cover
 from kinspoon.covers.dish_forms import list_dish_forms
 from kinspoon.covers.encoding import COVER_SIZE, THUMBNAIL_SIZE, encode_cover
+from kinspoon.covers.layout import VISIBLE_BOTTOM
 from kinspoon.covers.painting.canvas import HEIGHT, WIDTH, Canvas
 from kinspoon.covers.plan import CoverPlan
 from kinspoon.covers.planning import plan_cover
@@ -29,6 +30,7 @@ UNSAMPLED_VARIANTS = [
 CENTRAL_COLUMNS = slice((WIDTH - HEIGHT) // 2, (WIDTH + HEIGHT) // 2)
 MIN_DISH_COVERAGE = 0.08
 MIN_CENTRAL_FRACTION = 0.95
+MAX_HIDDEN_FRACTION = 0.04
 VEGETABLES = ("carrot", "potato", "onion", "celery", "peas", "corn", "tomato", "zucchini", "mushroom", "leek")
 CUTS = ("diced", "sliced", "chopped", "grated", "halved", "cubed", "minced", "shredded", "quartered", "whole")
 
@@ -45,6 +47,7 @@ def draw_dish_mask(plan, seed):
 def assert_dish_fills_central_square(mask):
     assert mask.mean() >= MIN_DISH_COVERAGE
     assert mask[:, CENTRAL_COLUMNS].sum() / mask.sum() >= MIN_CENTRAL_FRACTION
+    assert mask[VISIBLE_BOTTOM:].sum() / mask.sum() <= MAX_HIDDEN_FRACTION
 
 
 @pytest.fixture(autouse=True)

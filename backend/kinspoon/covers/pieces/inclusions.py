@@ -16,6 +16,7 @@ from kinspoon.covers.painting.geometry import (
     interpolate_spline,
 )
 from kinspoon.covers.painting.layer import Layer
+from kinspoon.covers.painting.materials import RARE_CENTER
 from kinspoon.covers.painting.sampling import select_spaced_points
 from kinspoon.covers.painting.shading import draw_layer, draw_wash
 from kinspoon.covers.painting.shadows import draw_occlusion
@@ -105,7 +106,9 @@ def draw_inclusions(layer: Layer, outlines: list[Array], color_ramp: ColorRamp, 
     if shape in JUICY_SHAPES:
         color_ramp = color_ramp.shift_tone(-0.1).replace_finish(gloss=0.6)
         stain = blur_field(mask, sigma=8) * (1 + 0.5 * layer.sample_texture(20, "fractal"))
-        draw_wash(layer, color_ramp, apply_smoothstep(stain, 0.08, 0.5) * 0.55, tone=0.5)
+        # Berry juice is redder than the skin; a blue wash would turn golden dough gray.
+        juice = color_ramp.mix_with(RARE_CENTER, weight=0.35)
+        draw_wash(layer, juice, apply_smoothstep(stain, 0.08, 0.5) * 0.7, tone=0.5)
     draw_occlusion(layer, np.minimum(blur_field(mask, sigma=3.5) * 1.1, 0.7))
     inclusions = layer.create_sublayer(mask, bevel=None if shape in ROUND_SHAPES else 7, depth=0.6)
     inclusions.height += inclusions.sample_texture(14) * (0.4 if shape in ROUND_SHAPES else 1.3)

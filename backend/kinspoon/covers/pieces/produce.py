@@ -11,9 +11,11 @@ from pydantic import TypeAdapter
 from kinspoon.covers.dish_forms import DATA_DIRECTORY
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.geometry import (
+    Array,
     Frame,
     compute_hull,
     create_arc,
+    create_blob,
     create_dabs,
     create_ribbon,
     create_stroke,
@@ -30,12 +32,22 @@ from kinspoon.covers.pieces.cuts import draw_piece_body
 from kinspoon.covers.plan import FrozenModel, Piece
 
 BANANA_PROFILE = (0.2, 0.68, 0.9, 1, 1, 1, 1, 0.95, 0.78, 0.3, 0.22, 0.26)
+# (u, v, scale, angle) of each knob of a piece of ginger, from the tips to the trunk.
+GINGER_KNOB_POSES = (
+    (-0.42, -0.32, 0.36, -2.0),
+    (0.5, -0.62, 0.26, -0.6),
+    (0.2, -0.3, 0.44, -1.2),
+    (0.66, 0.12, 0.38, -0.2),
+    (-0.62, 0.42, 0.4, 2.6),
+    (-0.04, 0.16, 0.6, -0.3),
+)
 
 
 class ProduceStyle(FrozenModel):
     crown: Literal["calyx", "leafy_stem", "stalk", "tuft"] | None = None
     crown_v: float = 0.0
     rib_count: int = 0
+    vein_count: int = 0
     streaks: float = 0.0
     speckles: float = 0.0
     has_scales: bool = False
@@ -84,15 +96,23 @@ CROWN_DRAW_FUNCTIONS = {
 }
 
 
+def create_meridians(count: int, half_width: float) -> list[Array]:
+    return [
+        create_stroke([(u * 0.15, -0.75), (u * 0.8, -0.35), (u, 0.2), (u * 0.55, 0.85)], half_width)
+        for u in np.linspace(-1.16, 1.26, count + 2)[1:-1]
+    ]
+
+
 def add_skin_texture(layer: Layer, frame: Frame, style: ProduceStyle) -> None:
     layer.tone += style.streaks * layer.sample_texture(8, "fractal", frame.angle + pi / 2, stretch=9)
     layer.add_pores(scale=4, strength=style.speckles)
     if style.rib_count:
-        ribs = [
-            create_stroke([(u * 0.15, -0.75), (u * 0.8, -0.35), (u, 0.2), (u * 0.55, 0.85)], half_width=0.02)
-            for u in np.linspace(-1, 1.2, style.rib_count + 2)[1:-1] * 1.1 - 0.06
-        ]
-        layer.add_grooves(frame.map_outlines(ribs), sigma=frame.size * 0.05, depth=frame.size * 0.25, tone=-0.16)
+        ribs = frame.map_outlines(create_meridians(style.rib_count, half_width=0.02))
+        layer.add_grooves(ribs, sigma=frame.size * 0.05, depth=frame.size * 0.25, tone=-0.16)
+    if style.vein_count:
+        layer.line_tone -= 0.22 * layer.rasterize_mask(
+            frame.map_outlines(create_meridians(style.vein_count, half_width=0.01))
+        )
     if style.has_scales:
         u, v = layer.compute_coordinates(frame)
         layer.line_tone += 0.36 * np.sqrt(np.abs(np.sin((u + v) * 11) * np.sin((u - v) * 11))) - 0.28
@@ -124,6 +144,17 @@ def draw_whole_banana(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
         tips = [create_arc(0.08) + path[0], create_arc(0.12) + path[-1]]
         freckles = create_dabs(canvas.rng, path + canvas.rng.normal(0, 0.08, path.shape), radius=0.007)
         draw_marks(canvas, finger.map_outlines(tips + freckles), BARK, tone=0.35, opacity=0.8, clip=layer)
+    return layer
+
+
+def draw_whole_ginger(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
+    """Draw a rhizome as overlapping knobs, each ringed with leaf scars."""
+    scars = [create_stroke([(u, -0.7), (u + 0.14, 0), (u, 0.7)], half_width=0.03) for u in (-0.55, -0.2, 0.15, 0.5)]
+    for u, v, scale, angle in GINGER_KNOB_POSES:
+        knob = frame.create_child(u, v, scale, angle)
+        layer = create_layer(canvas, knob.map_points(create_blob(canvas.rng, jitter=0.04) * (1, 0.62)), depth=0.9)
+        layer.add_grooves(knob.map_outlines(scars), sigma=1.5, depth=2, tone=-0.2)
+        draw_piece_body(layer, knob, piece.color.replace_finish(gloss=0.1))
     return layer
 
 

@@ -85,6 +85,7 @@ DRAW_FUNCTIONS: dict[PieceShape, Callable[[Canvas, Frame, Piece], Layer]] = {
     PieceShape.RAVIOLI: pasta.draw_ravioli,
     PieceShape.NOODLE: pasta.draw_noodle,
     PieceShape.WHOLE_BANANA: produce.draw_whole_banana,
+    PieceShape.WHOLE_GINGER: produce.draw_whole_ginger,
     PieceShape.WHOLE_MUSHROOM: produce.draw_whole_mushroom,
     PieceShape.CORN_COB: vegetables.draw_corn_cob,
     PieceShape.STALK: vegetables.draw_stalk,

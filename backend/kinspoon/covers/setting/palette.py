@@ -13,8 +13,8 @@ from kinspoon.covers.color_ramps import ColorRamp, ColorRampField
 from kinspoon.covers.dish_forms import DATA_DIRECTORY
 from kinspoon.covers.plan import FrozenModel
 
-VesselMaterial = Literal["ceramic", "enamel", "wood", "iron", "metal", "paper"]
-Tableware = Literal["teapot", "shakers"]
+VesselMaterial = Literal["ceramic", "enamel", "wood", "iron", "metal", "paper", "stoneware"]
+Tableware = Literal["teapot", "teacup", "jug", "shakers"]
 Option = TypeVar("Option")
 
 # The contrast at which two adjacent areas stay distinct in a thumbnail.
@@ -36,10 +36,14 @@ class Finish(FrozenModel):
     accent: ColorRampField
 
 
+class TablewareGroup(FrozenModel):
+    items: tuple[Tableware, ...]
+    dish_forms: frozenset[str]
+
+
 class Palette(FrozenModel):
     backgrounds: tuple[Background, ...] = Field(min_length=2)
-    # The ids of the dish forms that each kind of tableware suits.
-    tableware: dict[Tableware, frozenset[str]]
+    tableware: tuple[TablewareGroup, ...]
     finishes: dict[VesselMaterial, tuple[Finish, ...]]
 
 

@@ -31,11 +31,15 @@ GROUP_RADIUS = 108.0
 MAX_INGREDIENT_PROP_COUNT = 3
 # Fraction of a prop's radius that must lie between its center and the canvas edge.
 MIN_VISIBLE_FRACTION = 0.82
+# A table with this many ingredient props needs no tableware to look furnished.
+FURNISHED_INGREDIENT_COUNT = 2
 TABLEWARE_RADIUS_RANGE = (115.0, 200.0)
+TABLEWARE_INGREDIENT_GAP = 90
+TABLEWARE_MAX_Y = 420
 # Radius of the body of an item of tableware, as a fraction of its half-width.
 TABLEWARE_BODY_FRACTION = 0.86
 # Standing behind the dish, tableware needs only this fraction clear, and the dish may hide the remainder.
-TABLEWARE_OCCLUDED_BODY_FRACTION = 0.56
+TABLEWARE_OCCLUDED_BODY_FRACTION = 0.64
 # Pixels that the center of standing tableware may rise above the horizon while its foot stays on the table.
 TABLEWARE_MAX_RISE = 50
 # Score that a position loses for each pixel of the prop that a crop would hide.
@@ -59,13 +63,17 @@ def create_dish_obstacles(layout: Layout, frame: Frame) -> list[Array]:
             handle = UNIT_SQUARE * (length / 2, half_width) + (side * (layout.aspect + length / 2), 0)
             obstacles.append(frame.map_points(handle))
     if layout.food_height:
-        surface = scale_outline(rim, specification.surface_scale)
-        rise = max(0, layout.food_height - (frame.y - surface[:, 1].min()))
-        # Tall food has squarer shoulders than the surface that it stands on.
-        shoulders = create_superellipse(FOOD_SHOULDER_EXPONENT)[::4] * np.ptp(surface, axis=0) / 2
-        upper_half = shoulders[shoulders[:, 1] <= 0] * (layout.food_top_width, 1) + (frame.x, frame.y - rise)
-        obstacles.append(compute_hull(surface, upper_half))
+        obstacles.append(create_food_outline(layout, frame, scale_outline(rim, specification.surface_scale)))
     return obstacles
+
+
+def create_food_outline(layout: Layout, frame: Frame, surface: Array) -> Array:
+    """Estimate the silhouette of food that rises from the pixel outline surface of the vessel at frame."""
+    rise = max(0, layout.food_height - (frame.y - surface[:, 1].min()))
+    # Tall food has squarer shoulders than the surface that it stands on.
+    shoulders = create_superellipse(FOOD_SHOULDER_EXPONENT)[::4] * np.ptp(surface, axis=0) / 2
+    center = (frame.x + layout.food_top_offset * np.sign(frame.angle), frame.y - rise)
+    return compute_hull(surface, shoulders[shoulders[:, 1] <= 0] * (layout.food_top_width, 1) + center)
 
 
 def compute_clearances(points: Array, obstacles: list[Array]) -> Array:
@@ -111,25 +119,29 @@ def compute_edge_distances(points: Array) -> Array:
     return distances
 
 
-def place_tableware(dish: Frame, obstacles: list[Array], horizon_y: int) -> Frame | None:
-    """Return the frame of the largest free space behind the center of dish, or None if that is too small."""
+def place_tableware(
+    dish: Frame, obstacles: list[Array], ingredients: Sequence[IngredientProp], horizon_y: int
+) -> Frame | None:
+    """Return the largest free space behind the center of dish, or None if it is too small or ingredients suffice."""
+    if len(ingredients) >= FURNISHED_INGREDIENT_COUNT:
+        return None
+    ingredient_outlines = [
+        create_arc(prop.frame.size + TABLEWARE_INGREDIENT_GAP, count=24) + (prop.frame.x, prop.frame.y)
+        for prop in ingredients
+    ]
     min_radius, max_radius = TABLEWARE_RADIUS_RANGE
     top = max(horizon_y - TABLEWARE_MAX_RISE, 0)
-    points = create_candidate_points(top, bottom=max(dish.y - min_radius, top + GRID_STEP))
+    points = create_candidate_points(top, bottom=max(min(dish.y, TABLEWARE_MAX_Y), top + GRID_STEP))
     is_standing = dish.y_scale <= SIDE_VIEW_MAX_Y_SCALE
     clear_fraction = TABLEWARE_OCCLUDED_BODY_FRACTION if is_standing else TABLEWARE_BODY_FRACTION
     radii = np.minimum(
-        (compute_clearances(points, obstacles) - PROP_GAP) / clear_fraction,
+        (compute_clearances(points, obstacles + ingredient_outlines) - PROP_GAP) / clear_fraction,
         compute_edge_distances(points) / TABLEWARE_BODY_FRACTION,
     )
     if radii.max() < min_radius:
         return None
     x, y = points[radii.argmax()].tolist()
     return Frame(x, y, min(float(radii.max()), max_radius), y_scale=dish.y_scale)
-
-
-def create_prop_outline(frame: Frame) -> Array:
-    return frame.reset_y_scale().map_points(create_arc(count=24))
 
 
 def place_ingredients(
@@ -141,7 +153,7 @@ def place_ingredients(
         compute_clearances(points, obstacles) - PROP_GAP, compute_edge_distances(points) / MIN_VISIBLE_FRACTION
     )
     if horizon_y:
-        free_radii = np.minimum(free_radii, (points[:, 1] - horizon_y) / MIN_VISIBLE_FRACTION)
+        free_radii = np.minimum(free_radii, points[:, 1] - horizon_y)
     props = []
     for piece in pieces[:MAX_INGREDIENT_PROP_COUNT]:
         preferred_radius = np.clip(get_piece_radius(piece) * 1.15, GROUP_RADIUS, PROP_RADIUS_RANGE[1])
@@ -160,4 +172,6 @@ def place_ingredients(
 
 def compute_cropped_depths(points: Array, radii: Array) -> Array:
     """Return how many pixels each circle of radii at points extends beyond the area that every crop shows."""
-    return np.maximum(radii - np.minimum(compute_edge_distances(points), VISIBLE_BOTTOM - points[:, 1]), 0)
+    visible_radii = np.minimum(compute_edge_distances(points), VISIBLE_BOTTOM - points[:, 1])
+    depths: Array = np.maximum(radii - visible_radii, 0)
+    return depths

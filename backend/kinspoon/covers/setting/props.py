@@ -29,6 +29,12 @@ GROUP_ARRANGEMENTS: dict[int, tuple[list[tuple[float, float]], float]] = {
 }
 # Props are drawn larger than pieces on the dish, so that they identify it in a thumbnail.
 PROP_MAGNIFICATION = 1.4
+# One piece of these shapes is too thin to show in a thumbnail.
+BUNCHED_SHAPES = frozenset(
+    {PieceShape.CINNAMON_STICK, PieceShape.POD, PieceShape.SPEAR, PieceShape.STALK, PieceShape.SPRIG, PieceShape.FROND}
+)
+# (v, angle) of each piece of a bunch, from the lowest.
+BUNCH_POSES = ((-0.3, -0.24), (0.3, 0.24), (0, 0))
 
 
 @dataclass(frozen=True)
@@ -48,15 +54,22 @@ class UtensilProp:
 
 
 def draw_ingredient_prop(canvas: Canvas, prop: IngredientProp) -> None:
-    frame, piece = prop.frame, prop.piece
-    if is_particle(piece) or piece.shape in (PieceShape.DICE, PieceShape.DOLLOP):
-        draw_pinch_bowl(canvas, frame, piece)
-        return
-    if piece.shape in (PieceShape.CINNAMON_STICK, PieceShape.POD, PieceShape.SPEAR, PieceShape.STALK):
-        bundle = frame.create_child(angle=canvas.rng.uniform(-1.2, -0.5))
-        for v, angle in ((-0.16, -0.1), (0.16, 0.12)):
-            draw_piece(canvas, bundle.create_child(v=v, scale=0.95, angle=angle), piece)
-        return
+    if is_particle(prop.piece) or prop.piece.shape in (PieceShape.DICE, PieceShape.DOLLOP):
+        draw_pinch_bowl(canvas, prop.frame, prop.piece)
+    elif prop.piece.shape in BUNCHED_SHAPES:
+        draw_bunch(canvas, prop.frame, prop.piece)
+    else:
+        draw_group(canvas, prop.frame, prop.piece)
+
+
+def draw_bunch(canvas: Canvas, frame: Frame, piece: Piece) -> None:
+    bunch = frame.create_child(angle=canvas.rng.uniform(-1.2, -0.5))
+    for v, angle in BUNCH_POSES:
+        draw_piece(canvas, bunch.create_child(v=v, scale=0.95, angle=angle), piece)
+
+
+def draw_group(canvas: Canvas, frame: Frame, piece: Piece) -> None:
+    """Fill the circle of frame with the number of copies of piece that keeps it nearest to its magnified size."""
     preferred_scale = get_piece_radius(piece) * PROP_MAGNIFICATION / frame.size
     centers, scale = min(GROUP_ARRANGEMENTS.values(), key=lambda arrangement: abs(arrangement[1] - preferred_scale))
     group = replace(frame, angle=canvas.rng.uniform(0, tau), y_scale=sqrt(frame.y_scale))

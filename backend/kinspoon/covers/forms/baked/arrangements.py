@@ -1,8 +1,7 @@
 """Layouts for a batch of small round bakes, each drawn by the same function."""
 
-from dataclasses import replace
 from functools import partial
-from math import pi, tau
+from math import atan2, pi, tau
 
 import numpy as np
 from numpy.typing import ArrayLike
@@ -90,44 +89,37 @@ def create_bite_clip() -> Array:
     return np.vstack([create_arc(1.7, 0.5, tau - 0.5), bite])
 
 
-def draw_bitten_item(canvas: Canvas, frame: Frame, plan: CoverPlan, draw_item: DrawDish) -> None:
-    # The bite faces the light, where the item casts no shadow that the clip would cut.
-    bite = replace(frame, angle=canvas.rng.uniform(-2.7, -2.1))
-    with canvas.clip_painting(bite.map_points(create_bite_clip())):
-        draw_item(canvas, frame, plan)
-    draw_crumbs(canvas, bite.create_child(u=1.05, scale=0.34), plan.colors.base)
-
-
-def draw_tasted_batch(
+def draw_bitten_batch(
     canvas: Canvas, frame: Frame, plan: CoverPlan, *, draw_item: DrawDish, centers: ArrayLike, scale: float
 ) -> None:
-    """Draw a batch whose last item has a bite taken out of it."""
-    *whole_centers, (u, v) = np.asarray(centers)
+    """Draw a randomly mirrored batch whose last item has a bite out of the side that faces away from the others."""
+    *whole_centers, (u, v) = np.asarray(centers) * canvas.rng.choice((-1, 1), size=2)
     draw_batch(canvas, frame, plan, draw_item=draw_item, centers=whole_centers, scale=scale)
-    draw_bitten_item(canvas, frame.create_child(u, v, scale), plan, draw_item)
+    bitten = frame.create_child(u, v, scale, angle=atan2(v, u))
+    with canvas.clip_painting(bitten.map_points(create_bite_clip())):
+        draw_item(canvas, bitten, plan)
+    draw_crumbs(canvas, bitten.create_child(u=1.05, scale=0.34), plan.colors.base)
 
 
 def list_overhead_batch_layouts(draw_item: DrawDish, may_overlap: bool = True) -> list[Layout]:
-    """Return a rack, a plate and a tray, and also a board of shingled rows if the items may_overlap."""
-    draw_whole, draw_tasted = (partial(draw, draw_item=draw_item) for draw in (draw_batch, draw_tasted_batch))
-    create_layout = partial(Layout, center_y=BATCH_CENTER_Y)
-    tray = create_layout(
-        partial(draw_tasted, centers=STAGGERED_CENTERS[::-1], scale=0.41), Vessel.TRAY, radius=390, aspect=1.2
-    )
-    if may_overlap:
-        draw_on_rack = partial(draw_tasted, centers=SCATTERED_CENTERS, scale=0.47)
-        draw_on_plate = partial(draw_whole, centers=PILED_CENTERS, scale=0.45)
-    else:
-        draw_on_rack = partial(draw_whole, centers=QUINCUNX_CENTERS, scale=0.44)
-        draw_on_plate = partial(draw_whole, centers=create_cluster_centers(radius=0.76), scale=0.375)
-    layouts = [
-        create_layout(draw_on_rack, Vessel.RACK, radius=375, aspect=1.2),
-        create_layout(draw_on_plate, Vessel.PLATE, radius=440),
-        tray,
+    """Return a rack, a plate and a tray, and also a board of shingled rows if may_overlap is set."""
+    draw_whole, draw_bitten = (partial(draw, draw_item=draw_item) for draw in (draw_batch, draw_bitten_batch))
+    create_rack = partial(Layout, vessel=Vessel.RACK, radius=375, aspect=1.2, center_y=BATCH_CENTER_Y)
+    create_plate = partial(Layout, vessel=Vessel.PLATE, center_y=BATCH_CENTER_Y)
+    create_tray = partial(Layout, vessel=Vessel.TRAY, radius=390, aspect=1.2, center_y=BATCH_CENTER_Y)
+    if not may_overlap:
+        return [
+            create_rack(partial(draw_whole, centers=QUINCUNX_CENTERS, scale=0.46)),
+            create_plate(partial(draw_whole, centers=create_cluster_centers(radius=0.74), scale=0.37)),
+            create_tray(partial(draw_whole, centers=STAGGERED_CENTERS, scale=0.41)),
+        ]
+    draw_on_board = partial(draw_bitten, centers=SHINGLED_CENTERS, scale=0.52)
+    return [
+        create_rack(partial(draw_bitten, centers=SCATTERED_CENTERS, scale=0.46)),
+        create_plate(partial(draw_whole, centers=PILED_CENTERS, scale=0.45)),
+        create_tray(partial(draw_bitten, centers=STAGGERED_CENTERS, scale=0.43)),
+        Layout(draw_on_board, Vessel.BOARD, radius=345, aspect=1.3, center_y=BATCH_CENTER_Y, angle_range=(0.25, 0.4)),
     ]
-    draw_on_board = partial(draw_tasted, centers=SHINGLED_CENTERS, scale=0.52)
-    board = create_layout(draw_on_board, Vessel.BOARD, radius=345, aspect=1.3, angle_range=(0.25, 0.4))
-    return [*layouts, board] if may_overlap else layouts
 
 
 def draw_crumbs(canvas: Canvas, frame: Frame, color_ramp: ColorRamp) -> None:

@@ -1,7 +1,6 @@
 """A filling under a topping in a deep dish with one scoop removed, as cobblers and casseroles share."""
 
 from collections.abc import Callable
-from dataclasses import replace
 from functools import partial
 from math import ceil, cos, pi, tau
 
@@ -9,10 +8,8 @@ import numpy as np
 
 from kinspoon.covers.color_ramps import ColorRamp
 from kinspoon.covers.forms.baked.arrangements import (
-    create_pan_backdrop,
     create_pan_layout,
     create_pan_opening,
-    create_serving_layout,
 )
 from kinspoon.covers.forms.baked.finishes import apply_browning, draw_decorations, draw_streusel
 from kinspoon.covers.forms.baked.pie_shells import draw_chunky_filling
@@ -26,7 +23,6 @@ from kinspoon.covers.painting.geometry import (
     compute_area,
     compute_hull,
     create_arc,
-    create_blob,
     create_superellipse,
     interpolate_spline,
     jitter_outline,
@@ -37,8 +33,6 @@ from kinspoon.covers.painting.materials import DEEP_BROWNING, GOLDEN_BROWNING
 from kinspoon.covers.painting.sampling import sample_spaced_region, sort_back_to_front
 from kinspoon.covers.painting.shading import draw_layer, draw_shape, draw_wash
 from kinspoon.covers.painting.shadows import cast_shadow, draw_occlusion
-from kinspoon.covers.painting.toppings import draw_sauce_pool
-from kinspoon.covers.pieces.arrangement import scatter_pieces
 from kinspoon.covers.plan import CoverPlan
 from kinspoon.covers.setting.props import UtensilProp, draw_utensil_prop
 
@@ -67,25 +61,7 @@ def list_baked_dish_layouts(filling: ColorRamp, draw_topping: DrawTopping) -> li
         ),
         create_pan_layout(draw_in_pan, y_scale=0.76),
         Layout(partial(draw, opening=create_arc(1.04, count=240)), Vessel.POT, radius=425),
-        create_serving_layout(
-            partial(draw_spooned_serving, filling=filling, draw_topping=draw_topping), create_pan_backdrop(draw_in_pan)
-        ),
     ]
-
-
-def draw_spooned_serving(
-    canvas: Canvas, frame: Frame, plan: CoverPlan, *, filling: ColorRamp, draw_topping: DrawTopping
-) -> None:
-    draw_sauce_pool(canvas, frame.create_child(v=0.08, scale=0.92), filling)
-    top = replace(frame.shift_origin(0, -frame.size * 0.42).create_child(scale=0.7), y_scale=0.6)
-    region = top.map_points(create_blob(canvas.rng, jitter=0.05, harmonic_count=8))
-    mound = jitter_outline(
-        canvas.rng, compute_hull(scale_outline(region, 0.9), frame.map_points(create_arc(0.78))), amplitude=5
-    )
-    draw_shape(canvas, mound, filling.replace_finish(gloss=0.7, bump_slope=0.25, bump_scale=30), depth=0.5, shadow=6)
-    scatter_pieces(canvas, scale_outline(mound, 0.92), plan.pieces, coverage=1.1, sauce=filling)
-    draw_topping(canvas, top, region, plan)
-    draw_decorations(create_layer(canvas, region, bevel=0), top.create_child(scale=0.8), plan)
 
 
 def draw_baked_dish(

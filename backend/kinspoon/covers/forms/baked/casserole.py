@@ -19,7 +19,7 @@ from kinspoon.covers.pieces.arrangement import scatter_pieces
 from kinspoon.covers.plan import CoverPlan
 from kinspoon.covers.setting.placement import compute_clearances
 
-POTATO_SLICE_RADIUS = 66
+POTATO_SLICE_RADIUS = 74
 
 
 def list_layouts(plan: CoverPlan) -> list[Layout]:
@@ -58,7 +58,7 @@ def draw_potato_slices(canvas: Canvas, frame: Frame, region: Array, potato: Colo
         layer = draw_shape(canvas, outline, potato, bevel=7, depth=0.7, tone=0.14, shadow=5, ink=0.4)
         inset = layer.distance + 5 * layer.sample_texture(26, "fractal")
         draw_wash(layer, GOLDEN_BROWNING, apply_smoothstep(inset, 28, 2) * 0.8)
-        draw_wash(layer, DEEP_BROWNING, apply_smoothstep(inset, 8, -3) * 0.8, tone=0.45)
+        draw_wash(layer, DEEP_BROWNING, apply_smoothstep(inset, canvas.rng.uniform(10, 26), -3) * 0.9, tone=0.45)
 
 
 def draw_forked_mash(canvas: Canvas, frame: Frame, region: Array, mash: ColorRamp) -> None:

@@ -1,5 +1,6 @@
 """A spooned dessert with a rough top: crumble, cobbler, bread pudding or self-saucing sponge."""
 
+from dataclasses import replace
 from math import pi, sqrt
 
 from kinspoon.covers.color_ramps import ColorRamp
@@ -10,8 +11,10 @@ from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep
 from kinspoon.covers.painting.geometry import Array, Frame, compute_area, create_blob, scale_outline
 from kinspoon.covers.painting.layer import Layer, create_layer
+from kinspoon.covers.painting.materials import GOLDEN_BROWNING
 from kinspoon.covers.painting.sampling import sample_spaced_region, sort_back_to_front
 from kinspoon.covers.painting.shading import draw_layer, draw_shape
+from kinspoon.covers.painting.toppings import draw_drizzle, draw_sauce_pool
 from kinspoon.covers.pieces.arrangement import scatter_pieces
 from kinspoon.covers.pieces.inclusions import embed_pieces
 from kinspoon.covers.plan import CoverPlan
@@ -27,7 +30,7 @@ def draw_sweet_topping(canvas: Canvas, frame: Frame, region: Array, plan: CoverP
     colors = plan.colors
     match plan.variant:
         case "crumble":
-            layer = draw_crumb_topping(canvas, region, colors.crumb or colors.base, radius=17)
+            layer = draw_crumb_topping(canvas, region, colors.crumb or colors.base, radius=21)
             draw_bubbling_juice(layer, colors.filling or colors.base)
             embed_pieces(layer, plan.pieces, coverage=0.03, scale=1.2)
         case "biscuit_top":
@@ -45,13 +48,21 @@ def draw_sweet_topping(canvas: Canvas, frame: Frame, region: Array, plan: CoverP
                 tone=0.06 + 2 * compute_coat_tone(colors.base),
                 shadow=12,
             )
+    if colors.glaze and plan.variant == "bread_cubes":
+        with canvas.clip_painting(region):
+            draw_drizzle(canvas, frame.create_child(scale=1.1, angle=0.5), colors.glaze, line_count=10, half_width=8)
     if colors.cream:
-        scoop = Frame(frame.x, frame.y - 50, frame.size * 0.34).map_points(
-            create_blob(canvas.rng, jitter=0.025, harmonic_count=14)
-        )
-        draw_shape(
-            canvas, scoop, colors.cream.replace_finish(gloss=0.1, bump_slope=0.2, bump_scale=18), tone=0.06, shadow=12
-        )
+        draw_melting_scoop(canvas, Frame(frame.x, frame.y - 70, frame.size * 0.33), colors.cream)
+
+
+def draw_melting_scoop(canvas: Canvas, frame: Frame, cream: ColorRamp) -> None:
+    cream = cream.mix_with(GOLDEN_BROWNING, weight=0.1)
+    draw_sauce_pool(canvas, replace(frame.create_child(v=0.55, scale=1.4), y_scale=0.62), cream)
+    dome = create_blob(canvas.rng, jitter=0.015, harmonic_count=14)
+    skirt = create_blob(canvas.rng, jitter=0.05, harmonic_count=26, falloff=0.1) * (1.14, 0.7) + (0, 0.42)
+    for outline, bump_slope in ((skirt, 0.4), (dome * (1, 0.88), 0.1)):
+        finish = cream.replace_finish(gloss=0.2, bump_slope=bump_slope, bump_scale=18)
+        draw_shape(canvas, frame.map_points(outline), finish, depth=0.8, tone=0.1, shadow=4, ink=0.35)
 
 
 def draw_bubbling_juice(layer: Layer, juice: ColorRamp) -> None:

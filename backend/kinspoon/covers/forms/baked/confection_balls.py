@@ -25,7 +25,7 @@ from kinspoon.covers.painting.layer import create_layer
 from kinspoon.covers.painting.materials import BRASS, DARK_WOOD, GOLDEN_BROWNING, PAPER
 from kinspoon.covers.painting.shading import draw_layer, draw_shape
 from kinspoon.covers.painting.shadows import cast_shadow, draw_occlusion
-from kinspoon.covers.painting.toppings import draw_drizzle, draw_rosette
+from kinspoon.covers.painting.toppings import draw_drizzle, draw_dusting, draw_rosette
 from kinspoon.covers.pieces.arrangement import ACCENT_MIN_RADIUS, draw_garnish, draw_pieces_at, scatter_pieces
 from kinspoon.covers.pieces.inclusions import embed_pieces
 from kinspoon.covers.pieces.registry import get_piece_radius
@@ -90,7 +90,7 @@ def draw_loaded_knife(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
 
 def draw_uncoated_ball(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     """Draw a ball that a knife has swept into flutes, which meet at its top."""
-    cheese = plan.colors.base.mix_with(GOLDEN_BROWNING, weight=0.55)
+    cheese = plan.colors.base.mix_with(GOLDEN_BROWNING, weight=0.62)
     layer = create_layer(canvas, frame.map_points(create_superellipse(exponent=2.15) * (1.04, 0.96)), depth=0.85)
     radius, angle = layer.compute_polar_coordinates(frame.create_child(*WEDGE_AXIS[0]))
     flutes = np.abs(np.sin((angle + 0.35 * radius * np.cos(angle)) * FLUTE_COUNT / 2))
@@ -103,10 +103,10 @@ def draw_uncoated_ball(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
 def draw_wedge_cut(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     """Draw the two faces that a removed wedge leaves in the ball at frame; the left one is in shadow."""
     top, bottom = WEDGE_AXIS
-    cheese = plan.colors.base.mix_with(GOLDEN_BROWNING, weight=0.12).replace_finish(
+    cheese = plan.colors.base.mix_with(GOLDEN_BROWNING, weight=0.28).replace_finish(
         gloss=0, bump_slope=0.16, bump_scale=18
     )
-    for knots, tone in zip(WEDGE_FACE_KNOTS, (-0.2, 0.1), strict=True):
+    for knots, tone in zip(WEDGE_FACE_KNOTS, (-0.12, 0.14), strict=True):
         rim = interpolate_spline([top, *knots], closed=False)
         outline = jitter_outline(canvas.rng, frame.map_points(np.vstack([rim, bottom])), amplitude=2.5)
         face = create_layer(canvas, outline, bevel=6, depth=-0.6)
@@ -152,6 +152,9 @@ def draw_confection(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         radius, _ = layer.compute_polar_coordinates(frame.shift_origin(-frame.size * 0.3, -frame.size * 0.35))
         draw_occlusion(layer, apply_smoothstep(radius, 0.6, 1.45) * 0.7)
         return
+    if plan.variant == "dusted":
+        radius, _ = layer.compute_polar_coordinates(frame.shift_origin(-frame.size * 0.2, -frame.size * 0.5))
+        draw_dusting(layer, shell.shift_tone(0.3), density=0.52 * apply_smoothstep(radius, 1.6, 0.2))
     if is_smooth and plan.colors.glaze:
         draw_drizzle(
             canvas, frame.create_child(scale=0.8), shell.mix_with(plan.colors.base, 0.5), line_count=5, half_width=4.5

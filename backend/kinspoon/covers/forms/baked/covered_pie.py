@@ -28,12 +28,14 @@ from kinspoon.covers.painting.geometry import (
     rotate_points,
 )
 from kinspoon.covers.painting.layer import create_layer
+from kinspoon.covers.painting.materials import GOLDEN_BROWNING
 from kinspoon.covers.painting.outlines import get_outline
 from kinspoon.covers.painting.shading import draw_layer
 from kinspoon.covers.painting.shadows import cast_shadow, draw_occlusion
 from kinspoon.covers.painting.toppings import draw_sauce_pool
+from kinspoon.covers.piece_shapes import PieceShape
 from kinspoon.covers.pieces.arrangement import scatter_pieces
-from kinspoon.covers.plan import CoverPlan
+from kinspoon.covers.plan import CoverPlan, Piece
 
 LATTICE_STRIP_COUNT = 6
 VENT_COUNT = 6
@@ -42,23 +44,35 @@ CUTOUT_RINGS = ((10, 0.66), (5, 0.33), (1, 0))
 
 
 def list_layouts(plan: CoverPlan) -> list[Layout]:
-    overhead = Layout(draw_covered_pie, Vessel.ROUND_DISH, radius=430)
+    overhead = Layout(draw_covered_pie, Vessel.ROUND_DISH, radius=415, center_y=432)
     cut = Layout(draw_cut_covered_pie, Vessel.ROUND_DISH, radius=470, y_scale=0.68, center_y=430)
     if plan.variant == "pot_pie":
         return [cut, replace(cut, vessel=Vessel.SKILLET, y_scale=0.8)]
     return [overhead, cut]
 
 
+def list_cooked_pieces(plan: CoverPlan) -> tuple[Piece, ...]:
+    """Return the plan's pieces, with wedges of fruit peeled and baked golden."""
+    return tuple(
+        piece.model_copy(
+            update={"color": piece.color.mix_with(GOLDEN_BROWNING.shift_tone(0.1), weight=0.7), "skin_color": None}
+        )
+        if piece.shape is PieceShape.WEDGE
+        else piece
+        for piece in plan.pieces
+    )
+
+
 def draw_cut_covered_pie(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
-    filling = plan.colors.filling or plan.colors.base
+    filling, pieces = plan.colors.filling or plan.colors.base, list_cooked_pieces(plan)
     crust = Stratum(get_pastry_color(plan), Texture.CRUMB, thickness=0.22)
     with canvas.clip_painting(frame.map_points(create_arc(1.03))):
         for angle in CUT_SECTOR:
-            strata = [crust, Stratum(filling, Texture.GLOSSY, pieces=plan.pieces), crust]
+            strata = [crust, Stratum(filling, Texture.GLOSSY, pieces=pieces), crust]
             draw_radial_face(canvas, frame.create_child(scale=CRUST_OVERHANG), angle, frame.size * 0.32, strata)
-        spill = frame.create_child(u=0.1, v=0.68, scale=0.36)
+        spill = frame.create_child(u=0.06, v=0.6, scale=0.3)
         draw_sauce_pool(canvas, spill, filling)
-        scatter_pieces(canvas, spill.map_points(create_arc(0.85)), plan.pieces, coverage=0.9, scale=0.8, sauce=filling)
+        scatter_pieces(canvas, spill.map_points(create_arc(0.6)), pieces, coverage=1.3, scale=0.85, sauce=filling)
         cast_shadow(create_layer(canvas, frame.map_points(create_remainder(radius=1.1)), bevel=0), length=22)
     with canvas.clip_painting(frame.map_points(create_remainder(radius=1.3))):
         draw_covered_pie(canvas, frame, plan)
@@ -67,7 +81,9 @@ def draw_cut_covered_pie(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
 def draw_covered_pie(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     frame = frame.create_child(scale=CRUST_OVERHANG, angle=canvas.rng.uniform(0.3, 1.2))
     pastry, outline = get_pastry_color(plan), frame.map_points(create_arc(FILLING_RADIUS))
-    layer = draw_chunky_filling(canvas, outline, plan.colors.filling or plan.colors.base, plan.pieces, frame.y_scale)
+    layer = draw_chunky_filling(
+        canvas, outline, plan.colors.filling or plan.colors.base, list_cooked_pieces(plan), frame.y_scale
+    )
     # A filling as golden as the pastry needs shade to stand apart from it.
     draw_occlusion(layer, layer.mask * 0.5 * (plan.colors.filling or plan.colors.base).luminance)
     draw_lid = {"lattice": draw_lattice, "cut_shapes": draw_cutouts}.get(plan.variant, draw_vented_lid)

@@ -5,7 +5,7 @@ from math import pi, tau
 
 import numpy as np
 
-from kinspoon.covers.forms.baked.arrangements import list_overhead_batch_layouts
+from kinspoon.covers.forms.baked.arrangements import BATCH_CENTER_Y, list_overhead_batch_layouts
 from kinspoon.covers.forms.baked.finishes import apply_browning, draw_decorations
 from kinspoon.covers.layout import Layout, Vessel
 from kinspoon.covers.painting.canvas import Canvas
@@ -52,7 +52,7 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
     if plan.variant in ("fingers", "biscotti"):
         return [
             Layout(draw_fingers, Vessel.PLATE, radius=455),
-            Layout(draw_fingers, Vessel.TRAY, radius=425, aspect=1.12),
+            Layout(draw_fingers, Vessel.RACK, radius=385, aspect=1.12, center_y=BATCH_CENTER_Y),
             Layout(draw_fingers, Vessel.ROUND_BOARD),
         ]
     draw_item = {"iced_shapes": draw_iced_shape, "pinwheel": draw_pinwheel}.get(plan.variant, draw_stamped_round)

@@ -19,24 +19,26 @@ from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep, blur_field, shift_field
 from kinspoon.covers.painting.geometry import Array, Frame, create_arc, create_blob, create_stroke, scale_outline
 from kinspoon.covers.painting.layer import Layer, create_layer
-from kinspoon.covers.painting.materials import GOLDEN_BROWNING
-from kinspoon.covers.painting.shading import draw_layer, draw_shape
+from kinspoon.covers.painting.materials import DEEP_BROWNING, GOLDEN_BROWNING
+from kinspoon.covers.painting.sampling import sample_spaced_disc
+from kinspoon.covers.painting.shading import draw_layer, draw_shape, draw_wash
 from kinspoon.covers.painting.shadows import cast_shadow, draw_occlusion
 from kinspoon.covers.painting.solids import create_stack_frames, draw_side_wall, sweep_outline
-from kinspoon.covers.painting.toppings import draw_drizzle, draw_dusting, draw_rosette, draw_sear
+from kinspoon.covers.painting.toppings import draw_drizzle, draw_dusting, draw_rosette
 from kinspoon.covers.piece_shapes import PieceShape
-from kinspoon.covers.pieces.arrangement import scatter_pieces
+from kinspoon.covers.pieces.arrangement import draw_pieces_at
 from kinspoon.covers.pieces.inclusions import embed_pieces
-from kinspoon.covers.plan import CoverPlan
+from kinspoon.covers.plan import CoverPlan, Piece
 from kinspoon.covers.setting.flat_vessels import compute_visible_thickness
 
 THICKNESS = 0.24
 STACK_COUNT = 5
 CRACK_COUNT = 11
+MACAROON_SHRED_COUNT = 150
 
 
 def list_layouts(plan: CoverPlan) -> list[Layout]:
-    stack = Layout(draw_cookie_stack, Vessel.PLATE, radius=545, y_scale=0.45, center_y=630, food_height=480)
+    stack = Layout(draw_cookie_stack, Vessel.PLATE, radius=545, y_scale=0.45, center_y=630, food_height=450)
     stacks = [stack, replace(stack, vessel=Vessel.ROUND_BOARD, radius=500, y_scale=0.5, center_y=610)]
     if plan.variant == "sandwiched":
         return stacks
@@ -78,7 +80,7 @@ def draw_cookie(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         draw_crinkles(layer, frame, plan)
         return
     if plan.variant == "thumbprint":
-        draw_thumbprint(canvas, frame.create_child(scale=0.46), colors.filling or icing or colors.base)
+        draw_thumbprint(layer, frame.create_child(scale=0.5), colors.filling or icing or colors.base)
     elif plan.variant == "iced" and icing:
         outline = frame.map_points(create_blob(canvas.rng, jitter=0.035, harmonic_count=7) * 0.76)
         layer = draw_icing_swirl(canvas, outline, frame, icing)
@@ -116,9 +118,7 @@ def draw_dough(canvas: Canvas, frame: Frame, plan: CoverPlan) -> Layer:
     else:
         add_cracks(layer, frame)
     if plan.variant == "chips" and not plan.pieces:
-        crackle = compute_crack_field(layer, frame, cell_count=14, width=0.045) * apply_smoothstep(radius, 0.9, 0.6)
-        layer.line_tone += 0.22 * shift_field(crackle, dx=3, dy=4) - 0.42 * crackle
-        layer.add_pores(scale=3.5, strength=0.16)
+        add_crackle(layer, frame, weight=apply_smoothstep(radius, 0.9, 0.6))
     cast_shadow(create_layer(canvas, scale_outline(silhouette[-1], 1.02), bevel=0), length=13)
     draw_layer(layer, dough, tone=compute_coat_tone(dough) - 0.02, ink=0.8)
     layer.multiply_color(GOLDEN_BROWNING.get_color(0.66), layer.mask * apply_smoothstep(radius, 0.6, 1.05) * 0.4)
@@ -135,6 +135,13 @@ def add_cracks(layer: Layer, frame: Frame) -> None:
     cracks = [create_stroke(rng.normal(arc, 0.03), half_width=rng.uniform(0.005, 0.014)) for arc in arcs]
     layer.add_grooves(frame.map_outlines(cracks), sigma=5, depth=18, tone=-0.22)
     layer.line_tone += 0.13 * layer.rasterize_mask(frame.shift_origin(3, 4).map_outlines(cracks), sigma=1)
+
+
+def add_crackle(layer: Layer, frame: Frame, weight: Array) -> None:
+    """Add a network of cracks, faded by the field weight, and a sugary grain to a dough that has no pieces."""
+    crackle = compute_crack_field(layer, frame, cell_count=14, width=0.045) * weight
+    layer.line_tone += 0.22 * shift_field(crackle, dx=3, dy=4) - 0.42 * crackle
+    layer.add_pores(scale=3.5, strength=0.16)
 
 
 def add_fork_marks(layer: Layer, frame: Frame) -> None:
@@ -158,22 +165,32 @@ def draw_crinkles(layer: Layer, frame: Frame, plan: CoverPlan) -> None:
     draw_occlusion(layer, cracks * (0.75 - 0.55 * shift_field(cracks, dx=3, dy=4)))
 
 
-def draw_thumbprint(canvas: Canvas, frame: Frame, filling: ColorRamp) -> None:
-    well = create_layer(canvas, frame.map_points(create_blob(canvas.rng, jitter=0.035)), depth=0.4)
-    cast_shadow(well, length=2)
-    draw_layer(well, filling.replace_finish(gloss=1.1), tone=0.02, brush=0.02)
+def draw_thumbprint(cookie: Layer, frame: Frame, filling: ColorRamp) -> None:
+    """Sink a well of filling, which fills frame, into the drawn layer cookie."""
+    outline = frame.map_points(create_blob(cookie.canvas.rng, jitter=0.035))
+    draw_occlusion(cookie, cookie.rasterize_mask(scale_outline(outline, 1.12) - (4, 5), sigma=5) * 0.8)
+    well = create_layer(cookie.canvas, outline, depth=0.4)
+    well.tone -= 0.2 * apply_smoothstep(well.distance, 26, 0)
+    draw_layer(well, filling.replace_finish(gloss=1, bump_slope=0.1, bump_scale=18), tone=-0.02, brush=0.02)
+
+
+def draw_macaroon(canvas: Canvas, frame: Frame, dough: ColorRamp, shred: Piece) -> Layer:
+    """Draw a mound of shreds that is toasted at its peak and around its foot."""
+    outline = frame.map_points(create_blob(canvas.rng, jitter=0.03, harmonic_count=30, falloff=0.3) * 0.94)
+    layer = draw_shape(canvas, outline, apply_browning(dough, weight=0.4), depth=0.9, tone=0.14, shadow=18)
+    draw_pieces_at(canvas, frame.map_points(sample_spaced_disc(canvas.rng, MACAROON_SHRED_COUNT) * 0.84), shred)
+    radius, _ = layer.compute_polar_coordinates(frame.shift_origin(-frame.size * 0.1, -frame.size * 0.16))
+    toast = np.abs(radius - 0.56) + 0.07 * layer.sample_texture(12, "fractal")
+    layer.multiply_color(GOLDEN_BROWNING.get_color(0.6), layer.mask * (0.25 + 0.7 * apply_smoothstep(toast, 0.1, 0.45)))
+    draw_wash(layer, DEEP_BROWNING, apply_smoothstep(toast, 0.36, 0.62) * 0.7)
+    return layer
 
 
 def draw_peaked_cookie(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     """Draw a coconut macaroon if the plan has shreds, and a piped meringue otherwise."""
     shreds = [piece for piece in (*plan.pieces, *plan.garnish) if piece.shape is PieceShape.SHRED]
     if shreds:
-        outline = frame.map_points(create_blob(canvas.rng, jitter=0.03) * 0.9)
-        layer = draw_shape(
-            canvas, outline, apply_browning(plan.colors.base, weight=0.6), depth=0.9, tone=0.08, shadow=18
-        )
-        scatter_pieces(canvas, scale_outline(outline, 0.92), shreds, coverage=0.8, scale=0.8)
-        draw_sear(layer, strength=0.7)
+        layer = draw_macaroon(canvas, frame, plan.colors.base, shreds[0])
     else:
         layer = draw_rosette(canvas, frame.shift_origin(0, frame.size * 0.25), plan.colors.base)
         embed_pieces(layer, plan.pieces, coverage=0.06, scale=0.7)

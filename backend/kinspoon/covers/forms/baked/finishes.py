@@ -24,8 +24,10 @@ from kinspoon.covers.painting.sampling import sample_spaced_disc, sample_spaced_
 from kinspoon.covers.painting.shading import draw_edge_highlights, draw_layer
 from kinspoon.covers.painting.solids import create_drip
 from kinspoon.covers.painting.toppings import draw_dusting, draw_granules
-from kinspoon.covers.pieces.arrangement import draw_garnish
-from kinspoon.covers.plan import CoverPlan
+from kinspoon.covers.piece_shapes import PieceShape
+from kinspoon.covers.pieces.arrangement import draw_cluster, draw_garnish
+from kinspoon.covers.pieces.particles import is_particle
+from kinspoon.covers.plan import CoverPlan, Piece
 
 # Dough darker than this luminance shows no browning.
 BROWNING_MIN_LUMINANCE = 0.3
@@ -143,3 +145,19 @@ def draw_decorations(layer: Layer, frame: Frame, plan: CoverPlan, scale: float =
             density=(0.3 + 0.26 * plan.colors.dusting.luminance) * apply_smoothstep(radius, 2.4, 0.8),
         )
     draw_garnish(layer.canvas, frame, plan.garnish, scale)
+
+
+def list_large_garnish(plan: CoverPlan) -> list[Piece]:
+    """Return the garnish that is set in place piece by piece rather than sprinkled."""
+    return [piece for piece in plan.garnish if not is_particle(piece) and piece.shape is not PieceShape.DICE]
+
+
+def draw_sprinkled_decorations(layer: Layer, frame: Frame, plan: CoverPlan) -> None:
+    """Like draw_decorations, without the large garnish, which the caller arranges."""
+    sprinkled = tuple(piece for piece in plan.garnish if piece not in list_large_garnish(plan))
+    draw_decorations(layer, frame, plan.model_copy(update={"garnish": sprinkled}))
+
+
+def decorate_with_cluster(layer: Layer, frame: Frame, plan: CoverPlan, scale: float = 1.2) -> None:
+    draw_sprinkled_decorations(layer, frame, plan)
+    draw_cluster(layer.canvas, frame, list_large_garnish(plan), scale)

@@ -3,7 +3,7 @@
 import numpy as np
 
 from kinspoon.covers.color_ramps import ColorRamp
-from kinspoon.covers.forms.baked.finishes import apply_browning, compute_coat_tone
+from kinspoon.covers.forms.baked.finishes import apply_browning, compute_coat_tone, enrich_brown
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep
 from kinspoon.covers.painting.geometry import Array, Frame, create_blob, create_stroke, jitter_outline
@@ -38,11 +38,12 @@ def draw_crumb_face(canvas: Canvas, outline: Array, plan: CoverPlan) -> Layer:
     )
     inset = face.distance + face.sample_texture(8, "fractal") * 2
     face.tone -= 0.2 * apply_smoothstep(inset, 50, 0)
-    face.add_pores()
+    face.add_pores(scale=7, strength=0.2)
     if plan.variant == "free_form":
         face.add_pores(scale=15, strength=0.3)
-    draw_layer(face, plan.colors.base, tone=compute_coat_tone(plan.colors.base) * 2 + 0.1, gloss=0)
-    draw_wash(face, get_crust_color(plan), apply_smoothstep(inset, 14, 6), tone=0.42)
+    crumb = apply_browning(enrich_brown(plan.colors.base), weight=0.15)
+    draw_layer(face, crumb, tone=compute_coat_tone(crumb) * 2.6 + 0.12, gloss=0)
+    draw_wash(face, get_crust_color(plan), apply_smoothstep(inset, 15, 7), tone=0.34)
     scale = 0.5 if plan.variant == "meatloaf" else 1
     embed_pieces(face, plan.pieces, coverage=0.1 * scale, scale=0.8 * scale)
     return face

@@ -29,10 +29,12 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
 
 
 def get_drip_color(plan: CoverPlan, coating: ColorRamp | None) -> ColorRamp | None:
-    """A chocolate coating always drips, because the gloss separates the top from a wall of the same brown."""
+    """Return the color that runs down the wall. Chocolate always does, as gloss separates its top from its wall."""
+    if plan.variant == "drip" and plan.colors.glaze:
+        return plan.colors.glaze
     if coating and coating.luminance < CHOCOLATE_MAX_LUMINANCE:
-        return (plan.colors.glaze or coating).shift_tone(-0.14)
-    return (plan.colors.glaze or coating) if plan.variant == "drip" else None
+        return coating.shift_tone(-0.16)
+    return coating if plan.variant == "drip" else None
 
 
 def list_strata(plan: CoverPlan, frosting: ColorRamp | None) -> list[Stratum]:

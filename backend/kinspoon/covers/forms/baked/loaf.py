@@ -7,7 +7,13 @@ import numpy as np
 
 from kinspoon.covers.color_ramps import ColorRamp
 from kinspoon.covers.forms.baked.arrangements import draw_crumbs
-from kinspoon.covers.forms.baked.finishes import create_drips, draw_decorations, draw_glaze, draw_streusel
+from kinspoon.covers.forms.baked.finishes import (
+    create_drips,
+    draw_glaze,
+    draw_sprinkled_decorations,
+    draw_streusel,
+    list_large_garnish,
+)
 from kinspoon.covers.forms.baked.hearth_breads import (
     draw_braided_loaf,
     draw_crumb_face,
@@ -32,10 +38,8 @@ from kinspoon.covers.painting.layer import Layer, create_layer
 from kinspoon.covers.painting.outlines import get_outline
 from kinspoon.covers.painting.shading import draw_layer, draw_marks, draw_shape
 from kinspoon.covers.painting.solids import compute_front_edge, sweep_outline
-from kinspoon.covers.piece_shapes import PieceShape
 from kinspoon.covers.pieces.arrangement import draw_pieces_at
 from kinspoon.covers.pieces.inclusions import embed_pieces
-from kinspoon.covers.pieces.particles import is_particle
 from kinspoon.covers.pieces.registry import get_piece_radius
 from kinspoon.covers.plan import CoverPlan
 
@@ -82,8 +86,9 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
         aspect=1.3,
         y_scale=0.6,
         center_y=560,
-        food_height=440,
-        food_top_width=0.85,
+        food_height=480,
+        food_top_width=0.6,
+        food_top_offset=-190,
         angle_range=(0.25, 0.35),
     )
     return [
@@ -151,24 +156,13 @@ def draw_loaf_top(canvas: Canvas, front: Section, profile: Array, plan: CoverPla
 
 def decorate_ridge(layer: Layer, ridge: Array, plan: CoverPlan) -> None:
     """Sprinkle the plan's small garnish over the pixel path ridge, and line it with the first large garnish."""
-    row_pieces = [
-        piece
-        for piece in plan.garnish
-        if not is_particle(piece) and piece.shape not in (PieceShape.DICE, PieceShape.SPRIG)
-    ][:1]
-    sprinkled = tuple(piece for piece in plan.garnish if piece not in row_pieces)
     x, y = ridge.mean(axis=0)
     top = Frame(x, y + 10, size=170, y_scale=0.55)
-    draw_decorations(layer, top, plan.model_copy(update={"garnish": sprinkled}))
-    for piece in row_pieces:
+    draw_sprinkled_decorations(layer, top, plan)
+    for piece in list_large_garnish(plan)[:1]:
         centers = resample_path(ridge[2:], RIDGE_PIECE_COUNT) + (0, 14)
-        draw_pieces_at(
-            layer.canvas,
-            centers,
-            piece,
-            scale=min(1.25, RIDGE_PIECE_RADIUS / get_piece_radius(piece)),
-            y_scale=top.y_scale,
-        )
+        scale = min(1.25, RIDGE_PIECE_RADIUS / get_piece_radius(piece))
+        draw_pieces_at(layer.canvas, centers, piece, scale=scale, y_scale=top.y_scale)
 
 
 def draw_slice_face(canvas: Canvas, section: Section, profile: Array, plan: CoverPlan) -> None:

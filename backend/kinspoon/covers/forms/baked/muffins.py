@@ -24,6 +24,7 @@ from kinspoon.covers.painting.geometry import (
     scale_outline,
 )
 from kinspoon.covers.painting.layer import Layer, create_layer
+from kinspoon.covers.painting.materials import DEEP_BROWNING, GOLDEN_BROWNING
 from kinspoon.covers.painting.outlines import get_knots
 from kinspoon.covers.painting.sampling import sample_spaced_disc
 from kinspoon.covers.painting.shading import draw_layer, draw_shape
@@ -37,12 +38,12 @@ from kinspoon.covers.setting.vessels import select_finish
 
 # (u, v, scale) of each muffin on its vessel, from back to front.
 TRIANGLE_POSITIONS = ((-0.55, -0.4, 0.48), (0.55, -0.44, 0.48), (0, 0.56, 0.6))
-DIAGONAL_POSITIONS = ((0.1, -0.72, 0.47), (0.6, 0.02, 0.46), (-0.4, 0.44, 0.61))
+DIAGONAL_POSITIONS = ((0.1, -0.72, 0.47), (0.55, 0.02, 0.45), (-0.36, 0.44, 0.61))
 # Pieces of these shapes also lie loose beside the muffins.
-LOOSE_SHAPES = JUICY_SHAPES | {PieceShape.WALNUT, PieceShape.ALMOND, PieceShape.CHIP, PieceShape.RAISIN}
+LOOSE_SHAPES = JUICY_SHAPES | {PieceShape.WALNUT, PieceShape.ALMOND}
 # Pixels that the cakes rise above the center of the vessel.
 CUPCAKE_HEIGHT = 600
-MUFFIN_HEIGHT = 500
+MUFFIN_HEIGHT = 540
 PLEAT_COUNT = 14
 # (half-width, v) of each coil of a frosting swirl, from the bottom.
 SWIRL_COILS = ((0.9, -1.16), (0.7, -1.45), (0.46, -1.71))
@@ -80,7 +81,11 @@ def draw_muffins(
     for u, v, scale in positions:
         muffin = frame.reset_angle().create_child(u * side, v, scale).reset_y_scale()
         draw_case(
-            canvas, muffin, apply_browning(plan.colors.base, weight=0.8) if plan.variant == "savory_cup" else paper
+            canvas,
+            muffin,
+            apply_browning(plan.colors.base, weight=0.75, browning=DEEP_BROWNING)
+            if plan.variant == "savory_cup"
+            else paper,
         )
         if plan.variant in ("domed", "streusel"):
             draw_domed_top(canvas, muffin, plan)
@@ -151,10 +156,18 @@ def draw_flat_top(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
             scale=1.3,
         )
         return
-    draw_sear(layer, strength=0.4)
+    draw_sear(layer, strength=0.7)
     if plan.colors.cheese:
         draw_melted_cheese(canvas, scale_outline(outline, 0.9), plan.colors.cheese, coverage=0.6)
-    scatter_pieces(canvas, scale_outline(outline, 0.7), plan.pieces, coverage=0.7, scale=0.7, y_scale=top.y_scale)
+    scatter_pieces(
+        canvas,
+        scale_outline(outline, 0.7),
+        plan.pieces,
+        coverage=0.9,
+        scale=0.8,
+        y_scale=top.y_scale,
+        sauce=GOLDEN_BROWNING,
+    )
     draw_decorations(layer, top.create_child(scale=0.7), plan)
 
 

@@ -48,7 +48,7 @@ PEAK_RINGS = {"meringue": ((13, 0.84), (8, 0.54), (3, 0.24)), "cream": ((13, 0.8
 
 
 def list_layouts(plan: CoverPlan) -> list[Layout]:
-    overhead = Layout(draw_whole_pie, Vessel.ROUND_DISH, radius=430)
+    overhead = Layout(draw_whole_pie, Vessel.ROUND_DISH, radius=415, center_y=432)
     cut = Layout(draw_cut_pie, Vessel.ROUND_DISH, radius=470, y_scale=0.62, center_y=460, food_height=380)
     serving = create_serving_layout(
         draw_pie_slice, replace(cut, radius=320, y_scale=0.55, center_y=250, food_height=230)

@@ -6,7 +6,7 @@ from math import pi
 import numpy as np
 
 from kinspoon.covers.color_ramps import ColorRamp
-from kinspoon.covers.forms.baked.finishes import apply_browning, draw_decorations
+from kinspoon.covers.forms.baked.finishes import apply_browning, draw_decorations, list_large_garnish
 from kinspoon.covers.layout import Layout, Utensil, Vessel
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep, shift_field
@@ -65,7 +65,7 @@ def draw_stack(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         "french_toast": (draw_toast, 4, 74),
     }[plan.variant]
     step = compute_visible_thickness(frame, thickness) * 1.08
-    fruit = [piece for piece in plan.garnish if not is_particle(piece)]
+    fruit = list_large_garnish(plan)
     plan = remove_ingredients(plan, {piece.ingredient for piece in fruit})
     syrup = plan.colors.sauce
     if syrup:

@@ -57,6 +57,8 @@ def draw_filling(canvas: Canvas, frame: Frame, plan: CoverPlan) -> Layer:
             scale=0.95,
             y_scale=frame.y_scale,
         )
+        toasted = apply_smoothstep(layer.sample_texture(70, "fractal"), -0.6, 1.2)
+        layer.multiply_color(GOLDEN_BROWNING.get_color(0.6), layer.mask * toasted * 0.6)
     elif plan.variant in ("nuts", "fruit", "galette", "tartlets"):
         arrange_pieces_in_rings(canvas, frame.create_child(scale=PATTERN_RADIUS), plan)
     else:

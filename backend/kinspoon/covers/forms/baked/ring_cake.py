@@ -76,7 +76,7 @@ def rasterize_mesh(layer: Layer, points: Array, depths: Array, values: Array) ->
 def compute_vertex_tones(mesh: Array) -> Array:
     normals = np.cross(np.gradient(mesh, axis=1), np.gradient(mesh, axis=0))
     diffuse = normals @ LIGHT / np.linalg.norm(normals, axis=2)
-    hole_shade = apply_smoothstep(np.linspace(0, 1, PROFILE_STEP_COUNT), 0.3, 0.18)
+    hole_shade = apply_smoothstep(np.linspace(0, 1, PROFILE_STEP_COUNT), 0.33, 0.2)
     tones: Array = 0.46 * (diffuse - 0.58) - 0.3 * hole_shade
     return tones
 
@@ -109,7 +109,7 @@ def draw_molded_ring(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         draw_layer(layer, colors.base.replace_finish(gloss=1), brush=0.015)
         draw_wash(layer, IVORY, apply_smoothstep(tones, 0.165, 0.185) * 0.7, tone=0.9)
     else:
-        layer.add_pores(scale=4, strength=0.1)
+        layer.add_pores(scale=4.5, strength=0.16)
         draw_layer(
             layer, apply_browning(colors.base, weight=0.9).replace_finish(gloss=0, bump_slope=0.08), angle=pi / 2
         )

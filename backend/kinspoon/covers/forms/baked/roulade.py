@@ -25,12 +25,15 @@ from kinspoon.covers.painting.materials import DEEP_BROWNING
 from kinspoon.covers.painting.shading import draw_layer, draw_wash
 from kinspoon.covers.painting.solids import draw_side_wall
 from kinspoon.covers.painting.toppings import draw_dusting
+from kinspoon.covers.piece_shapes import PieceShape
 from kinspoon.covers.pieces.arrangement import draw_garnish, scatter_pieces
 from kinspoon.covers.pieces.inclusions import embed_pieces
 from kinspoon.covers.pieces.particles import is_particle
 from kinspoon.covers.plan import CoverPlan
 
 SPIRAL_TURN_COUNT = 2.1
+# Nuts alone are spread thinly and rolled up, whereas fruit fills the middle of a strudel.
+NUT_SHAPES = (PieceShape.WALNUT, PieceShape.ALMOND)
 # From the log's cut end to its far end, in units of its radius.
 LOG_AXIS = np.array([-2.45, -1.05])
 # (u, v) of each slice in units of the log's radius, from its cut end.
@@ -44,8 +47,10 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
         radius=385,
         aspect=1.3,
         y_scale=0.66,
-        center_y=540,
-        food_height=400,
+        center_y=505,
+        food_height=410,
+        food_top_width=0.5,
+        food_top_offset=-220,
         angle_range=(0.15, 0.25),
     )
     return [board, replace(board, vessel=Vessel.PLATE, radius=450, aspect=1.25, y_scale=0.7)]
@@ -105,7 +110,7 @@ def draw_cross_section(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     face.add_pores()
     draw_layer(face, colors.base, tone=0.12, gloss=0)
     draw_wash(face, get_outer_color(plan), apply_smoothstep(face.distance, 13, 9), tone=0.5)
-    has_fruit_core = plan.variant == "strudel" and bool(plan.pieces)
+    has_fruit_core = plan.variant == "strudel" and any(piece.shape not in NUT_SHAPES for piece in plan.pieces)
     spiral = apply_smoothstep(np.abs(face.compute_spiral_phase(frame, SPIRAL_TURN_COUNT) - 0.5), 0.21, 0.18)
     mask = (
         apply_smoothstep(face.distance, 26, 28) if has_fruit_core else spiral * apply_smoothstep(face.distance, 17, 20)

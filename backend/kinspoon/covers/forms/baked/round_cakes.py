@@ -13,8 +13,10 @@ from kinspoon.covers.forms.baked.finishes import (
     apply_browning,
     compute_coat_tone,
     create_drips,
-    draw_decorations,
+    decorate_with_cluster,
     draw_glaze,
+    draw_sprinkled_decorations,
+    list_large_garnish,
 )
 from kinspoon.covers.forms.baked.strata import Stratum, Texture, draw_cut_face, draw_top_surface
 from kinspoon.covers.layout import Layout, Vessel
@@ -26,11 +28,9 @@ from kinspoon.covers.painting.shading import draw_layer
 from kinspoon.covers.painting.shadows import cast_shadow
 from kinspoon.covers.painting.solids import extrude_edge
 from kinspoon.covers.painting.toppings import draw_rosette
-from kinspoon.covers.piece_shapes import PieceShape
-from kinspoon.covers.pieces.arrangement import draw_cluster, draw_pieces_at
-from kinspoon.covers.pieces.particles import is_particle
+from kinspoon.covers.pieces.arrangement import draw_pieces_at
 from kinspoon.covers.pieces.registry import get_piece_radius
-from kinspoon.covers.plan import CoverPlan, Piece
+from kinspoon.covers.plan import CoverPlan
 from kinspoon.covers.setting.flat_vessels import compute_visible_thickness
 
 # Angles in radians; pi / 2 faces the viewer.
@@ -143,20 +143,15 @@ def draw_decorated_cake(canvas: Canvas, frame: Frame, plan: CoverPlan, cake: Rou
     decorate_cut_top(layer, top, plan, cake.piping)
 
 
-def is_sprinkled(piece: Piece) -> bool:
-    return is_particle(piece) or piece.shape is PieceShape.DICE
-
-
 def decorate_cut_top(layer: Layer, top: Frame, plan: CoverPlan, piping: ColorRamp | None) -> None:
     """Sprinkle the plan's small garnish on layer, and ring its rim with rosettes of piping and the large garnish."""
     canvas, scale = layer.canvas, top.size / 330
     with canvas.clip_painting(top.map_points(create_remainder(radius=1.1))):
-        sprinkled = tuple(piece for piece in plan.garnish if is_sprinkled(piece))
-        draw_decorations(layer, top.create_child(scale=0.9), plan.model_copy(update={"garnish": sprinkled}))
+        draw_sprinkled_decorations(layer, top.create_child(scale=0.9), plan)
     if piping:
         for x, y in sort_back_to_front(top.map_points(create_rim_points(count=11, radius=0.85))):
             draw_rosette(canvas, Frame(x, y, 46 * scale), piping)
-    if placed := [piece for piece in plan.garnish if not is_sprinkled(piece)]:
+    if placed := list_large_garnish(plan):
         centers = top.map_points(
             create_rim_points(count=8, radius=0.48) if piping else create_rim_points(count=13, radius=0.74)
         )
@@ -187,6 +182,4 @@ def draw_decorated_slice(canvas: Canvas, frame: Frame, plan: CoverPlan, cake: Ro
     if cake.piping:
         for angle in (-0.26, 0, 0.26):
             draw_rosette(canvas, tip.create_child(angle=angle).create_child(u=0.87, scale=0.11), cake.piping)
-    sprinkled = tuple(piece for piece in plan.garnish if is_sprinkled(piece))
-    draw_decorations(layer, tip.create_child(u=0.56, scale=0.22), plan.model_copy(update={"garnish": sprinkled}))
-    draw_cluster(canvas, tip.create_child(u=0.58), [piece for piece in plan.garnish if not is_sprinkled(piece)])
+    decorate_with_cluster(layer, tip.create_child(u=0.57, scale=0.22), plan)

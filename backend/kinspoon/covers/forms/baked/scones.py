@@ -5,7 +5,13 @@ from math import pi, sin, tau
 
 import numpy as np
 
-from kinspoon.covers.forms.baked.finishes import apply_browning, create_drips, draw_decorations, draw_glaze
+from kinspoon.covers.forms.baked.finishes import (
+    apply_browning,
+    create_drips,
+    decorate_with_cluster,
+    draw_decorations,
+    draw_glaze,
+)
 from kinspoon.covers.layout import Layout, Utensil, Vessel
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep
@@ -40,7 +46,7 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
         plate = Layout(draw_wedges, Vessel.PLATE, radius=520, y_scale=0.76, center_y=470)
     else:
         draw_dish = draw_shortcakes if plan.variant == "filled" else draw_rounds
-        plate = Layout(draw_dish, Vessel.PLATE, radius=530, y_scale=0.45, center_y=620, food_height=470)
+        plate = Layout(draw_dish, Vessel.PLATE, radius=530, y_scale=0.45, center_y=600, food_height=470)
     if plan.variant == "gravy":
         return [plate, replace(plate, y_scale=0.56, center_y=570, utensil=Utensil.FORK)]
     return [plate, replace(plate, vessel=Vessel.ROUND_BOARD, radius=480, y_scale=plate.y_scale + 0.06)]
@@ -144,4 +150,4 @@ def draw_shortcakes(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
             )
         lid = filling.shift_origin(0, -step * 1.1).create_child(scale=0.92)
         layer = draw_scone(canvas, lid.map_points(create_arc()), step * 0.85, plain)
-        draw_decorations(layer, lid.shift_origin(0, -step).create_child(scale=0.5), plan, scale=1.3)
+        decorate_with_cluster(layer, lid.shift_origin(0, -step).create_child(scale=0.5), plan, scale=scale * 1.9)

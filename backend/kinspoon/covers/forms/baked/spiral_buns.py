@@ -25,6 +25,7 @@ from kinspoon.covers.painting.shading import draw_layer, draw_wash
 from kinspoon.covers.pieces.arrangement import scatter_pieces
 from kinspoon.covers.plan import CoverPlan
 from kinspoon.covers.setting.flat_vessels import compute_visible_thickness
+from kinspoon.covers.setting.palette import MIN_CONTRAST, compute_contrast
 
 TURN_COUNT = 2.4
 LARGE_COIL_TURN_COUNT = 5.2
@@ -83,6 +84,8 @@ def draw_bun(
     layer.tone += 0.2 * seam
     draw_layer(layer, dough, tone=0.02, shadow=0 if height else 10)
     filling = colors.filling or apply_browning(colors.base, weight=1, browning=DEEP_BROWNING)
+    if compute_contrast(filling, dough) < MIN_CONTRAST:
+        filling = filling.mix_with(DEEP_BROWNING, weight=0.55)
     ooze = seam + 0.07 * layer.sample_texture(16, "fractal")
     draw_wash(layer, filling, apply_smoothstep(ooze, 0.58, 0.74) * 0.9)
     draw_wash(layer, filling, apply_smoothstep(ooze, 0.78, 0.88), tone=0.18)

@@ -177,7 +177,8 @@ def draw_browned_top(layer: Layer, batter: ColorRamp) -> None:
     layer.add_pores(scale=4)
     layer.tone -= 0.16 * apply_smoothstep(layer.distance, 36, 0)
     layer.add_browning(strength=0.1, scale=60)
-    draw_layer(layer, crust, tone=compute_coat_tone(crust) + 0.08, ink=0.35, brush=0.028, angle=0)
+    layer.height += layer.sample_texture(44, stretch=2) * 2.5
+    draw_layer(layer, crust, tone=0.1 - compute_coat_tone(crust), ink=0.35, brush=0.028, angle=0)
 
 
 def draw_block(canvas: Canvas, base: Frame, height: float, strata: Sequence[Stratum]) -> tuple[Layer, Frame]:

@@ -13,7 +13,12 @@ from kinspoon.covers.forms.plated.meats import (
     draw_lacquer,
     get_cooked_center_color,
 )
-from kinspoon.covers.forms.plated.plating import draw_finishing_garnish, draw_trimmings, list_platter_layouts
+from kinspoon.covers.forms.plated.plating import (
+    darken_brown_sauce,
+    draw_finishing_garnish,
+    draw_trimmings,
+    list_platter_layouts,
+)
 from kinspoon.covers.forms.plated.pulled_meat import list_pulled_meat_layouts
 from kinspoon.covers.layout import Layout
 from kinspoon.covers.painting.canvas import Canvas
@@ -52,8 +57,9 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
 
 def draw_roast(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     draw_trimmings(canvas, frame, plan, start=pi, end=tau)
-    if plan.colors.sauce and plan.variant == "braised":
-        draw_sauce_pool(canvas, frame.create_child(v=0.06, scale=0.92), plan.colors.sauce)
+    if plan.variant == "braised":
+        juices = plan.colors.sauce or DEEP_BROWNING
+        draw_sauce_pool(canvas, frame.create_child(v=0.06, scale=0.98), darken_brown_sauce(juices))
     top = draw_carved_joint(canvas, frame, plan)
     draw_trimmings(canvas, frame, plan, start=pi / 2 + 0.6, end=pi)
     draw_finishing_garnish(canvas, frame, top, plan)

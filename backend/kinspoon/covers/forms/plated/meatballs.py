@@ -69,4 +69,4 @@ def draw_meatball(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     if plan.variant == "glazed":
         draw_lacquer(layer, colors.glaze or colors.sauce)
     elif plan.variant == "in_sauce" and colors.sauce:
-        draw_spooned_sauce(layer, frame.create_child(canvas.rng.normal(0, 0.2), v=-0.3, scale=0.52), colors.sauce)
+        draw_spooned_sauce(layer, frame.create_child(canvas.rng.normal(0, 0.2), v=-0.3, scale=0.44), colors.sauce)

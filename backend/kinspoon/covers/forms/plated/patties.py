@@ -15,7 +15,7 @@ from kinspoon.covers.forms.plated.plating import (
 from kinspoon.covers.layout import Layout, Vessel
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep
-from kinspoon.covers.painting.geometry import Frame, create_arc, create_blob, create_ring_points
+from kinspoon.covers.painting.geometry import Array, Frame, create_arc, create_blob, create_ring_points
 from kinspoon.covers.painting.materials import DEEP_BROWNING, GOLDEN_BROWNING
 from kinspoon.covers.painting.sampling import sort_back_to_front
 from kinspoon.covers.painting.shading import draw_wash
@@ -45,7 +45,7 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
 
 
 def draw_patties_in_gravy(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
-    gravy = (plan.colors.sauce or plan.colors.base).mix_with(GOLDEN_BROWNING, weight=0.25)
+    gravy = (plan.colors.sauce or plan.colors.base).mix_with(GOLDEN_BROWNING, weight=0.45)
     draw_pan_sauce(canvas, frame, gravy.shift_tone(0.08), plan.pieces)
     for u, v in sort_back_to_front(create_ring_points(count=4, radius=0.54, start=0.5)):
         patty = frame.create_child(u, v - 0.04, scale=0.35)
@@ -92,29 +92,25 @@ def get_thickness(plan: CoverPlan) -> float:
 
 
 def draw_patty(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
-    colors, is_fritter = plan.colors, plan.variant == "fritter"
-    outline = frame.map_points(
-        create_blob(canvas.rng, jitter=0.05 if is_fritter else 0.015, harmonic_count=24, falloff=0.4)
-    )
-    if plan.variant == "meat":
-        mince = colors.base.replace_finish(gloss=0.4, bump_slope=0.3, bump_scale=10)
-        layer = draw_seared_slab(
-            canvas, outline, mince.shift_tone(-0.08), thickness=frame.size * get_thickness(plan), sear=0.7
-        )
-        draw_occlusion(layer, apply_smoothstep(layer.sample_texture(8), 0.6, 1.5) * 0.7)
-        if not colors.sauce:
-            draw_grill_marks(layer, angles=canvas.rng.normal((1.0, 2.1), 0.1).tolist(), opacity=0.7)
-    else:
-        layer = draw_fried_coating(
-            canvas,
-            outline,
-            colors.crust or colors.base,
-            thickness=frame.size * get_thickness(plan),
-            roughness=14 if is_fritter else 8,
-        )
-        draw_wash(
-            layer,
-            DEEP_BROWNING,
-            apply_smoothstep(layer.distance + 22 * layer.sample_texture(26, "fractal"), 40, 130) * 0.5,
-        )
-        embed_pieces(layer, plan.pieces, coverage=0.18 if is_fritter else 0.06, scale=0.9 if is_fritter else 0.6)
+    jitter = 0.05 if plan.variant == "fritter" else 0.015
+    outline = frame.map_points(create_blob(canvas.rng, jitter, harmonic_count=24, falloff=0.4))
+    draw = draw_meat_patty if plan.variant == "meat" else draw_fried_patty
+    draw(canvas, outline, frame.size * get_thickness(plan), plan)
+
+
+def draw_meat_patty(canvas: Canvas, outline: Array, thickness: float, plan: CoverPlan) -> None:
+    mince = plan.colors.base.shift_tone(-0.08).replace_finish(gloss=0.5, bump_slope=0.3, bump_scale=10)
+    layer = draw_seared_slab(canvas, outline, mince, thickness=thickness, sear=0.8)
+    draw_occlusion(layer, apply_smoothstep(layer.sample_texture(8), 0.6, 1.5) * 0.7)
+    if not plan.colors.sauce:
+        draw_grill_marks(layer, angles=canvas.rng.normal((1.0, 2.1), 0.1).tolist(), opacity=0.7)
+
+
+def draw_fried_patty(canvas: Canvas, outline: Array, thickness: float, plan: CoverPlan) -> None:
+    """Draw a cake that is darkest in the middle, where it touched the pan."""
+    is_fritter, crust = plan.variant == "fritter", plan.colors.crust or plan.colors.base
+    layer = draw_fried_coating(canvas, outline, crust, thickness=thickness, roughness=14 if is_fritter else 10)
+    contact = (layer.distance + 18 * layer.sample_texture(22, "fractal")) / layer.distance.max()
+    layer.multiply_color(GOLDEN_BROWNING.get_color(0.5), layer.mask * apply_smoothstep(contact, 0.1, 0.5) * 0.5)
+    draw_wash(layer, DEEP_BROWNING, apply_smoothstep(contact, 0.4, 1) * 0.5, tone=0.42)
+    embed_pieces(layer, plan.pieces, coverage=0.18 if is_fritter else 0.06, scale=0.9 if is_fritter else 0.6)

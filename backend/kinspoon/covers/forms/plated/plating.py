@@ -58,9 +58,9 @@ def list_carving_layouts(draw_dish: DrawDish) -> list[Layout]:
 
 def list_platter_layouts(draw_dish: DrawDish) -> list[Layout]:
     platter = Layout(
-        draw_dish, Vessel.PLATE, radius=550, y_scale=0.56, center_y=560, food_height=450, food_top_width=0.8
+        draw_dish, Vessel.PLATE, radius=550, y_scale=0.56, center_y=540, food_height=450, food_top_width=0.88
     )
-    return [platter, replace(platter, vessel=Vessel.ROUND_BOARD, radius=505, y_scale=0.6, center_y=550)]
+    return [platter, replace(platter, vessel=Vessel.ROUND_BOARD, radius=505, y_scale=0.6, center_y=530)]
 
 
 def list_vegetable_sides(plan: CoverPlan) -> list[Piece]:
@@ -72,9 +72,11 @@ def draw_sides(canvas: Canvas, frame: Frame, plan: CoverPlan) -> Frame:
     frame = frame.create_child(angle=canvas.rng.uniform(*PLATING_ANGLE_RANGE))
     sides = list_vegetable_sides(plan)
     for piece, (start, end) in zip(sides, pairwise(np.linspace(*SIDE_ARC, len(sides) + 1)), strict=True):
+        portion = frame.create_child(angle=(start + end) / 2).create_child(u=0.6, angle=pi / 2)
         if piece.shape in BUNDLED_SHAPES:
-            bundle = frame.create_child(angle=(start + end) / 2).create_child(u=0.6, angle=pi / 2)
-            draw_bundle(canvas, bundle.create_child(scale=0.76 if len(sides) == 1 else 0.48), piece)
+            draw_bundle(canvas, portion.create_child(scale=0.76 if len(sides) == 1 else 0.48), piece)
+        elif piece.shape is PieceShape.DOLLOP:
+            draw_piece(canvas, portion.create_child(scale=0.46), piece)
         elif get_piece_radius(piece) > MAX_HEAPED_PIECE_RADIUS:
             draw_pieces_at(canvas, frame.map_points(create_arc(0.62, start, end, count=4)[1:-1]), piece, scale=1.2)
         else:
@@ -94,6 +96,8 @@ def draw_trimmings(canvas: Canvas, frame: Frame, plan: CoverPlan, start: float, 
     vegetables = [
         piece.model_copy(update={"is_browned": piece.is_browned or piece.shape in ROASTED_SHAPES})
         for piece in list_vegetable_sides(plan)
+        # Diced vegetables flavor the pan juices and are not served.
+        if piece.shape is not PieceShape.DICE
     ]
     scatter_pieces(canvas, region, vegetables, coverage=2.2, scale=1.25, y_scale=frame.y_scale)
 

@@ -43,7 +43,7 @@ def list_pulled_meat_layouts() -> list[Layout]:
 
 
 def draw_pulled_meat(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
-    draw_mound(canvas, frame, plan)
+    draw_mound(canvas, frame.create_child(v=0.04, scale=1.06), plan)
     draw_trimmings(canvas, frame, plan, start=pi / 2 + 0.6, end=pi)
     draw_finishing_garnish(canvas, frame, frame.shift_origin(0, -110), plan)
 

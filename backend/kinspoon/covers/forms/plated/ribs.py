@@ -58,7 +58,9 @@ BONE_COLOR = IVORY.mix_with(GOLDEN_BROWNING, weight=0.3)
 
 def list_layouts(plan: CoverPlan) -> list[Layout]:
     if plan.variant == "short_ribs":
-        plate = Layout(draw_short_ribs, Vessel.PLATE, radius=540, y_scale=0.62, center_y=520, food_height=380)
+        plate = Layout(
+            draw_short_ribs, Vessel.PLATE, radius=540, y_scale=0.62, center_y=520, food_height=330, food_top_width=0.7
+        )
         return [plate, replace(plate, radius=510, y_scale=0.74, center_y=480, utensil=Utensil.FORK)]
     return list_carving_layouts(draw_rib_rack) if plan.variant == "rack" else list_plate_layouts(draw_cut_ribs)
 
@@ -140,7 +142,7 @@ def draw_short_rib(canvas: Canvas, base: Frame, plan: CoverPlan) -> None:
     meat.tone += 0.26 * crust
     meat.line_tone += 0.05 * grain * (1 - crust)
     meat.add_browning(strength=0.24, scale=26)
-    draw_layer(meat, get_bark_color(plan), tone=-0.08, shadow=16, ink=1, gloss=0.9)
+    draw_layer(meat, get_bark_color(plan), tone=-0.14, shadow=16, ink=1, gloss=0.9)
     end = base.shift_origin(0, -SHORT_RIB_HEIGHT).map_points([(1.02, -0.62), (1.02, 0.62)])
     face = interpolate_spline(extrude_edge(end, start=12, end=SHORT_RIB_HEIGHT - 6), tension=0.2)
     draw_carved_face(canvas, jitter_outline(canvas.rng, face, amplitude=3), get_cut_color(plan).shift_tone(-0.25))

@@ -39,7 +39,7 @@ def draw_trussed_bird(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     (width, height), tone = BIRD_BUILDS[plan.variant]
     bird = Frame(frame.x - 10, frame.y - 110, size=400 * width, angle=-0.07, y_scale=height / width)
     draw_sauce_pool(
-        canvas, frame.create_child(v=0.1, scale=0.86), plan.colors.base.mix_with(GOLDEN_BROWNING, weight=0.4)
+        canvas, frame.create_child(v=0.04, scale=0.76), plan.colors.base.mix_with(GOLDEN_BROWNING, weight=0.4)
     )
     draw_trimmings(canvas, frame, plan, start=pi, end=tau)
     draw_leg(canvas, bird.create_child(u=0.06, v=-0.58, scale=0.88, angle=0.38), plan, tone)

@@ -4,6 +4,7 @@ from math import pi
 
 import numpy as np
 
+from kinspoon.covers.forms.plated.meats import draw_grill_marks
 from kinspoon.covers.forms.plated.plating import (
     draw_dip_bowl,
     draw_finishing_garnish,
@@ -12,7 +13,8 @@ from kinspoon.covers.forms.plated.plating import (
 )
 from kinspoon.covers.layout import Layout, Vessel
 from kinspoon.covers.painting.canvas import Canvas
-from kinspoon.covers.painting.geometry import Frame, create_arc, create_stroke
+from kinspoon.covers.painting.geometry import UNIT_SQUARE, Frame, create_arc, create_stroke
+from kinspoon.covers.painting.layer import create_layer
 from kinspoon.covers.painting.materials import WOOD
 from kinspoon.covers.painting.shading import draw_shape
 from kinspoon.covers.piece_shapes import PieceShape
@@ -21,14 +23,14 @@ from kinspoon.covers.pieces.particles import is_particle
 from kinspoon.covers.pieces.registry import draw_piece, load_piece_metrics
 from kinspoon.covers.plan import CoverPlan, Piece
 
-SKEWER_OFFSETS = (-0.57, -0.19, 0.19, 0.57)
+SKEWER_OFFSETS = (-0.63, -0.21, 0.21, 0.63)
 PIECES_PER_SKEWER = 7
 # Shapes that are too thin to thread are cut as chunks instead.
 THIN_CUTS = (PieceShape.DICE, PieceShape.STRIP, PieceShape.RING, PieceShape.STICK, PieceShape.SLAB, PieceShape.WEDGE)
 
 
 def list_layouts(plan: CoverPlan) -> list[Layout]:
-    return [*list_plate_layouts(draw_skewers), Layout(draw_skewers, Vessel.TRAY, radius=430, aspect=1.12)]
+    return [*list_plate_layouts(draw_skewers), Layout(draw_skewers, Vessel.TRAY, radius=405, aspect=1.16, center_y=440)]
 
 
 def list_threaded_pieces(plan: CoverPlan) -> list[Piece]:
@@ -57,6 +59,9 @@ def draw_skewers(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
             draw_piece(
                 canvas, skewer.create_child(u, scale=scale, angle=rng.normal(pi / 2, 0.15)), piece, plan.colors.glaze
             )
+        if plan.variant != "fruit":
+            grilled_side = create_layer(canvas, skewer.map_points(UNIT_SQUARE * (0.8, 0.14)), bevel=4)
+            draw_grill_marks(grilled_side, angles=[skewer.angle + 0.5], opacity=0.6)
     if dip := plan.colors.sauce or plan.colors.cream:
         draw_dip_bowl(canvas, row.create_child(v=-0.92, scale=0.24), dip)
     draw_finishing_garnish(canvas, frame.create_child(scale=1.08), frame, plan)
