@@ -69,6 +69,8 @@ test('dragging a handle reorders the ingredients', async ({ openApp }) => {
   await page.mouse.up();
 
   await expect(findField(page, 'Ingredient 1 name')).toHaveValue('milk');
+  await pressButton(page, 'Save');
+  expect((await waitForSavedRecipe(user, 2)).content.ingredients).toEqual([...content.ingredients].reverse());
 });
 
 test('changing the cookbook moves the edited recipe', async ({ openApp }) => {

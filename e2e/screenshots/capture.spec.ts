@@ -100,6 +100,11 @@ test('card scan', async ({ openApp }) => {
   await captureScreen(page, 'editor-flagged');
   await findButton(page, 'See original').first().click();
   await captureScreen(page, 'original-card');
+  await page
+    .getByRole('img', { name: /^Original, page/ })
+    .last()
+    .dblclick({ delay: 30 });
+  await captureScreen(page, 'original-card-zoomed');
   await pressButton(page, 'Back');
   await findButton(page, 'Remove the card').scrollIntoViewIfNeeded();
   await captureScreen(page, 'editor-original');

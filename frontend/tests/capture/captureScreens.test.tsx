@@ -104,6 +104,27 @@ describe('a finished draft', () => {
   });
 });
 
+describe('a failed capture', () => {
+  beforeEach(async () => {
+    apiMock.onGet('/capture-jobs').reply(200, [buildJob({ status: 'failed', error: 'No recipe found at this link' })]);
+    await renderApp();
+  });
+
+  test('can be retried', async () => {
+    apiMock.onPost('/capture-jobs/job/retry').reply(200, buildJob());
+    await pressButton('Try again');
+    expect(await screen.findByLabelText('Capture progress')).toBeOnTheScreen();
+  });
+
+  test('is deleted after a confirmation', async () => {
+    apiMock.onDelete('/capture-jobs/job').reply(204);
+    await pressButton('Remove capture');
+    await screen.findByText('Remove this capture?');
+    await pressButton('Remove capture');
+    await waitFor(() => expect(screen.queryByText(/No recipe found/, { includeHiddenElements: true })).toBeNull());
+  });
+});
+
 describe('the camera', () => {
   async function scanCard(...uris: string[]) {
     await renderPremiumApp();

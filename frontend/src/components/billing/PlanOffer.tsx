@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner, OfflineBanner } from '@/components/common/Banner';
@@ -16,6 +17,7 @@ interface PlanOfferProps {
 }
 
 function MissingPlans({ status, refetch }: Pick<ReturnType<typeof usePlans>, 'status' | 'refetch'>): ReactNode {
+  const navigation = useNavigation();
   if (status === 'pending') {
     return (
       <View accessible role="progressbar" aria-label="Loading plans" style={styles.plans}>
@@ -29,11 +31,14 @@ function MissingPlans({ status, refetch }: Pick<ReturnType<typeof usePlans>, 'st
     return <Banner tone="danger" icon="alert-circle-outline" title="Couldn't load the plans" trailing={retryButton} />;
   }
   return (
-    <Banner
-      icon="storefront-outline"
-      title="Purchases aren't available yet"
-      message="Link, Photo and Manual are free, and so are Family Cookbooks."
-    />
+    <>
+      <Banner
+        icon="storefront-outline"
+        title="Purchases aren't available yet"
+        message="Link, Photo and Manual are free, and so are Family Cookbooks."
+      />
+      <Button label="Continue for free" onPress={navigation.goBack} style={styles.lastButton} />
+    </>
   );
 }
 
@@ -73,4 +78,4 @@ export function PlanOffer({ isBusy, onPurchase }: PlanOfferProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ plans: { gap: spacing.sm } });
+const styles = StyleSheet.create({ plans: { gap: spacing.sm }, lastButton: { marginTop: 'auto' } });

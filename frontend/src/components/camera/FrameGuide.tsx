@@ -4,6 +4,7 @@ import { fitContainer } from 'react-native-zoom-toolkit';
 import { Text } from '@/components/common/Text';
 import { createStyles, radii, spacing } from '@/styles/theme';
 
+const FRAME_RADIUS = 6;
 const CORNER_WIDTH = 4;
 const CORNER_OFFSET = -CORNER_WIDTH / 2;
 
@@ -39,14 +40,14 @@ export function FrameGuide({ aspectRatio, hint }: { aspectRatio: number; hint: s
 const useStyles = createStyles(({ colors }) => ({
   overlay: { position: 'absolute', inset: 0, gap: spacing.lg, padding: spacing.lg, pointerEvents: 'none' },
   area: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  frame: { borderRadius: radii.field, boxShadow: `0 0 0 600px ${colors.backdrop}` },
+  frame: { borderRadius: FRAME_RADIUS, boxShadow: `0 0 0 600px ${colors.backdrop}` },
   corner: {
     position: 'absolute',
     width: 36,
     height: 36,
     borderTopWidth: CORNER_WIDTH,
     borderLeftWidth: CORNER_WIDTH,
-    borderTopLeftRadius: radii.field - CORNER_OFFSET,
+    borderTopLeftRadius: FRAME_RADIUS - CORNER_OFFSET,
     borderColor: colors.heroAccent,
   },
   hint: {

@@ -51,8 +51,14 @@ export function SourceTile({ kind, isLocked, isLoading, ...props }: SourceTilePr
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: '40%', gap: 10, padding: spacing.lg },
-  wideTile: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  tile: { flexGrow: 1, flexBasis: '40%', gap: 10, padding: spacing.lg, paddingRight: spacing.xs },
+  wideTile: {
+    flexBasis: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingRight: spacing.md,
+  },
   fill: { flex: 1 },
   corner: { position: 'absolute', top: spacing.lg, right: spacing.lg },
 });

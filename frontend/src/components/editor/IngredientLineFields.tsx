@@ -4,6 +4,7 @@ import { Platform, Pressable, useWindowDimensions, View } from 'react-native';
 import type { Recipe } from '@/api/generated';
 import { ErrorText } from '@/components/common/ErrorText';
 import { Text } from '@/components/common/Text';
+import { splitTypedAmount } from '@/domain/editor/content';
 import { isAmountEdited } from '@/domain/editor/formValues';
 import { useRecipeFormContext } from '@/hooks/useRecipeForm';
 import { useLineFocusStore } from '@/stores/editor';
@@ -66,7 +67,7 @@ function AmountCell({ lineId, label, field, isFlagged }: AmountCellProps): React
 /** The note follows the name as text, and becomes a field of its own while the line is being edited. */
 function NameFields({ lineId, label, onSubmit }: IngredientLineFieldsProps): ReactNode {
   const styles = useStyles();
-  const { control, setFocus } = useRecipeFormContext();
+  const { control, getValues, setValue, setFocus } = useRecipeFormContext();
   const path = `ingredients.${lineId}` as const;
   const note = useWatch({ control, name: `${path}.note` });
   const isEditing = useLineFocusStore(({ focus }) => focus?.lineId === lineId && focus.field === 'text');
@@ -78,6 +79,12 @@ function NameFields({ lineId, label, onSubmit }: IngredientLineFieldsProps): Rea
     submitBehavior: 'submit',
     onSubmitEditing: onSubmit,
   } as const;
+
+  function moveTypedAmount(): void {
+    const line = splitTypedAmount(getValues(path));
+    for (const field of ['quantity', 'unit', 'name'] as const) setValue(`${path}.${field}`, line[field]);
+  }
+
   return (
     <View style={styles.texts}>
       <WrappingInput
@@ -85,6 +92,7 @@ function NameFields({ lineId, label, onSubmit }: IngredientLineFieldsProps): Rea
         name={`${path}.name`}
         accessibilityLabel={`${label} name`}
         placeholder="Ingredient"
+        onBlur={moveTypedAmount}
         hitSlop={{ top: TEXT_MARGIN, bottom: isEditing ? 0 : TEXT_MARGIN }}
         style={[styles.name, !hasInlineNote && styles.fullWidth]}
       />

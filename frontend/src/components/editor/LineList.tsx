@@ -58,8 +58,6 @@ function LineHandle({
           actions.find(({ name }) => name === nativeEvent.actionName)?.onPress()
         }
         onPress={onPress}
-        // A long press begins a drag. Handling it also keeps the release from counting as a press.
-        onLongPress={() => void selectionAsync()}
         style={styles.handle}
       >
         <Icon name="reorder-two-outline" size={22} color="textMuted" />
@@ -123,6 +121,7 @@ export function LineList({ name, scrollViewRef, getLabel, renderLine }: LineList
         itemExiting={null}
         itemsLayoutTransitionMode="reorder"
         scrollableRef={scrollViewRef}
+        onDragStart={() => void selectionAsync()}
         onDragEnd={({ data }) => setValue(name, data)}
       />
       {menu.target && (

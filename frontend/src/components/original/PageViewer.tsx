@@ -10,7 +10,8 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMediaUri } from '@/hooks/useMediaUri';
 import { createStyles, radii, spacing, useTheme } from '@/styles/theme';
 
-const MAX_ZOOM_SCALE = 8;
+/** A double tap goes straight to this scale. */
+const MAX_ZOOM_SCALE = 3.5;
 const PAGE_OFFSETS: Partial<Record<SwipeDirection, number>> = { left: 1, right: -1 };
 
 interface ZoomablePageProps extends Pick<PageViewerProps, 'fillsWidth'> {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { Text } from '@/components/common/Text';
+import { useIsShort } from '@/hooks/useWindowClass';
 import { createStyles, spacing } from '@/styles/theme';
 
 const PROMPTS = ['What is it called, and whose is it?', 'What goes in, and how much?', "How do you know it's done?"];
@@ -9,9 +10,10 @@ const PROMPTS = ['What is it called, and whose is it?', 'What goes in, and how m
 /** What to say, drawn as a ruled recipe card. */
 export function PromptCard(): ReactNode {
   const styles = useStyles();
+  const isShort = useIsShort();
   return (
     <Card style={styles.card}>
-      <Text role="heading" variant="heading" style={styles.title}>
+      <Text role="heading" variant={isShort ? 'cardTitle' : 'heading'} style={styles.title}>
         {"Tell it like you're at the stove"}
       </Text>
       <View style={styles.rule} />
@@ -20,7 +22,7 @@ export function PromptCard(): ReactNode {
           <Text variant="small" font="semibold" color="accentText" style={styles.number}>
             {index + 1}
           </Text>
-          <Text variant="quote" style={styles.prompt}>
+          <Text variant="quote" style={[styles.prompt, isShort && styles.smallPrompt]}>
             {prompt}
           </Text>
         </View>
@@ -43,4 +45,5 @@ const useStyles = createStyles(({ colors }) => ({
   divided: { borderTopWidth: 1, borderTopColor: colors.border },
   number: { minWidth: spacing.xxl },
   prompt: { flex: 1 },
+  smallPrompt: { fontSize: 15, lineHeight: 20 },
 }));

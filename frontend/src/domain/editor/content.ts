@@ -1,6 +1,7 @@
 import type { Ingredient, RecipeContent } from '@/api/generated';
-import { parseQuantityInput, type QuantityInput } from '@/domain/quantities/input';
-import { normalizeUnit } from '@/domain/quantities/units';
+import { collapseWhitespace } from '@/domain/formatting';
+import { parseQuantityInput, splitLeadingAmount, type QuantityInput } from '@/domain/quantities/input';
+import { formatUnit, normalizeUnit } from '@/domain/quantities/units';
 import {
   formatIngredientFields,
   getIngredientLines,
@@ -9,9 +10,18 @@ import {
   type RecipeFormValues,
 } from './formValues';
 
-/** Fields that wrap but hold one line can still receive line breaks from pasted text. */
-function joinLines(text: string): string {
-  return text.replace(/[\r\n]+/g, ' ').trim();
+/** Removes stray spaces and pasted line breaks from a one-line field, unless it still holds storedText. */
+function cleanText(text: string, storedText: string | null | undefined): string {
+  return text === storedText ? text : collapseWhitespace(text);
+}
+
+/** Moves the amount of a whole line typed as a name ("2 cups sugar") to the empty quantity and unit of a new row. */
+export function splitTypedAmount(line: IngredientLine): IngredientLine {
+  const text = collapseWhitespace(line.name);
+  const amount = line.stored || (line.quantity + line.unit).trim() ? null : splitLeadingAmount(text);
+  if (!amount?.remainder) return line;
+  const quantity = text.slice(0, -amount.remainder.length).replace(/[^\d¼-¾⅐-⅞]+$/, '');
+  return { ...line, quantity, unit: formatUnit(amount.unit, amount.quantity), name: amount.remainder };
 }
 
 export function parseWholeNumber(text: string): number | null {
@@ -27,7 +37,7 @@ export function parseLineQuantity({ quantity, stored }: IngredientLine): Quantit
   return parseQuantityInput(quantity);
 }
 
-function buildIngredient(line: IngredientLine, section: string | null): Ingredient {
+function buildIngredient(line: IngredientLine, section: string): Ingredient {
   const { id, stored, unit, name, note } = line;
   const amount = parseLineQuantity(line);
   if (!amount.isValid) throw new RangeError(`Line ${id} has the invalid quantity ${JSON.stringify(line.quantity)}`);
@@ -36,18 +46,18 @@ function buildIngredient(line: IngredientLine, section: string | null): Ingredie
     quantity: amount.quantity,
     quantity_max: amount.quantityMax,
     unit: stored && unit === formatIngredientFields(stored).unit ? stored.unit : normalizeUnit(unit),
-    name: joinLines(name),
-    note: joinLines(note) || null,
-    section,
+    name: cleanText(name, stored?.name),
+    note: cleanText(note, stored?.note) || null,
+    section: cleanText(section, stored?.section) || null,
   };
 }
 
 function buildIngredients(lines: IngredientLine[]): Ingredient[] {
   const ingredients: Ingredient[] = [];
-  let section: string | null = null;
+  let section = '';
   for (const line of lines) {
-    if (line.kind === 'section') section = joinLines(line.name) || null;
-    else ingredients.push(buildIngredient(line, section));
+    if (line.kind === 'section') section = line.name;
+    else ingredients.push(buildIngredient(splitTypedAmount(line), section));
   }
   return ingredients;
 }
@@ -55,12 +65,12 @@ function buildIngredients(lines: IngredientLine[]): Ingredient[] {
 /** values must have passed recipeFormSchema. */
 export function buildRecipeContent(values: RecipeFormValues): RecipeContent {
   return {
-    title: joinLines(values.title),
+    title: cleanText(values.title, values.stored.title),
     base_servings: Number(values.servings),
     prep_min: parseWholeNumber(values.prepMinutes),
     cook_min: parseWholeNumber(values.cookMinutes),
     tags: values.tags,
-    original_author: joinLines(values.originalAuthor) || null,
+    original_author: cleanText(values.originalAuthor, values.stored.original_author) || null,
     notes: values.notes.trim() || null,
     ingredients: buildIngredients(getIngredientLines(values)),
     steps: getStepLines(values).map(({ id, text, timerSeconds }) => ({

@@ -34,6 +34,7 @@ export interface RecipeFormValues {
   cookMinutes: string;
   tags: string[];
   notes: string;
+  stored: Pick<RecipeContent, 'title' | 'original_author'>;
   ingredientIds: string[];
   ingredients: Record<string, IngredientLine>;
   stepIds: string[];
@@ -127,6 +128,7 @@ export function buildFormValues(
     cookMinutes: String(content.cook_min ?? ''),
     tags: content.tags,
     notes: content.notes ?? '',
+    stored: { title: content.title, original_author: content.original_author },
     ingredientIds: Object.keys(ingredients),
     ingredients,
     stepIds: Object.keys(steps),
@@ -155,7 +157,7 @@ export function getFlaggedLines(values: RecipeFormValues): IngredientLine[] {
 }
 
 function selectUserInput(values: RecipeFormValues): object {
-  const { ingredientIds, stepIds, servingsNeedReview, ...fields } = values;
+  const { ingredientIds, stepIds, servingsNeedReview, stored, ...fields } = values;
   const ingredients = getIngredientLines(values).map(({ needsReview, ...line }) => line);
   return { ...fields, ingredients, steps: getStepLines(values) };
 }
@@ -175,6 +177,7 @@ export function mergeDraftValues(values: RecipeFormValues, draft: RecipeFormValu
   const { ingredientIds, ingredients, stepIds, steps } = values;
   return {
     ...values,
+    stored: draft.stored,
     title: values.title || draft.title,
     originalAuthor: values.originalAuthor || draft.originalAuthor,
     servings: values.servingsNeedReview ? draft.servings : values.servings,

@@ -11,7 +11,7 @@ import { RecipeLoadingScreen } from '@/components/editor/RecipeLoadingScreen';
 import { OriginalRecording } from '@/components/original/OriginalRecording';
 import { PageViewer } from '@/components/original/PageViewer';
 import { TimerFooter } from '@/components/timers/TimerFooter';
-import { describeOriginal, getOriginalKeys, hasViewableOriginal } from '@/domain/capture/originals';
+import { getOriginalKeys, hasViewableOriginal } from '@/domain/capture/originals';
 import { useRecipeOrDraft } from '@/hooks/useDraft';
 import type { ScreenProps } from '@/navigation/types';
 import { createStyles, radii, spacing } from '@/styles/theme';
@@ -54,20 +54,17 @@ function OriginalContent({ recipe, initialPageIndex }: { recipe: Recipe; initial
 
 export function OriginalScreen({ route: { params } }: ScreenProps<'Original'>): ReactNode {
   const { recipe, error, retry } = useRecipeOrDraft(params.recipeId);
-  const plainHeader = <Header title="The original" />;
-  if (!recipe) return <RecipeLoadingScreen header={plainHeader} error={error} onRetry={retry} />;
+  const header = <Header title="The original" subtitle={recipe?.content.title} />;
+  if (!recipe) return <RecipeLoadingScreen header={header} error={error} onRetry={retry} />;
   if (!hasViewableOriginal(recipe)) {
     return (
-      <Screen header={plainHeader}>
+      <Screen header={header}>
         <EmptyState icon="image-outline" title="The original was removed" message="The recipe itself is still here." />
       </Screen>
     );
   }
   return (
-    <Screen
-      header={<Header title={describeOriginal(recipe).title} subtitle={recipe.content.title} />}
-      footer={<TimerFooter />}
-    >
+    <Screen header={header} footer={<TimerFooter />}>
       <OriginalContent recipe={recipe} initialPageIndex={params.pageIndex ?? 0} />
     </Screen>
   );

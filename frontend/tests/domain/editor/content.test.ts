@@ -13,6 +13,7 @@ const crustAndFilling = buildRecipe({
 
 test('returns the stored content when nothing was typed', () => {
   const recipe = buildRecipe({
+    title: 'Tarte  Tatin',
     prep_min: 0,
     tags: ['Baking'],
     notes: 'First line\nSecond line',
@@ -51,7 +52,17 @@ test('normalizes a typed unit', () => {
 });
 
 test('joins the lines of a pasted title', () => {
-  expect(buildRecipeContent({ ...buildValues(), title: ' Apple\r\nPie\n' }).title).toBe('Apple Pie');
+  expect(buildRecipeContent({ ...buildValues(), title: ' Apple \r\nPie\n' }).title).toBe('Apple Pie');
+});
+
+test.each([
+  ['2 cups sugar', { quantity: 2, unit: 'cup', name: 'sugar' }],
+  [' 2-3 cloves of garlic ', { quantity: 2, quantity_max: 3, unit: 'clove', name: 'garlic' }],
+  ['1½ lemons', { quantity: 1.5, unit: null, name: 'lemons' }],
+  ['2% milk', { quantity: null, unit: null, name: '2% milk' }],
+])('reads the whole line %j from the name of a new row', (name, expected) => {
+  const values = editLine(buildValues(buildRecipe({ ingredients: [] })), 0, { name });
+  expect(buildRecipeContent(values).ingredients).toMatchObject([expected]);
 });
 
 test('drops blank lines', () => {
