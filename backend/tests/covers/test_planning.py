@@ -145,6 +145,10 @@ def test_egg_shows_only_when_the_steps_cook_it_alone(step, expected_shapes):
     assert [piece.shape for piece in plan.pieces] == expected_shapes
 
 
+def test_sliced_garlic_leaves_no_pieces():
+    assert plan_recipe("Spaghetti", CoverIngredient("garlic", 4, note="sliced")).pieces == ()
+
+
 def test_title_protein_leads_heavier_ingredients():
     plan = plan_recipe("Chicken soup", CoverIngredient("black beans", 3, "can"), CoverIngredient("chicken", 100, "g"))
 

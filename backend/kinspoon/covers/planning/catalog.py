@@ -38,7 +38,7 @@ class CatalogEntry(DataModel):
     tags: frozenset[str]
     color: ColorRampField
     skin_color: ColorRampField | None = None
-    # The shape when the recipe names none of the cuts. A food without a shape dissolves.
+    # The shape when the recipe names none of the cuts. With no shape either, the food dissolves.
     shape: PieceShape | None = None
     # Size multiplier of shape and of the shapes in cuts.
     scale: float = Field(default=1.0, gt=0)

@@ -67,7 +67,8 @@ def apply_color_rule(rule: ColorRule, foods: list[Food], text: RecipeText) -> Co
         tagged_foods = [food for food in section_foods if rule.tag in food.entry.tags]
         if not tagged_foods:
             return None
-        color = color or max(tagged_foods, key=lambda food: (food.is_in_title, food.grams)).color
+        main_food = max(tagged_foods, key=lambda food: (food.is_in_title, food.grams * food.entry.prominence))
+        color = color or main_food.color
     if color is None or rule.tint_tag is None:
         return color
     tints = list_tints(section_foods, rule.tint_tag)

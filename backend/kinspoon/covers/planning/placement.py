@@ -27,6 +27,8 @@ MIN_TITLE_SHARE = 0.375
 TITLE_PROTEIN_SHARE = 1.25
 SHARE_STEP = 0.125
 MIN_MAIN_FLAVOR_GRAMS = 15
+# At this weight an herb is the body of a dish, as in tabbouleh.
+MIN_BULK_HERB_GRAMS = 60
 
 
 class Placement(Enum):
@@ -57,6 +59,8 @@ def select_placements(food: Food, profile: FormProfile, is_sweet: bool) -> set[P
         return place_dissolved_food(food, profile)
     if (food.is_for_serving or CITRUS_TAG in tags) and tags & profile.side_tags:
         return {Placement.SIDE}
+    if HERB_TAG in tags & profile.piece_tags and food.grams >= MIN_BULK_HERB_GRAMS:
+        return {Placement.PIECE}
     if tags & (SWEET_GARNISH_TAGS if is_sweet else SAVORY_GARNISH_TAGS):
         return {Placement.GARNISH}
     if (food.is_garnish or food.is_for_serving) and not tags & NON_GARNISH_TAGS:

@@ -36,6 +36,7 @@ SLICE_COUNT = 8
 # Distance that the slice is pulled out, in units of the pizza's radius.
 SLICE_OFFSET = 0.15
 RECTANGLE_ASPECT = 1.16
+MIN_FRESH_CHEESE_LUMINANCE = 0.88
 
 
 def list_layouts(plan: CoverPlan) -> list[Layout]:
@@ -46,6 +47,11 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
         Layout(draw_round_pizza, Vessel.ROUND_BOARD, radius=440),
         Layout(draw_round_pizza, Vessel.PLATE, radius=475),
     ]
+
+
+def is_fresh_cheese(piece: Piece) -> bool:
+    is_white = piece.skin_color is None and piece.color.luminance >= MIN_FRESH_CHEESE_LUMINANCE
+    return is_white and piece.shape in (PieceShape.BALL, PieceShape.SLICE)
 
 
 def draw_cheese(canvas: Canvas, region: Array, plan: CoverPlan, fresh_cheese: Piece | None) -> None:
@@ -70,9 +76,7 @@ def draw_topped_crust(canvas: Canvas, outline: Array, plan: CoverPlan) -> Layer:
     if plan.colors.sauce:
         sauce = plan.colors.sauce.replace_finish(gloss=0.6, bump_slope=0.17, bump_scale=15)
         draw_shape(canvas, region, sauce, bevel=10, depth=0.4, tone=0.03, ink=0.3)
-    fresh_cheese = next(
-        (piece for piece in plan.pieces if piece.shape is PieceShape.BALL and not piece.is_browned), None
-    )
+    fresh_cheese = next(filter(is_fresh_cheese, plan.pieces), None)
     draw_cheese(canvas, region, plan, fresh_cheese)
     toppings = limit_piece_sizes([piece for piece in plan.pieces if piece is not fresh_cheese], max_radius=56)
     scatter_pieces(canvas, scale_outline(region, 0.84), toppings, coverage=min(0.55, 0.22 + 0.1 * len(toppings)))

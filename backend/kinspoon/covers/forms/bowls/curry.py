@@ -40,7 +40,8 @@ def draw_curry(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     level, has_rice = create_liquid_frame(frame), bool(find_piece(plan.sides, GRAIN_SHAPES))
     center = level.create_child(0.22, 0.18, scale=0.56) if has_rice else level.create_child(scale=0.72)
     if plan.variant == "dry" and plan.pieces:
-        draw_mound(canvas, frame, cut_to_bite_size(plan.pieces), scale=1.3, sauce=plan.colors.base)
+        spiced = [stain_piece(piece, plan.colors.base, weight=0.35) for piece in cut_to_bite_size(plan.pieces)]
+        draw_mound(canvas, frame, spiced, scale=1.3, sauce=plan.colors.base)
     else:
         with clip_behind_rim(canvas, frame):
             draw_curry_sauce(canvas, level, center, plan)

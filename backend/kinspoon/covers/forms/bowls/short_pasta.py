@@ -30,11 +30,10 @@ SHAPES_BY_VARIANT = {
     "orzo": PieceShape.GRAIN,
     "gnocchi": PieceShape.GNOCCHI,
     "tortellini": PieceShape.TORTELLINI,
+    "ravioli": PieceShape.RAVIOLI,
     "cold_salad": PieceShape.SPIRAL,
 }
-PASTA_SHAPES = frozenset({*SHAPES_BY_VARIANT.values(), PieceShape.RAVIOLI, PieceShape.NOODLE})
-# These variants cover several shapes, so the listed pasta decides.
-MIXED_SHAPE_VARIANTS = frozenset({"cold_salad", "tortellini"})
+PASTA_SHAPES = frozenset({*SHAPES_BY_VARIANT.values(), PieceShape.NOODLE})
 ORZO = GrainStyle(radius=9, aspect=2.7, spacing=46)
 PASTA_SCALE = 1.25
 
@@ -54,7 +53,7 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
 
 def create_pasta_piece(plan: CoverPlan) -> Piece:
     listed = find_piece(plan.pieces, PASTA_SHAPES)
-    shape = listed.shape if listed and plan.variant in MIXED_SHAPE_VARIANTS else SHAPES_BY_VARIANT[plan.variant]
+    shape = listed.shape if listed and plan.variant == "cold_salad" else SHAPES_BY_VARIANT[plan.variant]
     color = plan.colors.base.mix_with(plan.colors.sauce or plan.colors.base, 0.25).replace_finish(gloss=0.6)
     is_roasted = shape is PieceShape.GNOCCHI and plan.colors.sauce is None
     return plan.create_body_piece(shape).model_copy(update={"color": color, "is_browned": is_roasted})
