@@ -43,7 +43,7 @@ test("a cookbook's new name reaches the other members without its stray spaces",
   await openTab(brunoPage, 'Cookbooks');
   await openCookbook(alicePage);
   await pressButtons(alicePage, 'Cookbook options', 'Rename');
-  await fillField(alicePage, 'Cookbook name', '  Sunday Table 🍝 ');
+  await fillField(alicePage, 'Cookbook name', '  Sunday  Table 🍝 ');
   await pressButton(alicePage, 'Save name');
 
   await expect(findButton(brunoPage, /^Sunday Table 🍝, /)).toBeVisible();
@@ -54,9 +54,20 @@ test('deleting a cookbook moves its recipes to My recipes', async ({ openApp }) 
   await createRecipe(user, { title: 'Focaccia', cookbookId: (await createFamilyCookbook(user)).id });
   const page = await openApp(user);
   await openCookbook(page);
-  await pressButtons(page, 'Cookbook options', 'Delete cookbook', 'Delete');
+  await pressButtons(page, 'Cookbook options', 'Delete cookbook', 'Delete cookbook');
   await expect(findButton(page, 'Start a Family Cookbook')).toBeVisible();
 
   await openCookbook(page, 'My recipes');
   await expect(findRecipeCard(page, 'Focaccia')).toBeVisible();
+});
+
+test('a double tap creates one cookbook', async ({ openApp }) => {
+  const page = await openApp(await createUser('Alice'));
+  await openTab(page, 'Cookbooks');
+  await pressButton(page, 'New cookbook');
+  await fillField(page, 'Cookbook name', 'Rossi Family');
+  await findButton(page, 'Create cookbook').dblclick();
+  await pressButton(page, 'Back');
+
+  await expect(findButton(page, /^Rossi Family, /)).toHaveCount(1);
 });

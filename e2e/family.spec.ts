@@ -1,4 +1,13 @@
-import { fillField, findButton, findRecipeCard, findText, openRecipe, openTab, pressButton } from './support/actions';
+import {
+  fillField,
+  findButton,
+  findRecipeCard,
+  findText,
+  openRecipe,
+  openTab,
+  pressButton,
+  pressButtons,
+} from './support/actions';
 import { callApi, createUser } from './support/api';
 import { chooseSource } from './support/capture';
 import { createFamily, editFamilyRecipe, openCookbook, saveRevision } from './support/family';
@@ -102,16 +111,12 @@ test('a restore is credited to its author, and a copy starts without that histor
   await saveRevision(bruno, recipe, { base_servings: 8 });
   const page = await openApp(alice);
   await openRecipe(page, 'Ricotta Cake');
-  for (const label of [/^Latest change/, /^Version 1 /, 'Restore this version', 'Save without a note']) {
-    await pressButton(page, label);
-  }
+  await pressButtons(page, /^Latest change/, /^Version 1 /, 'Restore this version', 'Save without a note');
   await expect(findButton(page, /^Version 3 by Alice.*Restored version 1/)).toBeVisible();
 
-  for (const label of ['Back', 'More actions', 'Move or copy']) await pressButton(page, label);
+  await pressButtons(page, 'Back', 'More actions', 'Move or copy');
   await page.getByRole('radio', { name: 'My recipes' }).click();
-  for (const label of ['Copy recipe', 'Back', 'Ricotta Cake, added by Alice', 'More actions', 'History']) {
-    await pressButton(page, label);
-  }
+  await pressButtons(page, 'Copy recipe', 'Back', 'Ricotta Cake, added by Alice', 'More actions', 'History');
   await expect(findText(page, 'Ricotta Cake · 1 version')).toBeVisible();
 });
 
@@ -119,10 +124,8 @@ test('an owner leaves after handing the cookbook over', async ({ openApp }) => {
   const { alice, bruno, cookbook } = await createFamily();
   const page = await openApp(alice);
   await openCookbook(page);
-  for (const label of ['Cookbook options', 'Leave cookbook', 'Choose a new owner', 'Bruno', 'Hand over']) {
-    await pressButton(page, label);
-  }
-  for (const label of ['Cookbook options', 'Leave cookbook', 'Leave']) await pressButton(page, label);
+  await pressButtons(page, 'Cookbook options', 'Leave cookbook', 'Choose a new owner', 'Bruno', 'Hand over');
+  await pressButtons(page, 'Cookbook options', 'Leave cookbook', 'Leave cookbook');
 
   await expect(findButton(page, 'Start a Family Cookbook')).toBeVisible();
   const members = await callApi(bruno, 'GET', `/cookbooks/${cookbook.id}/members`);

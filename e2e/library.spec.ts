@@ -1,4 +1,4 @@
-import { fillField, findRecipeCard, findText, openRecipe, pressButton } from './support/actions';
+import { fillField, findButton, findRecipeCard, findText, openRecipe, pressButton } from './support/actions';
 import { createEmailAddress, createRecipe, createUser } from './support/api';
 import { readSignInCode } from './support/inbox';
 import { expect, test } from './support/test';
@@ -39,4 +39,13 @@ test('search narrows the Library to the recipes with an ingredient', async ({ op
 
   await expect(findRecipeCard(page, 'Risotto')).toBeVisible();
   await expect(findRecipeCard(page, 'Scones')).toBeHidden();
+});
+
+test('a double tap opens a sheet and leaves it open', async ({ openApp }) => {
+  const page = await openApp(await createUser('Nina'));
+
+  await findButton(page, 'New recipe').dblclick();
+  await pressButton(page, 'Link');
+
+  await expect(findText(page, 'Add from a link')).toBeVisible();
 });

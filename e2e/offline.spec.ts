@@ -55,7 +55,6 @@ test('an offline edit by a removed member can be saved to My recipes', async ({ 
   await openRecipe(page, 'Ricotta Cake');
   await page.context().setOffline(true);
   await editFamilyRecipe(page, { 'Ingredient 1 quantity': '1,5', 'Ingredient 1 unit': 'KG' });
-  await pressButton(page, 'Back');
   await callApi(alice, 'DELETE', `/cookbooks/${cookbook.id}/members/${bruno.profile.id}`);
   await page.context().setOffline(false);
   await pressButton(page, 'Save to My recipes');

@@ -1,5 +1,7 @@
-import type { TimerNotifications } from '@/services/timerNotifications';
+import type { NotificationPermission, TimerNotifications } from '@/services/timerNotifications';
 import { showToast } from '@/stores/toast';
+
+let permission: NotificationPermission = 'requestable';
 
 async function showSettingsNotice(): Promise<void> {
   showToast('On a phone, this opens the system settings.');
@@ -10,8 +12,11 @@ export const browserTimerNotifications: TimerNotifications = {
   needsExactAlarmAccess: () => false,
   openExactAlarmSettings: showSettingsNotice,
   openSettings: showSettingsNotice,
-  getPermission: async () => 'granted',
-  requestPermission: async () => 'granted',
+  getPermission: async () => permission,
+  async requestPermission() {
+    permission = 'granted';
+    return permission;
+  },
   schedule: async () => {},
   cancel: async () => {},
   cancelAll: async () => {},

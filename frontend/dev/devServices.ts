@@ -4,8 +4,8 @@ import { Platform } from 'react-native';
 import { createDeviceServices } from '@/services/deviceServices';
 import type { Services } from '@/services/registry';
 import { browserConnectivity } from './browserConnectivity';
-import { browserFileSharing } from './browserFileSharing';
 import { browserMediaFiles } from './browserMediaFiles';
+import { browserSharing } from './browserSharing';
 import { browserTimerNotifications } from './browserTimerNotifications';
 import { browserTokenStore } from './browserTokenStore';
 import { browserUploads } from './browserUploads';
@@ -17,9 +17,9 @@ const API_PORT = process.env.EXPO_PUBLIC_API_PORT ?? '8000';
 
 const browserServices: Partial<Services> = {
   connectivity: browserConnectivity,
-  fileSharing: browserFileSharing,
   incomingShares: noIncomingShares,
   mediaFiles: browserMediaFiles,
+  sharing: browserSharing,
   timerNotifications: browserTimerNotifications,
   tokenStore: browserTokenStore,
   uploads: browserUploads,

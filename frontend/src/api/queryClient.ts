@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { onlineManager, QueryClient } from '@tanstack/react-query';
+import { notifyManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import {
   removeOldestQuery,
   type PersistedClient,
@@ -18,6 +18,9 @@ function shouldRetry(failureCount: number, error: unknown): boolean {
   const isTransient = status === undefined || status >= 500;
   return isTransient && onlineManager.isOnline() && failureCount < MAX_RETRY_COUNT;
 }
+
+// The default scheduler reports isPending one task late, which lets a queued second tap repeat a mutation.
+notifyManager.setScheduler(queueMicrotask);
 
 // With networkMode "always", an offline request fails instead of pausing, so screens can show their offline state.
 export const queryClient = new QueryClient({

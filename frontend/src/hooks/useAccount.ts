@@ -27,7 +27,7 @@ export function useExportRecipes(): Action {
     async mutationFn() {
       const { data } = await exportRecipes({ timeout: EXPORT_TIMEOUT_MS });
       const fileName = `kinspoon-recipes-${format(Date.now(), 'yyyy-MM-dd')}.json`;
-      await getServices().fileSharing.shareJsonFile(fileName, JSON.stringify(data, null, 2));
+      await getServices().sharing.shareJsonFile(fileName, JSON.stringify(data, null, 2));
     },
     onError: showErrorToast,
   });

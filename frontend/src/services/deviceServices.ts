@@ -1,10 +1,10 @@
 import { unavailableBilling } from './billing';
 import { createDeviceConnectivity } from './connectivity';
-import { deviceFileSharing } from './fileSharing';
 import type { Identity } from './identity';
 import { deviceIncomingShares } from './incomingShares';
 import { deviceMediaFiles } from './mediaFiles';
 import type { Services } from './registry';
+import { deviceSharing } from './sharing';
 import { deviceTimerNotifications } from './timerNotifications';
 import { deviceTokenStore } from './tokenStore';
 import { deviceUploads } from './uploads';
@@ -14,10 +14,10 @@ export function createDeviceServices(apiBaseUrl: string, identity: Identity): Se
     apiBaseUrl,
     billing: unavailableBilling,
     connectivity: createDeviceConnectivity(apiBaseUrl),
-    fileSharing: deviceFileSharing,
     identity,
     incomingShares: deviceIncomingShares,
     mediaFiles: deviceMediaFiles,
+    sharing: deviceSharing,
     timerNotifications: deviceTimerNotifications,
     tokenStore: deviceTokenStore,
     uploads: deviceUploads,

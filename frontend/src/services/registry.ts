@@ -1,9 +1,9 @@
 import type { BillingService } from './billing';
 import type { Connectivity } from './connectivity';
-import type { FileSharing } from './fileSharing';
 import type { Identity } from './identity';
 import type { IncomingShares } from './incomingShares';
 import type { MediaFiles } from './mediaFiles';
+import type { Sharing } from './sharing';
 import type { TimerNotifications } from './timerNotifications';
 import type { TokenStore } from './tokenStore';
 import type { Uploads } from './uploads';
@@ -13,10 +13,10 @@ export interface Services {
   apiBaseUrl: string;
   billing: BillingService;
   connectivity: Connectivity;
-  fileSharing: FileSharing;
   identity: Identity;
   incomingShares: IncomingShares;
   mediaFiles: MediaFiles;
+  sharing: Sharing;
   timerNotifications: TimerNotifications;
   tokenStore: TokenStore;
   uploads: Uploads;

@@ -8,9 +8,11 @@ interface ToastAction {
 
 interface ToastState {
   toast: { id: number; message: string; action?: ToastAction } | null;
+  /** The height that the focused screen's footer, the tab bar or the home indicator takes at the bottom. */
+  bottomBarHeight: number;
 }
 
-export const useToastStore = create<ToastState>(() => ({ toast: null }));
+export const useToastStore = create<ToastState>(() => ({ toast: null, bottomBarHeight: 0 }));
 
 let nextToastId = 0;
 
@@ -21,6 +23,14 @@ export function showToast(message: string, action?: ToastAction): void {
 /** Has no effect when a newer toast has replaced the toast with toastId. */
 export function dismissToast(toastId: number): void {
   useToastStore.setState(({ toast }) => ({ toast: toast?.id === toastId ? null : toast }));
+}
+
+export function clearToast(): void {
+  useToastStore.setState({ toast: null });
+}
+
+export function setBottomBarHeight(bottomBarHeight: number): void {
+  useToastStore.setState({ bottomBarHeight });
 }
 
 export function showErrorToast(error: Error): void {

@@ -58,7 +58,7 @@ describe('the cookbook menu', () => {
     apiMock.onDelete(`/cookbooks/${cookbookId}`).reply(204);
     apiMock.onGet(SYNC_PATH).reply(200, buildSyncPage({ cookbooks: [defaultCookbook] }));
     await pressButton('Delete cookbook');
-    await pressButton('Delete');
+    await pressButton('Delete cookbook');
     expect(await screen.findByText('Start a Family Cookbook')).toBeOnTheScreen();
   });
 });

@@ -76,7 +76,7 @@ describe('Members', () => {
     await openMembers({ owner_id: marco.id });
     await pressButton('Cookbook options');
     await pressButton('Leave cookbook');
-    await pressButton('Leave');
+    await pressButton('Leave cookbook');
     expect(await screen.findByRole('alert')).toHaveTextContent(/You're offline/);
   });
 });

@@ -20,6 +20,13 @@ test('the stepper scales the ingredients', async () => {
   expect(screen.getByText('1 ½ cups')).toBeOnTheScreen();
 });
 
+test('Reset returns to the written amounts', async () => {
+  await renderRecipe(buildRecipe({ base_servings: 2 }));
+  await pressButton('More servings');
+  await pressButton('Reset servings');
+  expect(screen.getByText('1 cup')).toBeOnTheScreen();
+});
+
 test.each([
   [1, 'Fewer servings'],
   [99, 'More servings'],

@@ -13,7 +13,7 @@ test('a display name above the limit gets an error that names the limit', async 
   await pressButton('Display name, Anna');
   await fireEventAsync.changeText(await screen.findByLabelText('Your name'), 'A'.repeat(41));
   await pressButton('Save name');
-  expect(await screen.findByText('Use at most 40 characters')).toBeOnTheScreen();
+  expect(await screen.findByText('Use at most 40 characters.')).toBeOnTheScreen();
 });
 
 test('a failed export shows its error', async () => {

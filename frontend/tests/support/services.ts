@@ -1,5 +1,6 @@
 import { unavailableBilling } from '@/services/billing';
 import type { Services } from '@/services/registry';
+import { deviceSharing } from '@/services/sharing';
 import type { Session, TokenStore } from '@/services/tokenStore';
 import { anna } from './factories';
 
@@ -28,7 +29,6 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     apiBaseUrl: '',
     billing: unavailableBilling,
     connectivity: { subscribe: () => jest.fn() },
-    fileSharing: { shareJsonFile: createAsyncMock() },
     identity: {},
     incomingShares: { takeSharedText: () => null },
     mediaFiles: {
@@ -37,6 +37,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
       listKeys: async () => [],
       deleteFiles: createAsyncMock(),
     },
+    sharing: { ...deviceSharing, shareJsonFile: createAsyncMock() },
     timerNotifications: {
       needsExactAlarmAccess: () => false,
       openExactAlarmSettings: createAsyncMock(),

@@ -6,11 +6,12 @@ import { describeError } from '@/api/errors';
 import { zProfileUpdate } from '@/api/generated/zod.gen';
 import { Button } from '@/components/common/Button';
 import { FormField } from '@/components/common/FormField';
+import { collapseWhitespace } from '@/domain/formatting';
 import { useUpdateDisplayName } from '@/hooks/useAccount';
 
 const nameSchema = zProfileUpdate.shape.display_name;
-const resolver = zodResolver(z.object({ displayName: z.string().trim().pipe(nameSchema) }), {
-  error: ({ code }) => (code === 'too_big' ? `Use at most ${nameSchema.maxLength} characters` : 'Enter your name'),
+const resolver = zodResolver(z.object({ displayName: z.string().overwrite(collapseWhitespace).pipe(nameSchema) }), {
+  error: ({ code }) => (code === 'too_big' ? `Use at most ${nameSchema.maxLength} characters.` : 'Enter your name.'),
 });
 
 interface DisplayNameFormProps {

@@ -11,7 +11,7 @@ import { useRequestCode } from '@/hooks/useSignIn';
 import { radii } from '@/styles/theme';
 
 const emailSchema = z.object({ email: z.string().trim().pipe(zSignInCodeRequest.shape.email) });
-const resolver = zodResolver(emailSchema, { error: () => 'Enter an e-mail address like name@example.com' });
+const resolver = zodResolver(emailSchema, { error: () => 'Enter an e-mail address like name@example.com.' });
 
 export function EmailForm({ onCodeSent }: { onCodeSent: (email: string) => void }): ReactNode {
   const requestCode = useRequestCode();

@@ -1,6 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactNode } from 'react';
-import { Share } from 'react-native';
 import type { CartItem } from '@/api/generated';
 import { Button } from '@/components/common/Button';
 import { TabHeader } from '@/components/common/Header';
@@ -10,6 +9,7 @@ import type { CartLine } from '@/domain/cart/merge';
 import { formatShoppingList } from '@/domain/cart/shoppingList';
 import { formatCount } from '@/domain/formatting';
 import { useIsNarrow } from '@/hooks/useWindowClass';
+import { getServices } from '@/services/registry';
 import { removeItems } from '@/stores/cart';
 import { showToast } from '@/stores/toast';
 
@@ -20,9 +20,8 @@ interface CartHeaderProps {
 }
 
 function shareList(items: CartItem[]): void {
-  Share.share({ message: formatShoppingList(items) }).catch(() =>
-    showToast("Couldn't share the list. Copy it instead."),
-  );
+  const { sharing } = getServices();
+  sharing.shareText(formatShoppingList(items)).catch(() => showToast("Couldn't share the list. Copy it instead."));
 }
 
 async function copyList(items: CartItem[]): Promise<void> {

@@ -67,7 +67,7 @@ export function EditLineSheet({ openLine, onClose }: { openLine?: CartLine; onCl
         onClose={() => setIsConfirmingDiscard(false)}
         title="Discard your changes?"
         message="The item stays in the cart as it was."
-        confirmLabel="Discard"
+        confirmLabel="Discard changes"
         cancelLabel="Keep editing"
         isDestructive
         onConfirm={discardChanges}

@@ -13,6 +13,7 @@ interface ConfirmSheetProps extends SheetStateProps {
   onConfirm: () => void;
   isDestructive?: boolean;
   isLoading?: boolean;
+  disabled?: boolean;
   error?: string | null;
 }
 
@@ -23,6 +24,7 @@ export function ConfirmSheet({
   onConfirm,
   isDestructive,
   isLoading,
+  disabled,
   error,
   ...props
 }: ConfirmSheetProps): ReactNode {
@@ -32,6 +34,7 @@ export function ConfirmSheet({
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
         isLoading={isLoading}
+        disabled={disabled}
         onPress={onConfirm}
       />
       <Button label={cancelLabel} variant="text" onPress={props.onClose} />

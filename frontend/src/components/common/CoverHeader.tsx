@@ -5,25 +5,27 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { statusBarScrim } from '@/styles/colors';
 import { createStyles, spacing } from '@/styles/theme';
+import { HeaderTitles } from './HeaderTitles';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
 
 interface CoverHeaderProps {
   title: string;
   subtitle: string;
   /** True once the cover has scrolled away: the header becomes an opaque bar with the title. */
   isCollapsed: boolean;
+  /** False over a flat placeholder, on which the theme's status bar is legible. */
+  hasScrim?: boolean;
   trailing?: ReactNode;
 }
 
 /** A header that floats over a cover. Render it after the scrolling content of an edge-to-edge Screen. */
-export function CoverHeader({ title, subtitle, isCollapsed, trailing }: CoverHeaderProps): ReactNode {
+export function CoverHeader({ title, subtitle, isCollapsed, hasScrim = true, trailing }: CoverHeaderProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.bar, { paddingTop: insets.top + spacing.sm }, isCollapsed && styles.collapsed]}>
-      {!isCollapsed && (
+      {hasScrim && !isCollapsed && (
         <LinearGradient colors={statusBarScrim.colors} locations={statusBarScrim.locations} style={styles.scrim} />
       )}
       <IconButton
@@ -32,18 +34,7 @@ export function CoverHeader({ title, subtitle, isCollapsed, trailing }: CoverHea
         hasShadow={!isCollapsed}
         onPress={() => navigation.goBack()}
       />
-      <View style={styles.titles}>
-        {isCollapsed && (
-          <>
-            <Text variant="heading" numberOfLines={1}>
-              {title}
-            </Text>
-            <Text variant="caption" color="textMuted" numberOfLines={1}>
-              {subtitle}
-            </Text>
-          </>
-        )}
-      </View>
+      <View style={styles.titles}>{isCollapsed && <HeaderTitles title={title} subtitle={subtitle} />}</View>
       {trailing}
     </View>
   );

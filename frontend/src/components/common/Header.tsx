@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles, sizes, spacing } from '@/styles/theme';
+import { HeaderTitles } from './HeaderTitles';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -44,16 +45,7 @@ export function Header({ title, subtitle, leading = 'back', trailing, hasDivider
         />
       </View>
       <View style={styles.titles}>
-        {!!title && (
-          <Text role="heading" variant="heading" align="center" numberOfLines={1}>
-            {title}
-          </Text>
-        )}
-        {!!subtitle && (
-          <Text variant="caption" color="textMuted" align="center" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        )}
+        <HeaderTitles title={title} subtitle={subtitle} align="center" />
       </View>
       <View style={[styles.side, styles.trailingSide]}>
         <View style={styles.trailing}>{trailing}</View>

@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useContext, type ReactNode } from 'react';
+import { useContext, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { setBottomBarHeight } from '@/stores/toast';
 import type { ColorName } from '@/styles/colors';
 import { sizes, spacing, useTheme } from '@/styles/theme';
 
@@ -22,11 +23,14 @@ interface ScreenProps {
   children: ReactNode;
 }
 
+function useBottomInset(): number {
+  const insets = useSafeAreaInsets();
+  return useContext(BottomTabBarHeightContext) ?? insets.bottom;
+}
+
 /** Returns the padding that keeps the end of a list clear of the tab bar or the home indicator. */
 export function useBottomPadding(): number {
-  const tabBarHeight = useContext(BottomTabBarHeightContext);
-  const insets = useSafeAreaInsets();
-  return (tabBarHeight ?? insets.bottom) + spacing.lg;
+  return useBottomInset() + spacing.lg;
 }
 
 /** A screen whose content scrolls itself, such as a list, or does not scroll. */
@@ -41,12 +45,18 @@ export function Screen({
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomBarHeight = Math.max(footerHeight, useBottomInset());
+  useEffect(() => {
+    if (isFocused) setBottomBarHeight(bottomBarHeight);
+  }, [isFocused, bottomBarHeight]);
+
   return (
     <View style={[styles.fill, { backgroundColor: colors[background], paddingTop: isEdgeToEdge ? 0 : insets.top }]}>
       {isFocused && <StatusBar style={isDark || hasLightStatusBar ? 'light' : 'dark'} />}
       {header}
       <View style={styles.fill}>{children}</View>
-      {footer}
+      <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>{footer}</View>
     </View>
   );
 }

@@ -6,6 +6,8 @@ import { TextField } from './TextField';
 
 interface SearchFieldProps {
   label: string;
+  /** Defaults to label. */
+  placeholder?: string;
   value: string;
   onChangeText: (text: string) => void;
   onFocus?: () => void;
@@ -25,7 +27,7 @@ export function SearchField(props: SearchFieldProps): ReactNode {
     <TextField
       {...props}
       isLabelHidden
-      placeholder={props.label}
+      placeholder={props.placeholder ?? props.label}
       icon="search-outline"
       autoCapitalize="none"
       autoCorrect={false}

@@ -45,7 +45,7 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.xs,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.pill,
     backgroundColor: colors.chipBackground,

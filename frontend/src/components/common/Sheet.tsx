@@ -2,6 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { useIsNarrow } from '@/hooks/useWindowClass';
+import { clearToast } from '@/stores/toast';
 import { spacing } from '@/styles/theme';
 import { IconButton } from './IconButton';
 import { SheetBody } from './SheetBody';
@@ -41,8 +43,11 @@ export function Sheet({ isOpen, onClose, title, overline, footer, children }: Sh
   // A link, a share or a notification can open a screen over the caller's, and the portal would cover that screen.
   const isVisible = useIsFocused() && isOpen;
   const isMounted = useIsMounted(isVisible);
+  const isNarrow = useIsNarrow();
   useLayoutEffect(() => {
-    if (isVisible) Keyboard.dismiss();
+    if (!isVisible) return;
+    Keyboard.dismiss();
+    clearToast();
   }, [isVisible]);
   if (!isMounted) return null;
 
@@ -54,7 +59,7 @@ export function Sheet({ isOpen, onClose, title, overline, footer, children }: Sh
             {overline}
           </Text>
         )}
-        <Text role="heading" variant="title" numberOfLines={3}>
+        <Text role="heading" variant={isNarrow ? 'heading' : 'title'} numberOfLines={3}>
           {title}
         </Text>
       </View>

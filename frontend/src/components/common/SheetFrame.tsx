@@ -6,6 +6,7 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from '
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { registerOpenSheet } from '@/stores/openSheets';
 import { createStyles, radii, spacing } from '@/styles/theme';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 export const SLIDE_DURATION_MS = 220;
 const SLIDE_TIMING = { duration: SLIDE_DURATION_MS, easing: Easing.out(Easing.cubic) };
@@ -85,6 +86,7 @@ export function SheetFrame({ isOpen, onClose, accessibilityLabel, header, childr
           {children}
         </Animated.View>
       </KeyboardAvoidingView>
+      {isOpen && <DoubleTapGuard />}
     </View>
   );
 }

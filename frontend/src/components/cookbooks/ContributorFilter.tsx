@@ -42,6 +42,7 @@ function Option({
         font={isSelected ? 'semibold' : 'regular'}
         color={isSelected ? 'text' : 'textMuted'}
         numberOfLines={label.includes(' ') ? 2 : 1}
+        maxFontSizeMultiplier={1.3}
         align="center"
       >
         {label}

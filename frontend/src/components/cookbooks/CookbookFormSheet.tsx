@@ -13,13 +13,14 @@ import { FormField } from '@/components/common/FormField';
 import { ListRow } from '@/components/common/ListRow';
 import { SelectionMark } from '@/components/common/SelectionMark';
 import { Sheet, type SheetStateProps } from '@/components/common/Sheet';
+import { collapseWhitespace } from '@/domain/formatting';
 import { useSaveCookbook } from '@/hooks/useCookbookMutations';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { createStyles, radii, spacing } from '@/styles/theme';
 
 const nameSchema = zCookbookCreation.shape.name;
 const formSchema = zCookbookCreation.extend({
-  name: z.string().trim().min(1, 'Give the cookbook a name.').pipe(nameSchema),
+  name: z.string().overwrite(collapseWhitespace).min(1, 'Give the cookbook a name.').pipe(nameSchema),
 });
 
 const KIND_OPTIONS = [
@@ -73,12 +74,13 @@ export function CookbookFormSheet({ cookbook, onSaved, ...props }: CookbookFormS
     onSaved(savedCookbook);
   }
 
+  const submitForm = handleSubmit((values) => saveCookbook.mutate(values, { onSuccess: finishSaving }));
   const submitButton = (
     <Button
       label={cookbook ? 'Save name' : 'Create cookbook'}
       disabled={!isOnline}
       isLoading={saveCookbook.isPending}
-      onPress={handleSubmit((values) => saveCookbook.mutate(values, { onSuccess: finishSaving }))}
+      onPress={submitForm}
     />
   );
   return (
@@ -89,9 +91,11 @@ export function CookbookFormSheet({ cookbook, onSaved, ...props }: CookbookFormS
         name="name"
         label="Cookbook name"
         placeholder="Sunday Dinners"
+        autoFocus
         autoCapitalize="words"
         returnKeyType="done"
         maxLength={nameSchema.maxLength ?? undefined}
+        onSubmitEditing={cookbook && submitForm}
       />
       {!cookbook && <KindPicker value={kindField.value} onChange={kindField.onChange} />}
       <ErrorText message={saveCookbook.error && describeError(saveCookbook.error)} />

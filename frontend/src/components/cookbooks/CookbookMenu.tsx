@@ -15,7 +15,7 @@ import { MutationSheet } from './MutationSheet';
 import { returnToCookbooks } from './navigation';
 
 const DELETION_MESSAGES = {
-  family: 'It goes away for everyone. No recipe is lost: each one moves to My recipes of the person who added it.',
+  family: 'It goes away for everyone. No recipe is lost: each one goes back to the person who added it.',
   personal: 'No recipe is lost: they all move to My recipes.',
 };
 
@@ -53,7 +53,7 @@ function LeaveSheet({ cookbook, ...props }: CookbookSheetProps): ReactNode {
       {...props}
       title={`Leave ${cookbook.name}?`}
       message="The recipes you added stay here with your name, so copy any that you want to keep. You'll need a new invite to come back."
-      confirmLabel="Leave"
+      confirmLabel="Leave cookbook"
       isDestructive
       mutation={leaveCookbook}
     />
@@ -67,7 +67,7 @@ function DeleteSheet({ cookbook, ...props }: CookbookSheetProps): ReactNode {
       {...props}
       title={`Delete ${cookbook.name}?`}
       message={DELETION_MESSAGES[cookbook.kind]}
-      confirmLabel="Delete"
+      confirmLabel="Delete cookbook"
       isDestructive
       mutation={deleteCookbook}
     />

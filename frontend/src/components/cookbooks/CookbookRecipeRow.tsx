@@ -9,11 +9,13 @@ import { RecipeThumbnail } from '@/components/lineage/RecipeThumbnail';
 import { formatDay } from '@/domain/dates';
 import { usePerson } from '@/hooks/usePeople';
 import type { LocalRecipe } from '@/hooks/useRecipes';
+import { useIsNarrow } from '@/hooks/useWindowClass';
 import { spacing } from '@/styles/theme';
 
 export function CookbookRecipeRow({ recipe }: { recipe: LocalRecipe }): ReactNode {
   const navigation = useNavigation();
   const { name } = usePerson(recipe.created_by);
+  const isNarrow = useIsNarrow();
   const status = recipe.isPending ? 'Waiting to sync' : formatDay(recipe.created_at);
   return (
     <Touchable
@@ -21,7 +23,7 @@ export function CookbookRecipeRow({ recipe }: { recipe: LocalRecipe }): ReactNod
       onPress={() => navigation.navigate('RecipeDetail', { recipeId: recipe.id })}
       style={styles.row}
     >
-      <RecipeThumbnail recipe={recipe} style={styles.cover} />
+      <RecipeThumbnail recipe={recipe} style={isNarrow ? styles.narrowCover : styles.cover} />
       <View style={styles.texts}>
         <Text variant="cardTitle" numberOfLines={2}>
           {recipe.content.title}
@@ -33,7 +35,9 @@ export function CookbookRecipeRow({ recipe }: { recipe: LocalRecipe }): ReactNod
           </Text>
         </View>
       </View>
-      <Icon name={recipe.isPending ? 'cloud-upload-outline' : 'chevron-forward'} size={18} color="textMuted" />
+      {!isNarrow && (
+        <Icon name={recipe.isPending ? 'cloud-upload-outline' : 'chevron-forward'} size={18} color="textMuted" />
+      )}
     </Touchable>
   );
 }
@@ -47,6 +51,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   cover: { width: 96, height: 72 },
+  narrowCover: { width: 64, height: 64 },
   texts: { flex: 1, gap: 6 },
   byline: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -17,6 +17,7 @@ import { describeCookbook, listContributors } from '@/domain/cookbooks/contribut
 import { useCoverScroll } from '@/hooks/useCoverScroll';
 import { useCookbookRecipes, type LocalRecipe } from '@/hooks/useRecipes';
 import { useRefresh } from '@/hooks/useRefresh';
+import { useIsNarrow } from '@/hooks/useWindowClass';
 import { createStyles, radii, spacing } from '@/styles/theme';
 import { ContributorFilter } from './ContributorFilter';
 import { CookbookMenu } from './CookbookMenu';
@@ -34,6 +35,7 @@ interface SectionProps {
 
 function CookbookHeading({ cookbook, onAddRecipe }: SectionProps): ReactNode {
   const styles = useStyles();
+  const shortNameVariant = useIsNarrow() ? 'title' : 'display';
   const isFamily = cookbook.kind === 'family';
   return (
     <View style={styles.heading}>
@@ -41,7 +43,7 @@ function CookbookHeading({ cookbook, onAddRecipe }: SectionProps): ReactNode {
         <Text variant="overline" color="accentText">
           {isFamily ? 'Family Cookbook' : 'Just for you'}
         </Text>
-        <Text role="heading" variant={cookbook.name.length > LONG_NAME_LENGTH ? 'heading' : 'display'}>
+        <Text role="heading" variant={cookbook.name.length > LONG_NAME_LENGTH ? 'heading' : shortNameVariant}>
           {cookbook.name}
         </Text>
       </View>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Cookbook, Invite } from '@/api/generated';
 import { Banner, OfflineBanner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
@@ -46,7 +46,13 @@ export function InviteManager({ cookbook, children }: { cookbook: Cookbook; chil
       return <Banner icon="people-outline" title="This cookbook is full" message={message} />;
     }
     if (newestInvite) return <InviteTile invite={newestInvite} cookbookName={cookbook.name} />;
-    if (isLoading) return <Skeleton height={140} radius={radii.card} />;
+    if (isLoading) {
+      return (
+        <View accessible role="progressbar" aria-label="Loading invites">
+          <Skeleton height={140} radius={radii.card} />
+        </View>
+      );
+    }
     if (error && isOnline) return <RetryBanner title="Couldn't load invites" error={error} onRetry={refetch} />;
     return <InvitePrompt>{createButton}</InvitePrompt>;
   }

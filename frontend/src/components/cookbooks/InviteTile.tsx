@@ -1,23 +1,26 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
-import { Share, View } from 'react-native';
+import { View } from 'react-native';
 import type { Invite } from '@/api/generated';
 import { Button } from '@/components/common/Button';
 import { Text } from '@/components/common/Text';
 import { buildInviteMessage, formatInviteCode } from '@/domain/cookbooks/invites';
 import { formatDate } from '@/domain/dates';
+import { useIsNarrow } from '@/hooks/useWindowClass';
+import { getServices } from '@/services/registry';
 import { showErrorToast, showToast } from '@/stores/toast';
 import { createStyles, radii, spacing } from '@/styles/theme';
 
 export function InviteTile({ invite, cookbookName }: { invite: Invite; cookbookName: string }): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
 
   function copyCode(): void {
     setStringAsync(invite.code).then(() => showToast('Code copied'), showErrorToast);
   }
 
   function shareLink(): void {
-    Share.share({ message: buildInviteMessage(cookbookName, invite) }).catch(showErrorToast);
+    getServices().sharing.shareText(buildInviteMessage(cookbookName, invite)).catch(showErrorToast);
   }
 
   return (
@@ -40,13 +43,19 @@ export function InviteTile({ invite, cookbookName }: { invite: Invite; cookbookN
       <View style={styles.row}>
         <Button
           label="Copy code"
-          icon="copy-outline"
+          icon={isNarrow ? undefined : 'copy-outline'}
           variant="outline"
           isCompact
           onPress={copyCode}
           style={styles.grow}
         />
-        <Button label="Share link" icon="share-outline" isCompact onPress={shareLink} style={styles.grow} />
+        <Button
+          label="Share link"
+          icon={isNarrow ? undefined : 'share-outline'}
+          isCompact
+          onPress={shareLink}
+          style={styles.grow}
+        />
       </View>
     </View>
   );

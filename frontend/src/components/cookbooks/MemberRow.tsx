@@ -26,7 +26,7 @@ export function MemberRow({ member, detail, isCurrentUser, onOpenMenu }: MemberR
     <View style={[styles.row, onOpenMenu && styles.rowWithMenu]}>
       <Avatar userId={member.user_id} size={40} />
       <View accessible style={styles.texts}>
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label">
           {name}
           {isCurrentUser && (
             <Span font="regular" color="textMuted">

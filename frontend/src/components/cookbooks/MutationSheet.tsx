@@ -31,6 +31,7 @@ export function MutationSheet({ mutation, onSuccess, onClose, ...props }: Mutati
     <ConfirmSheet
       {...props}
       isLoading={mutation.isPending}
+      disabled={!isOnline}
       error={isOnline ? mutation.error && describeError(mutation.error) : OFFLINE_MESSAGE}
       onClose={closeSheet}
       onConfirm={runMutation}

@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
-import { createStyles } from '@/styles/theme';
+import { useIsShort } from '@/hooks/useWindowClass';
 import { LibraryNotices } from './LibraryNotices';
 import { RecipeGridSkeleton } from './RecipeGrid';
 
 /** The Library without recipes: loading, failed to load, or really empty. */
 export function EmptyLibrary({ onAddRecipe }: { onAddRecipe: () => void }): ReactNode {
-  const styles = useStyles();
+  const isShort = useIsShort();
   const navigation = useNavigation();
   const { hasSynced, error } = useSyncStatus();
   const { refreshing, onRefresh } = useRefresh();
@@ -24,7 +24,7 @@ export function EmptyLibrary({ onAddRecipe }: { onAddRecipe: () => void }): Reac
   if (!hasSynced) return <RecipeGridSkeleton />;
 
   const illustration = (
-    <View aria-hidden style={styles.illustration}>
+    <View aria-hidden style={[styles.illustration, isShort && styles.smallIllustration]}>
       <Image source={require('../../../assets/recipe-box.webp')} contentFit="contain" style={styles.image} />
     </View>
   );
@@ -43,7 +43,8 @@ export function EmptyLibrary({ onAddRecipe }: { onAddRecipe: () => void }): Reac
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   illustration: { width: '100%', maxWidth: 320, aspectRatio: 10 / 9 },
+  smallIllustration: { maxWidth: 200 },
   image: { flex: 1 },
-}));
+});

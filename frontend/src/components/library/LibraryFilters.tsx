@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '@/components/common/Chip';
 import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
+import { capitalizeText } from '@/domain/formatting';
 import { useCookbooks } from '@/hooks/useCookbooks';
 import type { Library } from '@/hooks/useLibrary';
 import { spacing } from '@/styles/theme';
@@ -49,7 +50,7 @@ export function LibraryFilters({ library }: { library: Library }): ReactNode {
       {tags.slice(0, MAX_TAG_CHIP_COUNT).map((tag) => (
         <Chip
           key={tag}
-          label={tag}
+          label={capitalizeText(tag)}
           accessibilityLabel={`Filter by tag: ${tag}`}
           icon={tag === selectedTag ? 'checkmark' : undefined}
           isSelected={tag === selectedTag}

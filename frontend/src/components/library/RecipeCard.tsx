@@ -33,7 +33,7 @@ export const RecipeCard = memo(function RecipeCard({ recipe }: { recipe: LocalRe
         <Avatar userId={recipe.created_by} size={28} hasRing style={styles.avatar} />
         {recipe.isPending && (
           <View style={styles.pendingPill}>
-            <Pill label="Pending" icon="cloud-upload-outline" tone="accent" />
+            <Pill label="Not synced" icon="cloud-upload-outline" tone="accent" />
           </View>
         )}
       </View>

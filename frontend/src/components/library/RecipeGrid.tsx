@@ -2,7 +2,9 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/common/Button';
+import { RowGroup } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
+import { GroupLabel } from '@/components/common/GroupLabel';
 import { useBottomPadding } from '@/components/common/Screen';
 import { Skeleton } from '@/components/common/Skeleton';
 import { CookbookRow } from '@/components/cookbooks/CookbookRow';
@@ -33,6 +35,21 @@ function NoMatches({ library }: { library: Library }): ReactNode {
         <Button label="Show all recipes" variant="secondary" onPress={library.clearFilter} />
       </EmptyState>
     </View>
+  );
+}
+
+function MatchingCookbooks({ library }: { library: Library }): ReactNode {
+  if (library.matchingCookbooks.length === 0) return null;
+  return (
+    <>
+      <GroupLabel label="Cookbooks" />
+      <RowGroup>
+        {library.matchingCookbooks.map((cookbook) => (
+          <CookbookRow key={cookbook.id} cookbook={cookbook} />
+        ))}
+      </RowGroup>
+      {library.matchingRecipes.length > 0 && <GroupLabel label="Recipes" />}
+    </>
   );
 }
 
@@ -72,9 +89,7 @@ export function RecipeGrid({ library }: { library: Library }): ReactNode {
       ListHeaderComponent={
         <View style={styles.header}>
           <LibraryNotices />
-          {library.matchingCookbooks.map((cookbook) => (
-            <CookbookRow key={cookbook.id} cookbook={cookbook} />
-          ))}
+          <MatchingCookbooks library={library} />
           {/* Adds a gap above the grid only when the header has other children. */}
           <View />
         </View>

@@ -11,6 +11,7 @@ import { summarizeChange } from '@/domain/lineage/summary';
 import { joinSegments } from '@/domain/lineage/wordDiff';
 import { usePerson } from '@/hooks/usePeople';
 import type { LocalRecipe } from '@/hooks/useRecipes';
+import { useIsNarrow } from '@/hooks/useWindowClass';
 import { useAvatarColors } from '@/styles/avatarColors';
 import { spacing } from '@/styles/theme';
 import { bubbleShape } from './ReasonBubble';
@@ -22,6 +23,7 @@ function LatestChange({ recipe, change }: { recipe: LocalRecipe; change: Change 
   const navigation = useNavigation();
   const { name } = usePerson(change.author_id);
   const { tint } = useAvatarColors(change.author_id);
+  const isNarrow = useIsNarrow();
   const summary = summarizeChange(change, recipe);
   return (
     <View style={styles.row}>
@@ -49,9 +51,11 @@ function LatestChange({ recipe, change }: { recipe: LocalRecipe; change: Change 
             <Text variant="quote" numberOfLines={3} style={styles.reason}>{`“${change.reason}”`}</Text>
           )}
           <View style={styles.link}>
-            <Text variant="small" font="semibold" color="primary">
-              History
-            </Text>
+            {!(isNarrow && change.reason) && (
+              <Text variant="small" font="semibold" color="primary">
+                History
+              </Text>
+            )}
             <Icon name="chevron-forward" size={14} color="primary" />
           </View>
         </View>

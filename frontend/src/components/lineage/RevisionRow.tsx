@@ -17,7 +17,7 @@ import { ReasonBubble } from './ReasonBubble';
 import { SummarySpans } from './SummarySpans';
 
 const badges = {
-  pending: <Pill label="Not sent yet" tone="accentSoft" icon="cloud-upload-outline" />,
+  pending: <Pill label="Not synced" tone="accentSoft" icon="cloud-upload-outline" />,
   current: <Pill label="Current" tone="primarySoft" />,
   past: null,
 };

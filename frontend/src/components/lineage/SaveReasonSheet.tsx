@@ -9,6 +9,7 @@ import { Chip } from '@/components/common/Chip';
 import { Sheet, type SheetStateProps } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { BareInput } from '@/components/common/TextField';
+import { collapseWhitespace } from '@/domain/formatting';
 import { buildDiffBlocks } from '@/domain/lineage/diffBlocks';
 import { appendSuggestion, MAX_REASON_LENGTH } from '@/domain/lineage/reasons';
 import { summarizeEdit } from '@/domain/lineage/summary';
@@ -107,7 +108,7 @@ interface SaveReasonSheetProps extends SheetStateProps, EditProps {
 export function SaveReasonSheet({ isOpen, onClose, cookbookName, onSave, ...edit }: SaveReasonSheetProps): ReactNode {
   const userId = useUserId();
   const { control } = useForm({ defaultValues: { reason: '' } });
-  const reason = useWatch({ control, name: 'reason' }).trim();
+  const reason = collapseWhitespace(useWatch({ control, name: 'reason' }));
   const footer = (
     <>
       <Button label="Save with note" disabled={!reason} onPress={() => onSave(reason)} />

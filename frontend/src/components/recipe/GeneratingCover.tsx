@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
+import { useIsNarrow } from '@/hooks/useWindowClass';
 import { spacing } from '@/styles/theme';
 
 const STROKE_DURATION_MS = 700;
@@ -25,6 +26,7 @@ function PaintingAnimation(): ReactNode {
 }
 
 export function GeneratingCover({ isCompact }: { isCompact: boolean }): ReactNode {
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.cover}>
       {isCompact ? (
@@ -33,7 +35,7 @@ export function GeneratingCover({ isCompact }: { isCompact: boolean }): ReactNod
         <>
           <PaintingAnimation />
           <Text variant="micro" color="primary" maxFontSizeMultiplier={1.3}>
-            Painting cover…
+            {isNarrow ? 'Painting…' : 'Painting cover…'}
           </Text>
         </>
       )}

@@ -5,14 +5,16 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { Header } from '@/components/common/Header';
 import { ScrollScreen } from '@/components/common/Screen';
 import { SkeletonRows } from '@/components/common/Skeleton';
+import { SyncProblems } from '@/components/sync/SyncProblems';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
-/** Replaces a screen whose recipe is not in the local store. */
-export function MissingRecipe(): ReactNode {
+/** Replaces a screen whose recipe is not in the local store, and offers to keep an unsent edit of it. */
+export function MissingRecipe({ recipeId }: { recipeId: string }): ReactNode {
   const navigation = useNavigation();
   const { isHydrated } = useSyncStatus();
   return (
     <ScrollScreen header={<Header />}>
+      <SyncProblems recipeId={recipeId} />
       {isHydrated ? (
         <EmptyState
           icon="book-outline"

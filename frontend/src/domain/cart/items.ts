@@ -56,9 +56,14 @@ export function buildRecipeItem(
   };
 }
 
+/** Rewrites "3 x lemons" and "lemons x3" as "3 lemons". "2 x 400 g" is kept, because it holds two amounts. */
+function normalizeMultiplier(text: string): string {
+  return text.replace(/^(\d+) ?[x×] (?=\D)/i, '$1 ').replace(/^(\D+) [x×] ?(\d+)$/i, '$2 $1');
+}
+
 /** Builds an item from typed text, with or without a leading amount: "2 lb apples", "dish soap". */
 export function buildManualItem(text: string): NewCartItem {
-  const leadingAmount = splitLeadingAmount(text);
+  const leadingAmount = splitLeadingAmount(normalizeMultiplier(text));
   const amount = leadingAmount?.remainder
     ? { ...leadingAmount, name: leadingAmount.remainder }
     : { name: text, quantity: null, unit: null };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { zCartItem } from '@/api/generated/zod.gen';
+import { collapseWhitespace } from '@/domain/formatting';
 import { formatQuantityInput, parseQuantityInput } from '@/domain/quantities/input';
 import { PINCH } from '@/domain/quantities/rounding';
 import { formatUnit, normalizeUnit } from '@/domain/quantities/units';
@@ -10,7 +11,7 @@ import type { CartLine } from './merge';
 export const MAX_NAME_LENGTH = zCartItem.shape.name.maxLength ?? undefined;
 export const MAX_UNIT_LENGTH = zCartItem.shape.unit.unwrap().maxLength ?? undefined;
 
-export const itemNameSchema = z.string().trim().min(1, 'Type what you need to buy.');
+export const itemNameSchema = z.string().overwrite(collapseWhitespace).min(1, 'Type what you need to buy.');
 
 export const lineFormSchema = z
   .object({

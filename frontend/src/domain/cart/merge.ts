@@ -47,7 +47,7 @@ function groupValues<Value>(values: Value[], getKey: (value: Value) => string): 
 
 function getLineKey({ name, quantity, unit, package_size, checked }: CartItem): string {
   // The cut of a packaged food is part of the product: a can of diced tomatoes is not a can of whole ones.
-  const productKey = isContainerUnit(unit) ? splitWords(name).join(' ') : getFoodKey(name);
+  const productKey = (isContainerUnit(unit) && splitWords(name).join(' ')) || getFoodKey(name);
   return `${productKey}|${package_size}|${quantity === null ? 'none' : getUnitFamily(unit)}|${checked}`;
 }
 

@@ -8,13 +8,15 @@ const DESCRIPTORS = new Set(names.descriptors);
 const PRODUCT_PHRASES = new Set(names.productPhrases);
 const SYNONYMS = new Map(Object.entries(names.synonyms));
 const USAGE_SUFFIX = /[\s,(]+(?:(?:or )?to (?:taste|serve)|as needed|at room temperature|optional|plus|for)\b.*$/i;
+const EMOJI = /[\u2600-\u27bf\u{1f300}-\u{1faff}]|\ufe0f|\u200d/gu;
 
 const foodKeysByName = new Map<string, string>();
 
-/** Splits text into singular words without case or accents. */
+/** Splits text into singular words without case, accents or emoji. */
 export function splitWords(text: string): string[] {
   return foldText(text)
     .replace(/['’]/g, '')
+    .replace(EMOJI, ' ')
     .split(/[\s,.;:!?()[\]"“”*&/®™–—-]+/)
     .map(singularizeWord)
     .filter(Boolean);

@@ -1,5 +1,5 @@
 import type { Change, Ingredient, Recipe, RecipeContent, SourceKind, Step } from '@/api/generated';
-import { formatCount } from '@/domain/formatting';
+import { capitalizeText, formatCount } from '@/domain/formatting';
 import { formatIngredient } from '@/domain/quantities/display';
 import { diffContent, formatTimer, isRenamed, type FieldDiff } from './contentDiff';
 import type { Line, LineDiff } from './lineDiff';
@@ -18,10 +18,6 @@ export const SOURCE_DESCRIPTIONS: Record<SourceKind, string> = {
   scan: 'From a scan',
   manual: 'Typed in',
 };
-
-function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
 
 function joinPhrases(phrases: string[]): string {
   return phrases.length > 1 ? `${phrases.slice(0, -1).join(', ')} and ${phrases.at(-1)}` : phrases.join('');

@@ -1,4 +1,5 @@
 import type { Recipe } from '@/api/generated';
+import { capitalizeText } from '@/domain/formatting';
 import { findDurations } from './durations';
 import type { TimerRequest } from './timer';
 import timerVerbs from './timerVerbs.json';
@@ -21,7 +22,7 @@ function findTimerLabel(stepText: string, textIndex: number): string | undefined
   const sentenceStart = precedingText.split(/[.!?;]\s/).at(-1) ?? '';
   const [clauseEnd = ''] = stepText.slice(textIndex).split(/[.!?;]\s|\b(?:then|while|before)\b/);
   const verb = [sentenceStart, clauseEnd, precedingText].map(findLastVerb).find(Boolean);
-  return verb && verb.charAt(0).toUpperCase() + verb.slice(1);
+  return verb && capitalizeText(verb);
 }
 
 /** Returns a timer for the step's timer_seconds and for each distinct duration in its text. */

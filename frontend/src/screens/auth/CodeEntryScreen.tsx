@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { describeError } from '@/api/errors';
 import { CODE_LENGTH, CodeInput } from '@/components/auth/CodeInput';
 import { Button } from '@/components/common/Button';
@@ -11,7 +10,6 @@ import { Span } from '@/components/common/Text';
 import { useRequestCode, useVerifyCode } from '@/hooks/useSignIn';
 import type { ScreenProps } from '@/navigation/types';
 import { showToast } from '@/stores/toast';
-import { spacing } from '@/styles/theme';
 
 export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactNode {
   const { email } = route.params;
@@ -35,7 +33,7 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactNode 
   }
 
   return (
-    <ScrollScreen header={<Header />} contentStyle={styles.content}>
+    <ScrollScreen header={<Header />}>
       <PageIntro icon="mail-open-outline" title="Check your e-mail">
         We sent a 6-digit code to{' '}
         <Span font="semibold" color="text">
@@ -55,5 +53,3 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactNode 
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({ content: { paddingHorizontal: spacing.xxl } });

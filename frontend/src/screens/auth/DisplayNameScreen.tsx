@@ -20,4 +20,4 @@ export function DisplayNameScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingHorizontal: spacing.xxl, paddingTop: spacing.xxxl } });
+const styles = StyleSheet.create({ content: { paddingTop: 2 * spacing.xxxl } });

@@ -1,8 +1,8 @@
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { EmailForm } from '@/components/auth/EmailForm';
 import { ProviderButtons } from '@/components/auth/ProviderButtons';
+import { SignInCollage } from '@/components/auth/SignInCollage';
 import { Wordmark } from '@/components/auth/Wordmark';
 import { Icon } from '@/components/common/Icon';
 import { ScrollScreen } from '@/components/common/Screen';
@@ -14,13 +14,7 @@ import { radii, sizes, spacing } from '@/styles/theme';
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   return (
     <ScrollScreen isEdgeToEdge contentStyle={styles.content}>
-      <View aria-hidden style={styles.collage}>
-        <Image
-          source={require('../../../assets/sign-in-collage.webp')}
-          contentPosition="bottom"
-          style={StyleSheet.absoluteFill}
-        />
-      </View>
+      <SignInCollage />
       <Wordmark />
       <EmailForm onCodeSent={(email) => navigation.navigate('CodeEntry', { email })} />
       <ProviderButtons />
@@ -41,7 +35,6 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.xxl, paddingTop: 0 },
-  collage: { flexGrow: 1, minHeight: 200, marginHorizontal: -spacing.xxl, marginBottom: -spacing.md },
   privacyLink: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -24,13 +24,16 @@ import { radii, spacing } from '@/styles/theme';
 
 /** The height of everything but the art, which shrinks so that the text stays in the first viewport. */
 const RESERVED_HEIGHT = 510;
+const LONG_NAME_EXTRA_HEIGHT = 60;
 const MIN_ART_SCALE = 0.5;
 const LONG_NAME_LENGTH = 16;
 
 function InviteSummary({ preview }: { preview: InvitePreview }): ReactNode {
   const { height } = useWindowDimensions();
-  const artScale = Math.min(1, Math.max(MIN_ART_SCALE, (height - RESERVED_HEIGHT) / INVITE_ART_SIZE.height));
   const { inviter, cookbook_name: cookbookName } = preview;
+  const hasLongName = Math.max(inviter.display_name.length, cookbookName.length) > LONG_NAME_LENGTH;
+  const artHeight = height - RESERVED_HEIGHT - (hasLongName ? LONG_NAME_EXTRA_HEIGHT : 0);
+  const artScale = Math.min(1, Math.max(MIN_ART_SCALE, artHeight / INVITE_ART_SIZE.height));
   return (
     <View style={styles.summary}>
       <InviteArt title={cookbookName} scale={artScale} />
@@ -118,7 +121,7 @@ function InvalidInvite({ onEnterCode }: { onEnterCode: () => void }): ReactNode 
     <EmptyState
       icon="mail-open-outline"
       title="This invite is no longer valid"
-      message="It may have been used or expired. Check the code, or ask for a new one."
+      message="It may have expired or been used. Check the code, or ask for a new one."
     >
       <Button label="Enter a code" variant="secondary" onPress={onEnterCode} />
     </EmptyState>

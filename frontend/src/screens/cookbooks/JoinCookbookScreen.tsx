@@ -27,7 +27,7 @@ export function JoinCookbookScreen({ navigation }: ScreenProps<'JoinCookbook'>):
     navigation.navigate('InviteAccept', { code });
   });
   return (
-    <ScrollScreen header={<Header leading="close" />} contentStyle={styles.content}>
+    <ScrollScreen header={<Header leading="close" />}>
       <PageIntro icon="key-outline" title="Join a cookbook">
         Type the code from your invite, or paste its link.
       </PageIntro>
@@ -50,6 +50,5 @@ export function JoinCookbookScreen({ navigation }: ScreenProps<'JoinCookbook'>):
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.xxl },
   input: { paddingVertical: spacing.lg, fontFamily: fontFamilies.semibold, fontSize: 24, letterSpacing: 3 },
 });

@@ -6,6 +6,7 @@ import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
 import { Header } from '@/components/common/Header';
+import { IconButton } from '@/components/common/IconButton';
 import { Screen, useBottomPadding } from '@/components/common/Screen';
 import { SkeletonRows } from '@/components/common/Skeleton';
 import { Text } from '@/components/common/Text';
@@ -13,18 +14,21 @@ import { RecipeThumbnail } from '@/components/lineage/RecipeThumbnail';
 import { formatTimeLeft } from '@/domain/cookbooks/invites';
 import { useCookbook } from '@/hooks/useCookbooks';
 import { useDeletedRecipes } from '@/hooks/useDeletedRecipes';
+import { useIsNarrow } from '@/hooks/useWindowClass';
 import { showErrorToast, showToast } from '@/stores/toast';
 import { spacing } from '@/styles/theme';
 import { undeleteRecipe } from '@/sync/actions';
 
 function DeletedRecipeRow({ recipe, purge_at: purgeAt }: DeletedRecipe): ReactNode {
   const cookbookName = useCookbook(recipe.cookbook_id)?.name ?? 'My recipes';
+  const isNarrow = useIsNarrow();
   const { title } = recipe.content;
 
   function restoreRecipe(): void {
     undeleteRecipe(recipe).then(() => showToast(`Restored to ${cookbookName}`), showErrorToast);
   }
 
+  const buttonProps = { accessibilityLabel: `Restore ${title}`, variant: 'secondary', onPress: restoreRecipe } as const;
   return (
     <Card style={styles.row}>
       <RecipeThumbnail recipe={recipe} style={styles.cover} />
@@ -37,13 +41,11 @@ function DeletedRecipeRow({ recipe, purge_at: purgeAt }: DeletedRecipe): ReactNo
         </Text>
         <Text variant="caption" color="accentText">{`Gone in ${formatTimeLeft(purgeAt)}`}</Text>
       </View>
-      <Button
-        label="Restore"
-        accessibilityLabel={`Restore ${title}`}
-        variant="secondary"
-        isCompact
-        onPress={restoreRecipe}
-      />
+      {isNarrow ? (
+        <IconButton {...buttonProps} icon="arrow-undo" />
+      ) : (
+        <Button {...buttonProps} label="Restore" isCompact />
+      )}
     </Card>
   );
 }

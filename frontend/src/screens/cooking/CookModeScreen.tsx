@@ -11,7 +11,7 @@ export function CookModeScreen({ route }: ScreenProps<'CookMode'>): ReactNode {
   const recipe = useRecipe(route.params.recipeId);
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
-  if (!recipe) return <MissingRecipe />;
+  if (!recipe) return <MissingRecipe recipeId={route.params.recipeId} />;
   return (
     <>
       {isFocused && isForeground && <KeepAwake />}

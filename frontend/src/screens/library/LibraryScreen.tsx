@@ -10,10 +10,12 @@ import { LibraryFilters } from '@/components/library/LibraryFilters';
 import { RecipeGrid } from '@/components/library/RecipeGrid';
 import { warmSearchCache } from '@/domain/search';
 import { useLibrary } from '@/hooks/useLibrary';
+import { useIsNarrow } from '@/hooks/useWindowClass';
 import { spacing } from '@/styles/theme';
 
 export function LibraryScreen(): ReactNode {
   const library = useLibrary();
+  const isNarrow = useIsNarrow();
   const [isCaptureOpen, setIsCaptureOpen] = useState(false);
   const openCapture = (): void => setIsCaptureOpen(true);
   const header = (
@@ -36,6 +38,7 @@ export function LibraryScreen(): ReactNode {
           <View style={styles.search}>
             <SearchField
               label="Search recipes and cookbooks"
+              placeholder={isNarrow ? 'Search' : undefined}
               value={library.query}
               onChangeText={(query) => library.updateFilter({ query })}
               onFocus={() => warmSearchCache(library.allRecipes)}

@@ -60,5 +60,5 @@ function History({ recipe }: { recipe: LocalRecipe }): ReactNode {
 
 export function HistoryScreen({ route }: ScreenProps<'History'>): ReactNode {
   const recipe = useRecipe(route.params.recipeId);
-  return recipe ? <History recipe={recipe} /> : <MissingRecipe />;
+  return recipe ? <History recipe={recipe} /> : <MissingRecipe recipeId={route.params.recipeId} />;
 }

@@ -74,7 +74,7 @@ function RevisionPage({ recipe, revisionNumber }: { recipe: LocalRecipe; revisio
 
 export function RevisionScreen({ route }: ScreenProps<'Revision'>): ReactNode {
   const recipe = useRecipe(route.params.recipeId);
-  if (!recipe) return <MissingRecipe />;
+  if (!recipe) return <MissingRecipe recipeId={route.params.recipeId} />;
   return <RevisionPage recipe={recipe} revisionNumber={route.params.revisionNumber} />;
 }
 

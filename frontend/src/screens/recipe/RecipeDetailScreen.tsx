@@ -29,11 +29,12 @@ function RecipePage({ recipe, onEdit }: { recipe: LocalRecipe; onEdit: () => voi
   const { isCollapsed, onScroll } = useCoverScroll(coverHeight);
   const { servings } = useServings(recipe);
   const { title } = recipe.content;
+  const hasCoverImage = recipe.cover.state === 'ready';
   return (
     <Screen
       background="surfaceRaised"
       isEdgeToEdge
-      hasLightStatusBar={!isCollapsed}
+      hasLightStatusBar={hasCoverImage && !isCollapsed}
       footer={<RecipeActions recipe={recipe} />}
     >
       <ScrollView onScroll={onScroll} scrollEventThrottle={32}>
@@ -52,6 +53,7 @@ function RecipePage({ recipe, onEdit }: { recipe: LocalRecipe; onEdit: () => voi
         title={title}
         subtitle={formatCount(servings, 'serving')}
         isCollapsed={isCollapsed}
+        hasScrim={hasCoverImage}
         trailing={
           <>
             <IconButton
@@ -71,7 +73,7 @@ function RecipePage({ recipe, onEdit }: { recipe: LocalRecipe; onEdit: () => voi
 export function RecipeDetailScreen({ route, navigation }: ScreenProps<'RecipeDetail'>): ReactNode {
   const { recipeId } = route.params;
   const recipe = useRecipe(recipeId);
-  if (!recipe) return <MissingRecipe />;
+  if (!recipe) return <MissingRecipe recipeId={recipeId} />;
   return <RecipePage recipe={recipe} onEdit={() => navigation.navigate('Editor', { mode: 'edit', recipeId })} />;
 }
 

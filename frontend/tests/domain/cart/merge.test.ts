@@ -81,6 +81,14 @@ test('keeps manual items that differ only in a "for" phrase separate', () => {
   expect(formatLines(names.map(buildManualItem).map(assignId))).toEqual(names);
 });
 
+test('ignores an emoji beside a name when merging', () => {
+  expect(mergeLines(parseItems('2 eggs', '1 Egg 🥚'))).toHaveLength(1);
+});
+
+test('keeps names that are different emoji apart', () => {
+  expect(mergeLines(parseItems('1 bag 🍌', '1 bag 🍎'))).toHaveLength(2);
+});
+
 test('names a manual item among the sources', () => {
   const items = [...parseItems('2 eggs'), assignId(buildManualItem('6 eggs'))];
   expect(mergeLines(items).map(formatLineSources)).toEqual(['Recipe 1, added by you']);
@@ -89,6 +97,8 @@ test('names a manual item among the sources', () => {
 test.each([
   ['2 lbs of apples', { quantity: 2, unit: 'lb', name: 'apples' }],
   ['500g rice', { quantity: 500, unit: 'g', name: 'rice' }],
+  ['3 x lemons', { quantity: 3, unit: null, name: 'lemons' }],
+  ['Milk X2', { quantity: 2, unit: null, name: 'Milk' }],
   ['2% milk', { quantity: null, unit: null, name: '2% milk' }],
   ['00 flour', { quantity: null, unit: null, name: '00 flour' }],
   ['dish soap', { quantity: null, unit: null, name: 'dish soap' }],

@@ -1,11 +1,16 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 
-export interface FileSharing {
+export interface Sharing {
+  shareText(message: string): Promise<void>;
   shareJsonFile(fileName: string, json: string): Promise<void>;
 }
 
-export const deviceFileSharing: FileSharing = {
+export const deviceSharing: Sharing = {
+  async shareText(message) {
+    await Share.share({ message });
+  },
   async shareJsonFile(fileName, json) {
     const file = new File(Paths.cache, fileName);
     file.create({ overwrite: true });
