@@ -1,52 +1,35 @@
-import type { Route } from '@playwright/test';
-import type { SyncPage } from '../../frontend/src/api/generated';
-import { fillField, findButton, findText, openTab, pressButton } from '../support/actions';
-import { callApi, createUser, signInSampleUser } from '../support/api';
-import { addRecipeToCart, findCartLine, searchAndOpenRecipe } from '../support/cart';
-import { API_URL } from '../support/environment';
+import { fillField, findText, openTab, pressButton, pressButtons } from '../support/actions';
+import { createUser, signInSampleUser } from '../support/api';
+import { findCartLine, searchAndOpenRecipe } from '../support/cart';
 import { captureScreen } from '../support/screenshots';
 import { expect, test } from '../support/test';
 
-test.afterEach(async () => {
-  const anna = await signInSampleUser('anna');
-  const { cart_items: items } = await callApi<SyncPage>(anna, 'GET', '/sync');
-  await callApi(anna, 'POST', '/cart/changes', { created: [], updated: [], deleted_ids: items.map(({ id }) => id) });
-});
-
 test('cart', async ({ openApp }) => {
   const page = await openApp(await signInSampleUser('anna'));
-  await searchAndOpenRecipe(page, 'Sunday Lasagna');
-  await pressButton(page, 'Add to cart');
-  await findCartLine(page, 'oregano').click();
-  await captureScreen(page, 'add-to-cart');
-  await pressButton(page, /^Add \d+ items$/);
-  await expect(findButton(page, 'View cart')).toBeVisible();
-  await expect(findButton(page, 'View cart')).toBeHidden();
-  await pressButton(page, 'Add to cart');
-  await captureScreen(page, 'add-to-cart-again');
-  await pressButton(page, 'Close');
-  await pressButton(page, 'Back');
-  await addRecipeToCart(page, 'Blueberry Muffins');
-  await addRecipeToCart(page, 'Tomato Soup');
-
-  await pressButton(page, 'View cart');
-  await pressButton(page, 'Add an item');
-  for (const text of ['1 bag coffee beans', '400 g onions']) {
-    await fillField(page, 'Item', text);
-    await pressButton(page, 'Add');
-  }
-  await captureScreen(page, 'cart-add-item');
-  await pressButton(page, 'Close');
-  await findCartLine(page, 'blueberries').click();
+  // The changes stay in this device's outbox, so the sample cart is not modified.
+  await page.route('**/cart/changes', (route) => route.abort());
+  await openTab(page, 'Cart');
+  await expect(findCartLine(page, 'ricotta')).toBeVisible();
   await captureScreen(page, '13-cart');
 
-  await pressButton(page, /^Edit .* garlic$/);
+  await pressButtons(page, 'Open Sunday Lasagna', 'Add to cart');
+  await captureScreen(page, 'add-to-cart-again');
+  await pressButtons(page, 'Close', 'Back');
+  await openTab(page, 'Library');
+  await searchAndOpenRecipe(page, 'Fudge Brownies');
+  await pressButton(page, 'Add to cart');
+  await findCartLine(page, 'salt').click();
+  await captureScreen(page, 'add-to-cart');
+  await pressButtons(page, /^Add \d+ items$/, 'View cart', 'Add an item');
+
+  await fillField(page, 'Item', '400 g onions');
+  await pressButton(page, 'Add');
+  await captureScreen(page, 'cart-add-item');
+  await pressButtons(page, 'Close', /^Edit .* garlic$/);
   await fillField(page, 'Amount', '1,500');
   await pressButton(page, 'Save');
   await captureScreen(page, 'cart-edit-item');
-  await pressButton(page, 'Close');
-  await pressButton(page, 'Discard');
-  await pressButton(page, 'Cart options');
+  await pressButtons(page, 'Close', 'Discard changes', 'Cart options');
   await captureScreen(page, 'cart-menu');
   await pressButton(page, 'Close');
 
@@ -63,19 +46,4 @@ test('cart without items', async ({ openApp }) => {
   await openTab(page, 'Cart');
   await expect(findText(page, 'Your cart is empty')).toBeVisible();
   await captureScreen(page, 'cart-empty');
-});
-
-test('cart before the first sync', async ({ openApp }) => {
-  const page = await openApp(await createUser('Nina'));
-  await expect(findText(page, 'Add your first recipe')).toBeVisible();
-  await page.addInitScript(() => {
-    for (const key of Object.keys(localStorage).filter((name) => name !== 'session')) localStorage.removeItem(key);
-  });
-  const syncRoute = new Promise<Route>((resolve) => void page.route(`${API_URL}/sync*`, resolve));
-  await page.reload();
-  await openTab(page, 'Cart');
-  await captureScreen(page, 'cart-loading');
-  await (await syncRoute).abort();
-  await expect(findButton(page, 'Try again')).toBeVisible();
-  await captureScreen(page, 'cart-error');
 });

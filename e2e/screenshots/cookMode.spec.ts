@@ -1,4 +1,4 @@
-import { fillField, findText, openRecipe, openTab, pressButton } from '../support/actions';
+import { fillField, findText, openRecipe, openTab, pressButton, pressButtons } from '../support/actions';
 import { createRecipe, createUser, signInSampleUser } from '../support/api';
 import { searchAndOpenRecipe } from '../support/cart';
 import { captureScreen } from '../support/screenshots';
@@ -59,7 +59,7 @@ test('Cook Mode and timers', async ({ openApp }) => {
   await pressButton(page, 'Cook');
   await pressButton(page, 'Pause Simmer');
   await captureScreen(page, 'cook-mode-resumed');
-  for (const label of ['Next step', 'Next step', 'Next step', 'Finish']) await pressButton(page, label);
+  await pressButtons(page, 'Next step', 'Next step', 'Next step', 'Finish');
   await captureScreen(page, 'cook-mode-finish');
   await pressButton(page, 'Done');
   await pressButton(page, 'Back');

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
-import { fillField, findButton, findText, openRecipe, openTab, pressButton } from '../support/actions';
+import { fillField, findButton, findText, openRecipe, openTab, pressButton, pressButtons } from '../support/actions';
 import { callApi, createFamilyCookbook, createRecipe, createUser, signInSampleUser } from '../support/api';
-import { createFamily, createInvite, openCookbook, saveRevision } from '../support/family';
+import { chooseSource, pickFixture, saveDraft } from '../support/capture';
+import { createFamily, createInvite, enterInviteCode, openCookbook, saveRevision } from '../support/family';
 import { captureScreen } from '../support/screenshots';
 import { expect, test } from '../support/test';
 
@@ -12,11 +13,6 @@ const LONG_TITLE =
 const RELATIVE_NAMES = 'Ada Ben Cleo Dario Elena Farid Gia Hugo Ines Jon Kira Luca Mina Nico Olga Pia Quinn Remy'.split(
   ' ',
 );
-
-async function enterInviteCode(page: Page, code: string): Promise<void> {
-  await fillField(page, 'Invite code', code);
-  await pressButton(page, 'Continue');
-}
 
 async function openActivity(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Activity' }).click();
@@ -71,6 +67,19 @@ test('move or copy', async ({ openApp }) => {
   await pressButton(page, 'Move or copy');
   await page.getByRole('radio', { name: 'My recipes' }).click();
   await captureScreen(page, 'move-or-copy');
+});
+
+test('sharing an original', async ({ openApp }) => {
+  const user = await createUser('Nina');
+  await createFamilyCookbook(user);
+  const page = await openApp(user);
+  await pickFixture(page, 'printed-recipe.jpg', () => chooseSource(page, 'Photo'));
+  await saveDraft(page);
+  await pressButtons(page, 'More actions', 'Move or copy');
+  await page.getByRole('radio', { name: 'Rossi Family' }).click();
+  await pressButton(page, 'Move recipe');
+  await expect(findButton(page, 'Share the original')).toBeVisible();
+  await captureScreen(page, 'share-original');
 });
 
 test('new cookbook', async ({ openApp }) => {

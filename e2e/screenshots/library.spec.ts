@@ -1,20 +1,18 @@
-import type { Page } from '@playwright/test';
 import type { SyncPage } from '../../frontend/src/api/generated';
-import { fillField, findButton, findRecipeCard, findText, openRecipe, pressButton } from '../support/actions';
+import {
+  fillField,
+  findButton,
+  findRecipeCard,
+  findText,
+  openRecipe,
+  pressButton,
+  pressButtons,
+} from '../support/actions';
 import { createFamilyCookbook, createRecipe, createUser, signInSampleUser } from '../support/api';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, reloadWithoutLocalData, SYNC_URL } from '../support/screenshots';
 import { expect, test } from '../support/test';
 
 const SEARCH_FIELD = 'Search recipes and cookbooks';
-const SYNC_URL = /\/sync(\?|$)/;
-
-/** Reloads the app as on a first launch, with the session but without the local store. */
-async function reloadWithoutLocalData(page: Page) {
-  await page.evaluate(() => {
-    for (const key of Object.keys(localStorage)) if (key !== 'session') localStorage.removeItem(key);
-  });
-  await page.reload();
-}
 
 test('Library and Recipe Detail', async ({ openApp }) => {
   const page = await openApp(await signInSampleUser('anna'));
@@ -37,25 +35,18 @@ test('Library and Recipe Detail', async ({ openApp }) => {
   await findText(page, /^Steps$/).evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
   await captureScreen(page, '06-recipe-detail-scrolled');
 
+  await pressButtons(page, 'More servings', 'More servings', 'More servings');
+  await captureScreen(page, 'recipe-scaled');
+
   await pressButton(page, 'More actions');
   await captureScreen(page, 'recipe-menu');
   await pressButton(page, 'Delete');
   await captureScreen(page, 'recipe-delete');
 });
 
-test('Library loading, error and cover states', async ({ openApp }) => {
+test('cover states', async ({ openApp }) => {
   const page = await openApp(await signInSampleUser('anna'));
   await expect(findButton(page, /^Filter by cookbook/)).toBeVisible();
-
-  await page.route(SYNC_URL, () => undefined);
-  await reloadWithoutLocalData(page);
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  await captureScreen(page, 'library-loading');
-
-  await page.route(SYNC_URL, (route) => route.fulfill({ status: 500 }));
-  await page.reload();
-  await expect(findText(page, "Couldn't load your recipes")).toBeVisible();
-  await captureScreen(page, 'library-error');
 
   await page.route(SYNC_URL, async (route) => {
     const json: SyncPage = await (await route.fetch()).json();
@@ -66,7 +57,7 @@ test('Library loading, error and cover states', async ({ openApp }) => {
     if (secondNewest) secondNewest.cover.state = 'failed';
     await route.fulfill({ json });
   });
-  await page.reload();
+  await reloadWithoutLocalData(page);
   await expect(page.locator('img[src^="blob:"][alt^="Cover of"]').nth(3)).toBeVisible();
   await page.context().setOffline(true);
   await captureScreen(page, '22-cover-states');

@@ -1,4 +1,4 @@
-import { findText, openTab, pressButton } from '../support/actions';
+import { findText, openTab, pressButton, pressButtons } from '../support/actions';
 import { signInSampleUser } from '../support/api';
 import { captureScreen } from '../support/screenshots';
 import { expect, test } from '../support/test';
@@ -7,6 +7,9 @@ test('Settings', async ({ openApp }) => {
   const page = await openApp(await signInSampleUser('anna'));
   await openTab(page, 'Settings');
   await expect(findText(page, 'anna@example.com')).toBeVisible();
+  await pressButton(page, 'Timer alerts, Off');
+  await captureScreen(page, 'timer-alerts-off');
+  await pressButtons(page, 'Turn on alerts', 'Close');
   await captureScreen(page, '20-settings');
 
   for (const [rowLabel, screenshotName, exitLabel] of [
