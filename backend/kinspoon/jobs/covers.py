@@ -7,7 +7,7 @@ from PIL import Image
 
 from kinspoon import models
 from kinspoon.covers.encoding import encode_cover
-from kinspoon.covers.planning import plan_cover
+from kinspoon.covers.planning import compute_recipe_fingerprint, plan_cover
 from kinspoon.enums import CoverState
 from kinspoon.jobs.context import WorkerContext
 from kinspoon.services import access, changes, covers, leases, media
@@ -52,10 +52,11 @@ def crop_photo(context: WorkerContext, photo: models.Media) -> StoredPicture:
 def paint_recipe(context: WorkerContext, recipe: models.Recipe) -> StoredPicture | None:
     """Return a new painting, or None if the current one still shows the recipe."""
     cover = recipe.cover
-    plan = plan_cover(covers.build_cover_recipe(recipe.content), cover.chosen_dish_form)
-    fingerprint = plan.compute_fingerprint()
+    cover_recipe = covers.build_cover_recipe(recipe.content)
+    fingerprint = compute_recipe_fingerprint(cover_recipe, cover.chosen_dish_form)
     if cover.state == CoverState.READY and cover.fingerprint == fingerprint:
         return None
+    plan = plan_cover(cover_recipe, cover.chosen_dish_form)
     picture = save_picture(context, context.render_cover(plan, cover.seed), uploader_id=None)
     return replace(picture, dish_form=plan.dish_form, fingerprint=fingerprint)
 
