@@ -2,20 +2,23 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/common/Text';
-import { useIsNarrow } from '@/hooks/useWindowClass';
+import { useIsNarrow, useIsShort } from '@/hooks/useWindowClass';
 import { createStyles, radii, spacing } from '@/styles/theme';
 
 export function PaywallHero({ title }: { title: string }): ReactNode {
   const styles = useStyles();
   const isNarrow = useIsNarrow();
+  const isShort = useIsShort();
   return (
     <View style={styles.hero}>
-      <Image
-        accessibilityLabel=""
-        source={require('../../../assets/paywall-art.webp')}
-        contentFit="contain"
-        style={styles.art}
-      />
+      {!isShort && (
+        <Image
+          accessibilityLabel=""
+          source={require('../../../assets/paywall-art.webp')}
+          contentFit="contain"
+          style={styles.art}
+        />
+      )}
       <Text variant="overline" color="heroAccent" align="center">
         Kinspoon Plus
       </Text>

@@ -34,7 +34,7 @@ export function NewRecipeCover(): ReactNode {
         <>
           <Icon name="color-palette-outline" size={36} color="primary" />
           <Text variant="caption" font="medium" color="primary" align="center">
-            {"We'll paint your dish\nonce you save"}
+            {"We'll paint it\nonce you save"}
           </Text>
         </>
       )}

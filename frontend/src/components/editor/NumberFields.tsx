@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
 import { Text } from '@/components/common/Text';
+import { hasGuessedServings } from '@/domain/editor/formValues';
 import { useRecipeFormContext } from '@/hooks/useRecipeForm';
 import { createStyles, radii, spacing } from '@/styles/theme';
 import { fontFamilies } from '@/styles/typography';
@@ -54,7 +55,7 @@ function NumberField({ name, label, isFlagged, onChange }: NumberFieldProps): Re
 export function NumberFields(): ReactNode {
   const styles = useStyles();
   const { control, setValue } = useRecipeFormContext();
-  const servingsNeedReview = useWatch({ control, name: 'servingsNeedReview' });
+  const servingsNeedReview = useWatch({ control, compute: hasGuessedServings });
   return (
     <View style={styles.group}>
       <View style={styles.row}>

@@ -156,6 +156,11 @@ export function getFlaggedLines(values: RecipeFormValues): IngredientLine[] {
   return getIngredientLines(values).filter((line) => line.needsReview && !isAmountEdited(line));
 }
 
+/** False for a blank draft, whose servings are only the default of an empty form. */
+export function hasGuessedServings(values: RecipeFormValues): boolean {
+  return values.servingsNeedReview && getIngredientLines(values).some((line) => line.stored);
+}
+
 function selectUserInput(values: RecipeFormValues): object {
   const { ingredientIds, stepIds, servingsNeedReview, stored, ...fields } = values;
   const ingredients = getIngredientLines(values).map(({ needsReview, ...line }) => line);
