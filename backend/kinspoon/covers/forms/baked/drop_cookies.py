@@ -120,7 +120,7 @@ def draw_dough(canvas: Canvas, frame: Frame, plan: CoverPlan) -> Layer:
     if plan.variant == "chips" and not plan.pieces:
         add_crackle(layer, frame, weight=apply_smoothstep(radius, 0.9, 0.6))
     cast_shadow(create_layer(canvas, scale_outline(silhouette[-1], 1.02), bevel=0), length=13)
-    draw_layer(layer, dough, tone=compute_coat_tone(dough) - 0.02, ink=0.8)
+    draw_layer(layer, dough, tone=compute_coat_tone(dough) * 1.6 - 0.04, ink=0.9)
     layer.multiply_color(GOLDEN_BROWNING.get_color(0.66), layer.mask * apply_smoothstep(radius, 0.6, 1.05) * 0.4)
     embed_pieces(layer, plan.pieces, coverage=0.18 if plan.variant == "chips" else 0.07, scale=frame.size / 145)
     return layer

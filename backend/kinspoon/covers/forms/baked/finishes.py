@@ -35,6 +35,9 @@ BROWNING_FULL_LUMINANCE = 0.6
 # Hue and saturation, from 0 to 1, of the browns that look gray next to a baked crust.
 BROWN_HUE_RANGE = (0.045, 0.11)
 DULL_MAX_SATURATION = 0.56
+# The weight of DEEP_BROWNING at each luminance; chocolate and pale doughs get none.
+ENRICHMENT_LUMINANCES = (0.24, 0.34, 0.6, 0.7)
+ENRICHMENT_WEIGHTS = (0, 0.7, 0.7, 0)
 STREUSEL_COVERAGE = 1.25
 AREA_PER_SWOOP = 17_000
 
@@ -52,7 +55,7 @@ def enrich_brown(color_ramp: ColorRamp) -> ColorRamp:
     hue, _, saturation = rgb_to_hls(*color_ramp.get_color().tolist())
     if not BROWN_HUE_RANGE[0] < hue < BROWN_HUE_RANGE[1] or saturation > DULL_MAX_SATURATION:
         return color_ramp
-    weight = np.interp(color_ramp.luminance, (0.24, 0.34, 0.6, 0.7), (0, 0.7, 0.7, 0))
+    weight = np.interp(color_ramp.luminance, ENRICHMENT_LUMINANCES, ENRICHMENT_WEIGHTS)
     return color_ramp.mix_with(DEEP_BROWNING.shift_tone(color_ramp.luminance - DEEP_BROWNING.luminance), float(weight))
 
 

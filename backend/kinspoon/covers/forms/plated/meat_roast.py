@@ -41,6 +41,8 @@ from kinspoon.covers.plan import CoverPlan
 
 # From the joint's cut face to its far end, in units of the face's half-width.
 JOINT_AXIS = np.array([-1.55, -0.42])
+# Half-height of the cut face of each variant, in units of its half-width.
+FACE_HEIGHTS = {"carved": 0.86, "braised": 0.86, "scored_ham": 1.0, "smoked": 0.66}
 # (u, v) of each carved slice in units of the face's half-width.
 SLICE_CENTERS = ((0.62, 0.6), (0.3, 0.92), (-0.3, 1.08))
 
@@ -76,17 +78,29 @@ def get_center_color(plan: CoverPlan) -> ColorRamp:
 
 def draw_carved_joint(canvas: Canvas, frame: Frame, plan: CoverPlan) -> Frame:
     """Draw the joint and its slices; return the frame of the joint's top."""
-    face = Frame(
-        frame.x + 95, frame.y - 85, size=218, y_scale={"scored_ham": 1.0, "smoked": 0.66}.get(plan.variant, 0.86)
-    )
+    face = Frame(frame.x + 95, frame.y - 85, size=218, y_scale=FACE_HEIGHTS[plan.variant])
     section = create_superellipse(3 if plan.variant == "smoked" else 2.2)
     crust = plan.colors.base.mix_with(DEEP_BROWNING, weight=min(1, plan.colors.base.luminance * 1.4))
     crust = crust.shift_tone(-0.2 if plan.variant == "smoked" else 0).replace_finish(
         gloss=0.6, bump_slope=0.2, bump_scale=12
     )
-    near = face.map_points(section)
+    draw_joint_body(canvas, face, section, crust, plan)
+    draw_carved_face(canvas, jitter_outline(canvas.rng, face.map_points(section), amplitude=2), get_center_color(plan))
+    for u, v in SLICE_CENTERS:
+        lying = replace(
+            face.reset_y_scale().create_child(u, v, scale=0.95, angle=canvas.rng.normal(0, 0.2)),
+            y_scale=face.y_scale * 0.62,
+        )
+        draw_carved_slice(canvas, lying.map_points(section), crust, get_center_color(plan), offset=(0, 20))
+    return replace(face.create_child(u=-1.3, v=-0.7, scale=1.1), y_scale=0.7)
+
+
+def draw_joint_body(canvas: Canvas, face: Frame, section: Array, crust: ColorRamp, plan: CoverPlan) -> None:
+    """Draw the uncut meat, which tapers from the unit outline section at face along JOINT_AXIS."""
     body = compute_hull(
-        near, face.map_points(section * 1.04 + JOINT_AXIS * 0.5), face.map_points(section * 0.82 + JOINT_AXIS)
+        face.map_points(section),
+        face.map_points(section * 1.04 + JOINT_AXIS * 0.5),
+        face.map_points(section * 0.82 + JOINT_AXIS),
     )
     layer = create_layer(canvas, jitter_outline(canvas.rng, body, amplitude=3), depth=0.7)
     layer.add_browning(strength=0.2, scale=36)
@@ -103,14 +117,6 @@ def draw_carved_joint(canvas: Canvas, frame: Frame, plan: CoverPlan) -> Frame:
         twine = [create_girdle(face, position, skew=0, half_width=3.5) for position in (0.22, 0.46, 0.7)]
         draw_occlusion(layer, np.minimum(layer.rasterize_mask(twine, sigma=7) * 2, 1))
         draw_marks(canvas, twine, IVORY, tone=0.4, clip=layer)
-    draw_carved_face(canvas, jitter_outline(canvas.rng, near, amplitude=2), get_center_color(plan))
-    for u, v in SLICE_CENTERS:
-        lying = replace(
-            face.reset_y_scale().create_child(u, v, scale=0.95, angle=canvas.rng.normal(0, 0.2)),
-            y_scale=face.y_scale * 0.62,
-        )
-        draw_carved_slice(canvas, lying.map_points(section), crust, get_center_color(plan), offset=(0, 20))
-    return replace(face.create_child(u=-1.3, v=-0.7, scale=1.1), y_scale=0.7)
 
 
 def create_girdle(face: Frame, position: float, skew: float, half_width: float) -> Array:

@@ -41,7 +41,7 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
     stack = Layout(
         draw_patty_stack, Vessel.PLATE, radius=530, y_scale=0.56, center_y=570, food_height=390, food_top_width=0.85
     )
-    return [stack, replace(stack, vessel=Vessel.ROUND_BOARD, radius=490, y_scale=0.6, center_y=550)]
+    return [stack, replace(stack, radius=520, y_scale=0.45, center_y=610)]
 
 
 def draw_patties_in_gravy(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
