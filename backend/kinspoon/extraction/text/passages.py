@@ -88,7 +88,8 @@ def _continues_passage(passage: Passage, line: ClassifiedLine, follows_blank: bo
     if is_heading or len(passage.text) > MAX_PASSAGE_LENGTH:
         return False
     if _OPEN_ENDING.search(passage.line_spans[-1][2].text):
-        return not follows_blank or line.source.text[0].islower()
+        is_caption = passage.kind is LineKind.PHRASE and passage.text.isupper() and not contains_food(passage.text)
+        return not is_caption and (not follows_blank or line.source.text[0].islower())
     if follows_blank:
         return False
     if passage.kind in _SENTENCE_KINDS or _is_paragraph(passage.text):

@@ -90,3 +90,8 @@ def test_keeps_wrapped_introduction_out_of_ingredients():
     introduction = "These tender little squares of corn bread make\nany bowl of chili into a proper supper."
     draft = extract_from_text(f"Corn Bread\n{introduction}\n1 cup cornmeal\n{'Stir and bake it. ' * 9}")
     assert [row.name for row in draft.ingredients] == ["cornmeal"]
+
+
+def test_keeps_ingredient_after_caption_that_ends_with_preposition():
+    draft = extract_from_text("Corn Bread\nTHINGS TO START WITH\n1 CUP CORNMEAL\n2 EGGS")
+    assert [row.quantity for row in draft.ingredients] == [1, 2]
