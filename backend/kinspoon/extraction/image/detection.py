@@ -63,7 +63,7 @@ def _split_ridge(points: MatLike, outputs: MatLike, scale: float) -> Iterator[Te
         start, end = strong_indices[0], strong_indices[-1] + 1
         centerline = _smooth_centerline(points[start:end] + 0.5, SMOOTHING_RADIUS * x_height)
         yield TextLine(
-            centerline=centerline * OUTPUT_STRIDE / scale - 0.5,
+            centerline=np.asarray(centerline * OUTPUT_STRIDE / scale - 0.5, np.float64),
             x_height=float(np.median(x_heights[start:end])) / scale,
             is_light_on_dark=bool(polarities[start:end].mean() > 0.5),
             start_probability=float(starts[start : start + round(x_height) + 2].max()),

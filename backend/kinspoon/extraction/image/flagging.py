@@ -7,7 +7,7 @@ from kinspoon.extraction.image.recognition import FRACTION_GLYPHS, Reading, list
 from kinspoon.extraction.image.tesseract import Word, join_words
 from kinspoon.extraction.ingredients.amounts import split_amount
 
-MIN_AMOUNT_PROBABILITY = 0.92
+MIN_AMOUNT_PROBABILITY = 0.93
 MIN_READING_CONFIDENCE = 0.45
 MIN_CONTRADICTION_CONFIDENCE = 0.55
 

@@ -42,7 +42,7 @@ class SearchOptions:
 
 
 HANDWRITING_SEARCH = SearchOptions(
-    (View(9, 1), View(10, 0.8, -6), View(8, 1, -6), View(8.5, 1.15, -8), View(8.5, 0.85, -2)), beam_width=16
+    (View(9.5, 1, -5), View(10.5, 0.8, -7), View(8.5, 1, -6), View(9, 1.15, -9), View(8.5, 0.85, -2)), beam_width=16
 )
 PRINT_SEARCH = SearchOptions((View(12, 1),), beam_width=4)
 PRINTED_AMOUNT_SEARCH = SearchOptions((View(12, 1), View(13.5, 1.05), View(10.5, 1, -2)), beam_width=4)

@@ -53,7 +53,8 @@ def _is_title_candidate(line: TranscribedLine, body_height: float) -> bool:
     is_emphasized = is_enlarged or (line.text.isupper() and contains_food(line.text))
     kind = classify_transcription(line)
     if not line.is_printed:
-        return kind is LineKind.PHRASE and ends_with_dish(line.text)
+        words = line.text.split()
+        return kind is LineKind.PHRASE and any(ends_with_dish(" ".join(words[: end + 1])) for end in range(len(words)))
     return (
         is_emphasized
         and kind in (LineKind.PHRASE, LineKind.INSTRUCTION, LineKind.MEASURED_INGREDIENT)
