@@ -6,6 +6,7 @@ import { createUser } from '../support/api';
 import {
   chooseSource,
   fakeDeviceOptions,
+  pickFixture,
   recordVoiceNote,
   scanPage,
   setCameraFeed,
@@ -76,6 +77,14 @@ test('progress rows', async ({ openApp }) => {
   await captureScreen(page, 'capture-rows');
 });
 
+test('upload', async ({ openApp }) => {
+  const page = await openApp(await createUser('Anna'));
+  await page.route('**/media', () => undefined);
+  await pickFixture(page, 'printed-recipe.jpg', () => chooseSource(page, 'Photo'));
+  await expect(findText(page, /^Uploading/)).toBeVisible();
+  await captureScreen(page, 'capture-uploading');
+});
+
 test('card scan', async ({ openApp }) => {
   const page = await openApp(await createUser('Anna', { isPremium: true }));
   await ensureFlaggedLine(page);
@@ -141,7 +150,7 @@ test('voice note', async ({ openApp }) => {
   await captureScreen(page, 'original-voice-note');
 });
 
-test('denied permission', async ({ openApp }) => {
+test('denied permissions', async ({ openApp }) => {
   const page = await openApp(await createUser('Anna', { isPremium: true }));
   await page.evaluate(() => {
     navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('Denied', 'NotAllowedError'));
@@ -149,4 +158,9 @@ test('denied permission', async ({ openApp }) => {
   await chooseSource(page, 'Document scan');
   await expect(findButton(page, 'Open settings')).toBeVisible();
   await captureScreen(page, 'camera-denied');
+
+  await pressButton(page, 'Close');
+  await chooseSource(page, 'Voice note');
+  await expect(findButton(page, 'Open settings')).toBeVisible();
+  await captureScreen(page, 'microphone-denied');
 });

@@ -2,7 +2,7 @@ import { isAxiosError } from 'axios';
 import type { ErrorCode, ErrorResponse } from './generated';
 
 export const OFFLINE_MESSAGE = "You're offline";
-const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Please try again.';
+const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Try again.';
 
 function getErrorBody(error: unknown): Partial<ErrorResponse> | undefined {
   return isAxiosError<ErrorResponse>(error) ? error.response?.data : undefined;

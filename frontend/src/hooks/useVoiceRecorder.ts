@@ -66,7 +66,7 @@ export function useVoiceRecorder(): VoiceRecorder {
       updateState(keepsRecording ? { phase: 'finished', uri: recorder.uri } : INITIAL_STATE);
     } catch {
       updateState(INITIAL_STATE);
-      if (keepsRecording) showToast("That recording didn't work. Please try again.");
+      if (keepsRecording) showToast("That recording didn't work. Try again.");
     }
   }
 

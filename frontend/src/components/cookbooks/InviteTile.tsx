@@ -37,6 +37,7 @@ export function InviteTile({ invite, cookbookName }: { invite: Invite; cookbookN
         align="center"
         numberOfLines={1}
         adjustsFontSizeToFit
+        style={isNarrow && styles.narrowCode}
       >
         {formatInviteCode(invite.code)}
       </Text>
@@ -82,6 +83,7 @@ export function InvitePrompt({ children }: { children: ReactNode }): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   tile: { gap: 10, padding: spacing.lg, borderRadius: radii.card, backgroundColor: colors.primarySoft },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  narrowCode: { letterSpacing: 1 },
   grow: { flexGrow: 1 },
   texts: { gap: spacing.xs, marginBottom: spacing.xs },
 }));

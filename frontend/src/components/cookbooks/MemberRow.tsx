@@ -11,6 +11,8 @@ import { usePerson } from '@/hooks/usePeople';
 import { useIsNarrow } from '@/hooks/useWindowClass';
 import { spacing } from '@/styles/theme';
 
+const ROLE_PILLS = { owner: <Pill label="Owner" tone="accentSoft" />, member: <Pill label="Member" /> };
+
 interface MemberRowProps {
   member: Member;
   /** Undefined until the counts have loaded. */
@@ -39,9 +41,9 @@ export function MemberRow({ member, detail, isCurrentUser, onOpenMenu }: MemberR
             ? `${formatCount(detail.recipe_count, 'recipe')} · ${formatCount(detail.edit_count, 'edit')}`
             : `Joined ${formatDate(member.joined_at)}`}
         </Text>
+        {isNarrow && member.role === 'owner' && <View style={styles.stackedPill}>{ROLE_PILLS.owner}</View>}
       </View>
-      {member.role === 'owner' && <Pill label="Owner" tone="accentSoft" />}
-      {member.role === 'member' && !isNarrow && <Pill label="Member" />}
+      {!isNarrow && ROLE_PILLS[member.role]}
       {onOpenMenu && (
         <IconButton
           icon="ellipsis-vertical"
@@ -57,5 +59,6 @@ export function MemberRow({ member, detail, isCurrentUser, onOpenMenu }: MemberR
 const styles = StyleSheet.create({
   row: { minHeight: 59, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.md },
   rowWithMenu: { paddingRight: spacing.xs },
+  stackedPill: { alignSelf: 'flex-start', marginTop: spacing.xs },
   texts: { flex: 1, paddingLeft: spacing.md, paddingRight: spacing.xs, paddingVertical: spacing.sm },
 });

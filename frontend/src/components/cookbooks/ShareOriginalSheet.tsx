@@ -3,6 +3,7 @@ import type { Recipe } from '@/api/generated';
 import { Button } from '@/components/common/Button';
 import { Sheet, type SheetStateProps } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
+import { getImageNoun } from '@/domain/capture/originals';
 import type { TransferMode } from '@/hooks/useRecipeTransfer';
 
 interface ShareOriginalSheetProps extends SheetStateProps {
@@ -12,9 +13,11 @@ interface ShareOriginalSheetProps extends SheetStateProps {
   onAnswer: (includesOriginal: boolean) => void;
 }
 
-function nameOriginal({ original_media, source_kind }: Recipe): string {
-  const imageName = source_kind === 'card' ? 'card' : 'picture';
-  const names = original_media.map(({ media_type }) => (media_type.startsWith('image/') ? imageName : 'recording'));
+function nameOriginal(recipe: Recipe): string {
+  const imageName = getImageNoun(recipe);
+  const names = recipe.original_media.map(({ media_type }) =>
+    media_type.startsWith('image/') ? imageName : 'recording',
+  );
   return [...new Set(names)].join(' and ');
 }
 
