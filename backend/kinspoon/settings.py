@@ -3,7 +3,7 @@
 from pathlib import Path
 from typing import Annotated
 
-from pydantic import DirectoryPath, HttpUrl, SecretStr, UrlConstraints, field_validator
+from pydantic import DirectoryPath, HttpUrl, SecretStr, UrlConstraints, field_validator, validate_email
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_SECRET_KEY_LENGTH = 32
@@ -14,7 +14,7 @@ PLACEHOLDER_WORDS = ("change", "example", "insecure", "password", "placeholder",
 class Settings(BaseSettings):
     """The settings that every entry point needs."""
 
-    model_config = SettingsConfigDict(hide_input_in_errors=True)
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
     database_url: str
     redis_url: str
@@ -40,6 +40,12 @@ class ProductionSettings(Settings):
     @classmethod
     def split_client_ids(cls, value: str | list[str]) -> list[str]:
         return value.replace(",", " ").split() if isinstance(value, str) else value
+
+    @field_validator("mail_sender")
+    @classmethod
+    def check_mail_sender(cls, mail_sender: str) -> str:
+        validate_email(mail_sender)
+        return mail_sender
 
     @field_validator("secret_key")
     @classmethod
