@@ -16,7 +16,7 @@ from kinspoon.enums import IdentityProvider
 from kinspoon.settings import Settings
 
 # End-to-end tests send everything from one address.
-GENEROUS_RATES = dict.fromkeys(RateLimit, "100000 per minute")
+DEVELOPMENT_RATES = dict.fromkeys(RateLimit, "100000 per minute")
 
 
 def create_context(settings: Settings, inbox: SmtpInbox) -> ApiContext:
@@ -24,7 +24,7 @@ def create_context(settings: Settings, inbox: SmtpInbox) -> ApiContext:
         settings=settings,
         database=connect_database(settings),
         media_store=DirectoryMediaStore(settings.media_directory),
-        rate_limiter=RateLimiter(settings, GENEROUS_RATES),
+        rate_limiter=RateLimiter(settings, DEVELOPMENT_RATES),
         mailer=inbox.create_mailer(),
         apple_verifier=FakeIdentityVerifier(IdentityProvider.APPLE),
         google_verifier=FakeIdentityVerifier(IdentityProvider.GOOGLE),

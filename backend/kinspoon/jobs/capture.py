@@ -22,18 +22,17 @@ def run_capture_job(context: WorkerContext, job_id: UUID) -> None:
             return
         job.status = CaptureStatus.EXTRACTING
         job.source_url = context.extractor.find_url(job.url) if job.url else None
-    store_outcome(context, job, attempt_extraction(context, job))
 
-
-def attempt_extraction(context: WorkerContext, job: models.CaptureJob) -> Draft | ExtractionError:
     try:
         leases.check_attempt_count(job)
-        return extract_draft(context, job)
+        store_success(context, job, extract_draft(context, job))
     except ExtractionError as error:
-        return error
+        store_failure(context, job, error.user_message)
     except Exception:
         logger.exception("capture job failed", extra={"job_id": job.id})
-        return ExtractionError(UNEXPECTED_FAILURE_MESSAGE)
+        store_failure(context, job, UNEXPECTED_FAILURE_MESSAGE)
+    if job.kind == SourceKind.VIDEO:
+        delete_video(context, job)
 
 
 def extract_draft(context: WorkerContext, job: models.CaptureJob) -> Draft:
@@ -48,19 +47,24 @@ def extract_draft(context: WorkerContext, job: models.CaptureJob) -> Draft:
         return context.extractor.extract_from_images(paths)
 
 
-def store_outcome(context: WorkerContext, claimed_job: models.CaptureJob, outcome: Draft | ExtractionError) -> None:
+def store_success(context: WorkerContext, claimed_job: models.CaptureJob, draft: Draft) -> None:
     with context.database.begin_transaction() as session:
         job = leases.finish_job(session, claimed_job=claimed_job)
-        if job is None:
-            return
-        if isinstance(outcome, Draft):
-            drafts.complete_job(session, job=job, draft=outcome)
-        else:
+        if job is not None:
+            drafts.complete_job(session, job=job, draft=draft)
+
+
+def store_failure(context: WorkerContext, claimed_job: models.CaptureJob, user_message: str) -> None:
+    with context.database.begin_transaction() as session:
+        job = leases.finish_job(session, claimed_job=claimed_job)
+        if job is not None:
             job.status = CaptureStatus.FAILED
-            job.error = outcome.user_message
+            job.error = user_message
             session.notify_after_commit([job.user_id])
-    if job.kind == SourceKind.VIDEO:
-        # A failed job still references its video, for a retry.
-        with context.database.begin_transaction() as session:
-            is_video = models.Media.key.in_(claimed_job.media_keys)
-            media.delete_unreferenced_media(session, context.media_store, condition=is_video)
+
+
+def delete_video(context: WorkerContext, claimed_job: models.CaptureJob) -> None:
+    """Delete the job's video, unless the job failed and still references it for a retry."""
+    with context.database.begin_transaction() as session:
+        is_video = models.Media.key.in_(claimed_job.media_keys)
+        media.delete_unreferenced_media(session, context.media_store, condition=is_video)

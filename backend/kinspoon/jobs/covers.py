@@ -18,7 +18,7 @@ logger = logging.getLogger(__name__)
 
 
 @dataclass(frozen=True)
-class StoredPicture:
+class StoredCover:
     image_key: str
     thumbnail_key: str
     blurhash: str
@@ -36,20 +36,20 @@ def run_cover_job(context: WorkerContext, job_id: UUID) -> None:
 
     try:
         leases.check_attempt_count(job)
-        picture = crop_photo(context, photo) if photo else paint_recipe(context, recipe)
+        stored_cover = crop_photo(context, photo) if photo else paint_recipe(context, recipe)
     except Exception:
         logger.exception("cover job failed", extra={"job_id": job.id})
         store_failure(context, job)
     else:
-        store_success(context, job, picture)
+        store_success(context, job, stored_cover)
 
 
-def crop_photo(context: WorkerContext, photo: models.Media) -> StoredPicture:
+def crop_photo(context: WorkerContext, photo: models.Media) -> StoredCover:
     with context.media_store.open_local_path(photo.key) as path, Image.open(path) as image:
-        return save_picture(context, image, uploader_id=photo.uploader_id)
+        return save_cover_images(context, image, uploader_id=photo.uploader_id)
 
 
-def paint_recipe(context: WorkerContext, recipe: models.Recipe) -> StoredPicture | None:
+def paint_recipe(context: WorkerContext, recipe: models.Recipe) -> StoredCover | None:
     """Return a new painting, or None if the current one still shows the recipe."""
     cover = recipe.cover
     cover_recipe = covers.build_cover_recipe(recipe.content)
@@ -57,13 +57,13 @@ def paint_recipe(context: WorkerContext, recipe: models.Recipe) -> StoredPicture
     if cover.state == CoverState.READY and cover.fingerprint == fingerprint:
         return None
     plan = plan_cover(cover_recipe, cover.chosen_dish_form)
-    picture = save_picture(context, context.render_cover(plan, cover.seed), uploader_id=None)
-    return replace(picture, dish_form=plan.dish_form, fingerprint=fingerprint)
+    stored_cover = save_cover_images(context, context.render_cover(plan, cover.seed), uploader_id=None)
+    return replace(stored_cover, dish_form=plan.dish_form, fingerprint=fingerprint)
 
 
-def save_picture(context: WorkerContext, image: Image.Image, *, uploader_id: UUID | None) -> StoredPicture:
+def save_cover_images(context: WorkerContext, image: Image.Image, *, uploader_id: UUID | None) -> StoredCover:
     images = encode_cover(image)
-    return StoredPicture(
+    return StoredCover(
         image_key=save_file(context, images.image, uploader_id=uploader_id),
         thumbnail_key=save_file(context, images.thumbnail, uploader_id=uploader_id),
         blurhash=images.blurhash,
@@ -77,18 +77,18 @@ def save_file(context: WorkerContext, data: bytes, *, uploader_id: UUID | None) 
     return key
 
 
-def store_success(context: WorkerContext, claimed_job: models.CoverJob, picture: StoredPicture | None) -> None:
+def store_success(context: WorkerContext, claimed_job: models.CoverJob, stored_cover: StoredCover | None) -> None:
     with context.database.begin_transaction() as session:
         recipe = access.lock_recipe(session, recipe_id=claimed_job.recipe_id)
         job = leases.finish_job(session, claimed_job=claimed_job)
-        if recipe is None or job is None or picture is None:
+        if recipe is None or job is None or stored_cover is None:
             return
         recipe.cover.state = CoverState.READY
-        recipe.cover.image_key = picture.image_key
-        recipe.cover.thumbnail_key = picture.thumbnail_key
-        recipe.cover.blurhash = picture.blurhash
-        recipe.cover.dish_form = picture.dish_form
-        recipe.cover.fingerprint = picture.fingerprint
+        recipe.cover.image_key = stored_cover.image_key
+        recipe.cover.thumbnail_key = stored_cover.thumbnail_key
+        recipe.cover.blurhash = stored_cover.blurhash
+        recipe.cover.dish_form = stored_cover.dish_form
+        recipe.cover.fingerprint = stored_cover.fingerprint
         changes.mark_recipe_changed(session, recipe=recipe)
 
 

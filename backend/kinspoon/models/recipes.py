@@ -109,6 +109,9 @@ class Activity(Base):
     """An entry of a cookbook's feed: a revision or a member's joining."""
 
     __tablename__ = "activities"
+    __table_args__ = (
+        Index("ix_activities_joins", "cookbook_id", "actor_id", postgresql_where=text("revision_id IS NULL")),
+    )
 
     cookbook_id: Mapped[UUID] = mapped_column(ForeignKey("cookbooks.id", ondelete="CASCADE"), primary_key=True)
     id: Mapped[SerialPrimaryKey]

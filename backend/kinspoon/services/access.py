@@ -1,13 +1,13 @@
 """Authorization and row locks.
 
-Every writer locks rows in the order user, cookbooks (by id), recipe, job, and checks membership under the lock.
+Every writer locks rows in the order user, cookbooks (by id), recipe, cover job, and checks membership under the lock.
 If a race still ends in a deadlock, PostgreSQL aborts one transaction, and its request gets a 503 that the app retries.
 """
 
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import BindParameter, Select, bindparam, select
+from sqlalchemy import BindParameter, ColumnElement, Select, bindparam, select
 from sqlalchemy.orm import Session, immediateload, joinedload, selectinload
 
 from kinspoon import models
@@ -123,6 +123,12 @@ def get_readable_recipe(session: Session, *, user_id: UUID, recipe_id: UUID) -> 
 
 def select_readable_revisions(user_id: UUID) -> Select[models.Revision]:
     return select(models.Revision).where(models.Revision.cookbook_id.in_(select_cookbook_ids(user_id)))
+
+
+def build_deletion_right_condition(user_id: UUID) -> ColumnElement[bool]:
+    """Match the recipes that user_id contributed or whose cookbook user_id owns."""
+    owned_cookbook_ids = select(models.Cookbook.id).where(models.Cookbook.owner_id == user_id)
+    return (models.Recipe.created_by == user_id) | models.Recipe.cookbook_id.in_(owned_cookbook_ids)
 
 
 def is_foreign_draft(recipe: models.Recipe, user_id: UUID) -> bool:

@@ -1,5 +1,6 @@
 """A cookbook's activity feed. Entries for recipes that were deleted or moved elsewhere are hidden."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, select, true, update
@@ -40,12 +41,17 @@ LATEST_ACTIVITY_QUERY = (
 )
 
 
-def update_visibility(session: Session, *, recipe: models.Recipe) -> None:
-    """Show the recipe's entries only in its current cookbook, and nowhere while it is deleted."""
-    is_hidden = true() if recipe.deleted_at else models.Activity.cookbook_id != recipe.cookbook_id
-    revision_ids = select(models.Revision.id).where(models.Revision.recipe_id == recipe.id)
+def update_visibility(session: Session, *, recipe_ids: Sequence[UUID]) -> None:
+    """Show each recipe's entries only in its current cookbook, and nowhere while it is deleted."""
+    is_hidden = models.Recipe.deleted_at.is_not(None) | (models.Recipe.cookbook_id != models.Activity.cookbook_id)
     session.execute(
-        update(models.Activity).where(models.Activity.revision_id.in_(revision_ids)).values(is_hidden=is_hidden)
+        update(models.Activity)
+        .where(
+            models.Activity.revision_id == models.Revision.id,
+            models.Revision.recipe_id == models.Recipe.id,
+            models.Recipe.id.in_(recipe_ids),
+        )
+        .values(is_hidden=is_hidden)
     )
 
 

@@ -19,7 +19,8 @@ def record_purchase(session: DatabaseSession, *, user_id: UUID, purchase: Verifi
         .values(transaction_id=purchase.transaction_id, user_id=user_id, expires_at=purchase.expires_at)
         .on_conflict_do_update(
             index_elements=["transaction_id"],
-            set_={"expires_at": purchase.expires_at},
+            # A receipt from before the latest renewal can arrive again.
+            set_={"expires_at": func.greatest(models.Purchase.expires_at, purchase.expires_at)},
             where=models.Purchase.user_id == user_id,
         )
         .returning(models.Purchase.transaction_id)

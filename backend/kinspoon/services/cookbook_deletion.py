@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, delete, func, select, true, update
 from kinspoon import models
 from kinspoon.database import DatabaseSession
 from kinspoon.errors import ApiError, ErrorCode
-from kinspoon.services import access
+from kinspoon.services import access, activity
 
 
 def lock_default_cookbooks(session: DatabaseSession, *, cookbook_id: UUID) -> dict[UUID, models.Cookbook]:
@@ -40,6 +40,7 @@ def reassign_recipes(
         .returning(models.Recipe.id)
     ).all()
     destination.version += len(reassigned_ids)
+    activity.update_visibility(session, recipe_ids=reassigned_ids)
 
 
 def delete_cookbook(session: DatabaseSession, *, user_id: UUID, cookbook_id: UUID) -> None:

@@ -67,7 +67,9 @@ def copy_cover(session: DatabaseSession, *, source: models.Cover, recipe: models
     for column in models.Cover.__table__.columns:
         if not column.primary_key:
             setattr(recipe.cover, column.name, getattr(source, column.name))
-    if source.state in (CoverState.NONE, CoverState.GENERATING):
+    # A ready painting can be waiting for a repaint after an edit. The worker keeps it if it is current.
+    is_ready_painting = source.kind == CoverKind.GENERATED and source.state == CoverState.READY
+    if is_ready_painting or source.state in (CoverState.NONE, CoverState.GENERATING):
         enqueue_cover_job(session, recipe_id=recipe.id)
 
 

@@ -12,7 +12,7 @@ from kinspoon.schemas.cookbooks import Cookbook, Invite, InvitePreview
 from kinspoon.services import access, cookbooks, invite_codes, members, people
 
 
-def select_valid_invites() -> Select[models.Invite]:
+def select_pending_invites() -> Select[models.Invite]:
     return select(models.Invite).where(
         models.Invite.status == InviteStatus.PENDING, models.Invite.expires_at > get_current_time()
     )
@@ -28,7 +28,7 @@ def create_invite(session: Session, *, user_id: UUID, cookbook_id: UUID, public_
     if cookbook.kind != CookbookKind.FAMILY:
         raise ApiError(ErrorCode.FORBIDDEN, "Only a Family Cookbook can be shared.")
     members.check_member_count(cookbook)
-    pending_invites = session.scalars(select_valid_invites().filter_by(cookbook_id=cookbook_id)).all()
+    pending_invites = session.scalars(select_pending_invites().filter_by(cookbook_id=cookbook_id)).all()
     if len(pending_invites) >= limits.MAX_PENDING_INVITE_COUNT:
         raise ApiError(ErrorCode.LIMIT_REACHED, "There are too many pending invites. Revoke one first.")
     invite = models.Invite(
@@ -44,7 +44,7 @@ def create_invite(session: Session, *, user_id: UUID, cookbook_id: UUID, public_
 
 def list_invites(session: Session, *, user_id: UUID, cookbook_id: UUID, public_url: str) -> list[Invite]:
     access.lock_cookbook_as_owner(session, user_id=user_id, cookbook_id=cookbook_id)
-    statement = select_valid_invites().filter_by(cookbook_id=cookbook_id).order_by(models.Invite.created_at.desc())
+    statement = select_pending_invites().filter_by(cookbook_id=cookbook_id).order_by(models.Invite.created_at.desc())
     return [build_invite(invite, public_url) for invite in session.scalars(statement)]
 
 
@@ -57,22 +57,28 @@ def revoke_invite(session: Session, *, user_id: UUID, cookbook_id: UUID, invite_
     )
 
 
-def get_valid_invite(session: Session, *, code: str) -> models.Invite:
-    invite = session.scalar(select_valid_invites().filter_by(code=invite_codes.normalize_code(code)))
-    if invite is None:
-        raise ApiError(ErrorCode.INVALID_INVITE)
-    return invite
+def get_valid_invite(session: Session, *, user_id: UUID, code: str) -> models.Invite:
+    """Return a pending invite. For a member of its cookbook an accepted one is valid too, so that a replay succeeds."""
+    normalized_code = invite_codes.normalize_code(code)
+    accepted_invites = select(models.Invite).where(
+        models.Invite.status == InviteStatus.ACCEPTED,
+        models.Invite.cookbook_id.in_(access.select_cookbook_ids(user_id)),
+    )
+    for statement in (select_pending_invites(), accepted_invites):
+        if invite := session.scalar(statement.filter_by(code=normalized_code)):
+            return invite
+    raise ApiError(ErrorCode.INVALID_INVITE)
 
 
-def lock_valid_invite(session: Session, *, code: str) -> tuple[models.Invite, models.Cookbook]:
+def lock_valid_invite(session: Session, *, user_id: UUID, code: str) -> tuple[models.Invite, models.Cookbook]:
     """Lock the invite's cookbook, then check again that the invite is valid."""
-    cookbook_id = get_valid_invite(session, code=code).cookbook_id
+    cookbook_id = get_valid_invite(session, user_id=user_id, code=code).cookbook_id
     locked_cookbooks = access.lock_cookbooks(session, cookbook_ids=[cookbook_id])
-    return get_valid_invite(session, code=code), locked_cookbooks[cookbook_id]
+    return get_valid_invite(session, user_id=user_id, code=code), locked_cookbooks[cookbook_id]
 
 
 def preview_invite(session: Session, *, user_id: UUID, code: str) -> InvitePreview:
-    invite = get_valid_invite(session, code=code)
+    invite = get_valid_invite(session, user_id=user_id, code=code)
     cookbook = session.get_one(models.Cookbook, invite.cookbook_id)
     recipe_count_query = select(func.count()).where(
         models.Recipe.cookbook_id == cookbook.id, models.Recipe.deleted_at.is_(None)
@@ -89,7 +95,7 @@ def preview_invite(session: Session, *, user_id: UUID, code: str) -> InvitePrevi
 def accept_invite(session: DatabaseSession, *, user_id: UUID, code: str) -> Cookbook:
     """Join the cookbook. A member who opens the link leaves the invite valid for its real recipient."""
     user = access.lock_user(session, user_id=user_id)
-    invite, cookbook = lock_valid_invite(session, code=code)
+    invite, cookbook = lock_valid_invite(session, user_id=user_id, code=code)
     if user_id not in cookbook.member_ids:
         members.add_member(session, cookbook=cookbook, user=user)
         invite.status = InviteStatus.ACCEPTED
@@ -97,7 +103,7 @@ def accept_invite(session: DatabaseSession, *, user_id: UUID, code: str) -> Cook
 
 
 def decline_invite(session: DatabaseSession, *, user_id: UUID, code: str) -> None:
-    invite, cookbook = lock_valid_invite(session, code=code)
+    invite, cookbook = lock_valid_invite(session, user_id=user_id, code=code)
     if user_id not in cookbook.member_ids:
         invite.status = InviteStatus.DECLINED
         session.notify_after_commit([cookbook.owner_id])

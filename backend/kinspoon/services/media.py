@@ -54,6 +54,7 @@ def get_readable_media_type(session: Session, *, user_id: UUID, key: str) -> str
         references.c.media_key == key,
         references.c.recipe_id == models.Recipe.id,
         models.Recipe.cookbook_id.in_(access.select_cookbook_ids(user_id)) | is_own_draft,
+        models.Recipe.deleted_at.is_(None) | access.build_deletion_right_condition(user_id),
     )
     is_readable = (models.Media.uploader_id == user_id) | readable_references.exists()
     media_type = session.scalar(select(models.Media.media_type).where(models.Media.key == key, is_readable))

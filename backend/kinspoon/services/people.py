@@ -13,9 +13,11 @@ from kinspoon.services import access
 DEFAULT_DISPLAY_NAME = "New cook"
 DELETED_DISPLAY_NAME = "Former member"
 
+IS_JOIN = models.Activity.revision_id.is_(None)
 PERSON_IDS = union(
     select(models.Membership.user_id).where(models.Membership.cookbook_id.in_(access.USER_COOKBOOK_IDS)),
     select(models.Revision.author_id).where(models.Revision.cookbook_id.in_(access.USER_COOKBOOK_IDS)),
+    select(models.Activity.actor_id).where(IS_JOIN, models.Activity.cookbook_id.in_(access.USER_COOKBOOK_IDS)),
 )
 PEOPLE_QUERY = select(models.User).where(models.User.id.in_(PERSON_IDS)).order_by(models.User.created_at)
 
@@ -48,13 +50,14 @@ def build_profile(user: models.User) -> Profile:
 
 
 def list_people(session: Session, *, user_id: UUID) -> list[Person]:
-    """List the members of the user's cookbooks and the authors of all revisions that the user may read."""
+    """List the current and past members of the user's cookbooks, and the authors of the revisions in them."""
     return [build_person(user) for user in session.scalars(PEOPLE_QUERY, {"user_id": user_id})]
 
 
 def notify_viewers(session: DatabaseSession, *, user_id: UUID) -> None:
     """Notify everyone whose list of people includes user_id."""
     authored_cookbook_ids = select(models.Revision.cookbook_id).where(models.Revision.author_id == user_id)
-    cookbook_ids = union(access.select_cookbook_ids(user_id), authored_cookbook_ids)
+    joined_cookbook_ids = select(models.Activity.cookbook_id).where(IS_JOIN, models.Activity.actor_id == user_id)
+    cookbook_ids = union(access.select_cookbook_ids(user_id), authored_cookbook_ids, joined_cookbook_ids)
     viewer_ids = select(models.Membership.user_id).where(models.Membership.cookbook_id.in_(cookbook_ids))
     session.notify_after_commit(session.scalars(viewer_ids))

@@ -2,8 +2,6 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
-
 from kinspoon import limits, models
 from kinspoon.clock import get_current_time
 from kinspoon.database import DatabaseSession
@@ -28,26 +26,25 @@ def delete_recipe(session: DatabaseSession, *, user_id: UUID, recipe_id: UUID) -
         session.delete(recipe)
     elif recipe.deleted_at is None:
         recipe.deleted_at = get_current_time()
-        activity.update_visibility(session, recipe=recipe)
+        activity.update_visibility(session, recipe_ids=[recipe.id])
 
 
 def undelete_recipe(session: DatabaseSession, *, user_id: UUID, recipe_id: UUID) -> Recipe:
     recipe = lock_deletable_recipe(session, user_id=user_id, recipe_id=recipe_id)
     recipe.deleted_at = None
-    activity.update_visibility(session, recipe=recipe)
+    activity.update_visibility(session, recipe_ids=[recipe.id])
     changes.mark_recipe_changed(session, recipe=recipe)
     return Recipe.model_validate(recipe)
 
 
 def list_deleted_recipes(session: DatabaseSession, *, user_id: UUID) -> list[DeletedRecipe]:
-    owned_cookbook_ids = select(models.Cookbook.id).where(models.Cookbook.owner_id == user_id)
     statement = (
         access.select_recipes()
         .add_columns(models.Recipe.deleted_at)
         .where(
             models.Recipe.deleted_at.is_not(None),
             models.Recipe.cookbook_id.in_(access.select_cookbook_ids(user_id)),
-            (models.Recipe.created_by == user_id) | models.Recipe.cookbook_id.in_(owned_cookbook_ids),
+            access.build_deletion_right_condition(user_id),
         )
         .order_by(models.Recipe.deleted_at.desc())
     )

@@ -23,9 +23,11 @@ class RevisionConflictError(ApiError):
 
 
 def create_recipe(session: DatabaseSession, *, user_id: UUID, creation: RecipeCreation) -> Recipe:
-    cookbook = access.lock_cookbook_as_member(session, user_id=user_id, cookbook_id=creation.cookbook_id)
+    # The lock serializes simultaneous replays. Membership is checked later, because a recipe can outlive its cookbook.
+    access.lock_cookbooks(session, cookbook_ids=[creation.cookbook_id])
     if replayed_recipe := recipes.find_replayed_recipe(session, user_id=user_id, recipe_id=creation.id):
         return replayed_recipe
+    cookbook = access.lock_cookbook_as_member(session, user_id=user_id, cookbook_id=creation.cookbook_id)
     if session.get(models.Revision, creation.revision_id) is not None:
         raise create_revision_id_error(creation.revision_id)
 
@@ -43,7 +45,7 @@ def save_recipe(session: DatabaseSession, *, user_id: UUID, recipe_id: UUID, sav
         session, user_id=user_id, recipe_id=recipe_id, other_cookbook_id=save.cookbook_id, include_deleted=True
     )
     if is_replay(session, recipe=recipe, revision_id=save.revision_id):
-        return Recipe.model_validate(recipe)
+        return recipes.acknowledge_replay(session, recipe=recipe)
     if recipe.deleted_at is not None:
         raise ApiError(ErrorCode.NOT_FOUND)
     if not is_base_current(recipe, save):

@@ -25,7 +25,7 @@ def move_recipe(session: DatabaseSession, *, user_id: UUID, recipe_id: UUID, mov
             recipe.original_media = []
         new_revision = NewRevision(uuid4(), RevisionKind.MOVED, user_id, recipe.content)
         revisions.append_revision(session, recipe=recipe, cookbook=destination, new_revision=new_revision)
-        activity.update_visibility(session, recipe=recipe)
+        activity.update_visibility(session, recipe_ids=[recipe.id])
     return Recipe.model_validate(recipe)
 
 

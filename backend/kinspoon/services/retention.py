@@ -12,13 +12,17 @@ from kinspoon.services import media
 
 
 def purge_expired_rows(session: Session, *, now: datetime) -> None:
-    recipe, cover_job = models.Recipe, models.CoverJob
     statements = (
-        delete(recipe).where(recipe.deleted_at < now - limits.DELETED_RECIPE_RETENTION),
-        delete(recipe).where(recipe.cookbook_id.is_(None), recipe.created_at < now - limits.DRAFT_RETENTION),
-        delete(models.CaptureJob).where(models.CaptureJob.created_at < now - limits.DRAFT_RETENTION),
-        delete(cover_job).where(
-            cover_job.stale_at.is_(None), cover_job.created_at < now - limits.COVER_REGENERATION_WINDOW
+        delete(models.Recipe).where(models.Recipe.deleted_at < now - limits.DELETED_RECIPE_RETENTION),
+        delete(models.Recipe).where(
+            models.Recipe.cookbook_id.is_(None), models.Recipe.created_at < now - limits.DRAFT_RETENTION
+        ),
+        # The app lists a draft through its job, so a job with a draft is deleted only by the draft's cascade.
+        delete(models.CaptureJob).where(
+            models.CaptureJob.result_recipe_id.is_(None), models.CaptureJob.created_at < now - limits.DRAFT_RETENTION
+        ),
+        delete(models.CoverJob).where(
+            models.CoverJob.stale_at.is_(None), models.CoverJob.created_at < now - limits.COVER_REGENERATION_WINDOW
         ),
         delete(models.CartItem).where(models.CartItem.deleted_at < now - limits.CART_TOMBSTONE_RETENTION),
         delete(models.SignInCode).where(models.SignInCode.expires_at < now),

@@ -382,11 +382,19 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("cookbook_id", "id", name=op.f("pk_activities")),
     )
+    op.create_index(
+        "ix_activities_joins",
+        "activities",
+        ["cookbook_id", "actor_id"],
+        unique=False,
+        postgresql_where=sa.text("revision_id IS NULL"),
+    )
     op.create_index(op.f("ix_activities_revision_id"), "activities", ["revision_id"], unique=False)
 
 
 def downgrade() -> None:
     op.drop_index(op.f("ix_activities_revision_id"), table_name="activities")
+    op.drop_index("ix_activities_joins", table_name="activities")
     op.drop_table("activities")
     op.drop_index(op.f("ix_revisions_cookbook_id_author_id"), table_name="revisions")
     op.drop_index(op.f("ix_revisions_author_id"), table_name="revisions")

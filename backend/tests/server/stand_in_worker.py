@@ -1,4 +1,4 @@
-"""A Celery entry point with stand-ins. Extraction blocks while the file that the pasted text names exists."""
+"""A Celery entry point with stand-ins. Extraction blocks while the path that the pasted text names exists."""
 
 from pathlib import Path
 

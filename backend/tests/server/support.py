@@ -104,6 +104,10 @@ def list_revisions(viewer, recipe):
     return viewer.request_json("GET", f"/recipes/{recipe['id']}/revisions")["items"]
 
 
+def list_activity(viewer, cookbook_id):
+    return viewer.request_json("GET", f"/cookbooks/{cookbook_id}/activity")["items"]
+
+
 def buy_premium(user, expiry_ms=YEAR_2100_MS):
     return user.request_json("POST", "/billing/receipts", {"receipt": f"fake:{user.user_id}:{expiry_ms}"})
 

@@ -21,6 +21,17 @@ from tests.server.support import (
 
 # Everything personal in test_purge_leaves_nothing_personal contains this word.
 MARKER = "julia"
+PERSONAL_TABLE_NAMES = {
+    "capture_jobs",
+    "cart_items",
+    "cookbooks",
+    "identities",
+    "purchases",
+    "recipes",
+    "revisions",
+    "sign_in_codes",
+    "users",
+}
 
 
 @pytest.fixture
@@ -61,7 +72,7 @@ def personal_data(http_client, owner, member, cookbook_id, run_jobs):
 
 @pytest.mark.usefixtures("personal_data")
 def test_purge_leaves_nothing_personal(member, engine, tmp_path, purge_data):
-    assert (len(find_marked_tables(engine)), len(find_marked_files(tmp_path))) == (9, 2)
+    assert (find_marked_tables(engine), len(find_marked_files(tmp_path))) == (PERSONAL_TABLE_NAMES, 2)
 
     member.request_json("DELETE", "/me")
     purge_data()

@@ -8,6 +8,7 @@ from tests.server.support import (
     copy_recipe,
     get_person,
     get_values,
+    list_activity,
     list_revisions,
     move_recipe,
 )
@@ -117,7 +118,7 @@ def test_work_of_a_deleted_account_loads_as_former_member(owner, member, recipe,
         current["created_by"],
         *get_values(current["line_changes"], "editor_id"),
         *get_values(list_revisions(owner, recipe), "author_id"),
-        *get_values(owner.request_json("GET", f"/cookbooks/{cookbook_id}/activity")["items"], "actor_id"),
+        *get_values(list_activity(owner, cookbook_id), "actor_id"),
     }
     assert [get_person(owner, author_id)["display_name"] for author_id in author_ids] == ["Former member"]
 
@@ -128,3 +129,11 @@ def test_new_display_name_arrives_with_the_next_sync(owner, member):
     member.request_json("PATCH", "/me", {"display_name": "Jules"})
 
     assert get_values(owner.get_sync_page(cursor)["people"], "display_name") == ["Anna", "Jules"]
+
+
+def test_departed_member_without_a_revision_keeps_their_name_in_the_activity_feed(owner, member, cookbook_id):
+    owner.remove_member(cookbook_id, member.user_id)
+
+    [entry] = list_activity(owner, cookbook_id)
+
+    assert get_person(owner, entry["actor_id"])["display_name"] == "Julia"

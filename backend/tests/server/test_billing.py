@@ -11,6 +11,12 @@ def test_renewal_of_the_same_transaction_extends_premium(owner):
     assert buy_premium(owner)["premium_until"] == "2100-01-01T00:00:00Z"
 
 
+def test_replayed_receipt_does_not_undo_a_renewal(owner):
+    buy_premium(owner)
+
+    assert buy_premium(owner, expiry_ms=0)["premium_until"] == "2100-01-01T00:00:00Z"
+
+
 def test_restoring_an_older_purchase_does_not_shorten_premium(owner):
     buy_premium(owner)
 

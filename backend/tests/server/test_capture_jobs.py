@@ -1,9 +1,13 @@
+from datetime import timedelta
+from unittest.mock import Mock
+
 import pytest
 
 from dev.api_client import generate_id
 from dev.stand_ins import FIXED_DRAFT
 from kinspoon import models
 from kinspoon.extraction.errors import ExtractionError
+from kinspoon.services import draft_conversion
 from tests.server.support import (
     MP4_BYTES,
     buy_premium,
@@ -80,14 +84,19 @@ def test_premium_source_creates_no_job_for_a_free_user(owner, kind):
     assert list_jobs(owner) == []
 
 
-def test_expired_subscription_locks_premium_sources_and_keeps_recipes(subscriber, cookbook_id, run_jobs):
+def test_expired_subscription_locks_premium_sources(owner):
+    buy_premium(owner, expiry_ms=0)
+
+    assert get_error(send_job(owner, "card")) == (403, "premium_required")
+
+
+def test_expired_subscription_keeps_recipes(subscriber, cookbook_id, run_jobs, backdate_column):
     job = capture_files(subscriber, "card", [encode_image()])
     run_jobs()
     recipe = save_draft(subscriber, get_draft(subscriber, job), cookbook_id)
 
-    buy_premium(subscriber, expiry_ms=0)
+    backdate_column(models.User.premium_until, timedelta(days=100 * 365))
 
-    assert get_error(send_job(subscriber, "card")) == (403, "premium_required")
     assert subscriber.get_sync_page()["recipes"] == [recipe]
 
 
@@ -137,6 +146,15 @@ def test_unexpected_exception_fails_the_job_without_its_details(owner, extractor
     run_jobs()
 
     assert owner.get_capture_job(job["id"])["error"] == "Something went wrong while we were reading this"
+
+
+def test_exception_while_storing_the_draft_fails_the_job_at_once(owner, run_jobs, monkeypatch):
+    monkeypatch.setattr(draft_conversion, "convert_draft", Mock(side_effect=ValueError))
+    job = owner.create_capture_job("link", url=URL)
+
+    run_jobs()
+
+    assert owner.get_capture_job(job["id"])["status"] == "failed"
 
 
 def test_retry_runs_a_failed_job_again(subscriber, failed_job, run_jobs):

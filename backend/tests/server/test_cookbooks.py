@@ -44,10 +44,15 @@ def test_member_list_counts_recipes_and_edits(owner, recipe, cookbook_id):
     assert counts == [("owner", 0, 2), ("member", 1, 0)]
 
 
-def test_removed_member_loses_the_cookbook_and_their_recipe_stays(owner, member, recipe, cookbook_id):
+def test_removed_member_loses_the_cookbook(owner, member, cookbook_id):
     owner.remove_member(cookbook_id, member.user_id)
 
     assert get_cookbook(member, cookbook_id) is None
+
+
+def test_recipe_of_a_removed_member_stays(owner, member, recipe, cookbook_id):
+    owner.remove_member(cookbook_id, member.user_id)
+
     assert owner.get_sync_page()["recipes"] == [recipe]
 
 

@@ -5,6 +5,8 @@ from dev.api_client import build_save
 from dev.stand_ins import FIXED_DRAFT
 from kinspoon import limits
 from kinspoon.extraction.draft import Draft, DraftIngredient, DraftStep, ImageRegion
+from kinspoon.extraction.errors import ExtractionError
+from kinspoon.extraction.text.metadata import DEFAULT_TITLE
 from kinspoon.schemas.content import RecipeContent
 from kinspoon.services.draft_conversion import convert_draft
 from tests.server.support import (
@@ -38,10 +40,15 @@ def test_draft_remembers_the_cookbook_in_which_capture_began(owner, cookbook_id)
     assert draft["review"]["target_cookbook_id"] == cookbook_id
 
 
-def test_first_save_is_revision_one_and_reaches_members(subscriber, member, illegible_draft, cookbook_id):
+def test_first_save_is_revision_one(subscriber, illegible_draft, cookbook_id):
     recipe = save_draft(subscriber, illegible_draft, cookbook_id)
 
     assert (recipe["current_revision"], recipe["review"], recipe["cover"]["state"]) == (1, None, "generating")
+
+
+def test_first_save_reaches_members(subscriber, member, illegible_draft, cookbook_id):
+    recipe = save_draft(subscriber, illegible_draft, cookbook_id)
+
     assert member.get_sync_page()["recipes"] == [recipe]
 
 
@@ -75,6 +82,15 @@ def test_video_is_deleted_after_extraction(subscriber, media_store, run_jobs):
     assert MP4_BYTES not in media_store.files.values()
 
 
+def test_video_of_a_failed_job_is_kept_for_a_retry(subscriber, extractor, media_store, run_jobs):
+    extractor.outcome = ExtractionError("Couldn't hear a recipe")
+    capture_files(subscriber, "video", [MP4_BYTES])
+
+    run_jobs()
+
+    assert MP4_BYTES in media_store.files.values()
+
+
 def test_illegible_card_can_be_read_aloud_into_its_draft(subscriber, illegible_draft, run_jobs):
     capture_files(subscriber, "voice", [encode_wav()], target_draft_id=illegible_draft["id"])
     run_jobs()
@@ -104,6 +120,12 @@ def test_flagged_line_keeps_its_region():
 
     [flag] = review.flagged_ingredients
     assert (flag.ingredient_id, flag.source_region) == (content.ingredients[1].id, region)
+
+
+def test_default_title_of_the_extractors_is_reported_as_missing():
+    _, review = convert_draft(Draft(title=DEFAULT_TITLE, base_servings=4), target_cookbook_id=None)
+
+    assert review.is_title_missing
 
 
 def test_draft_past_the_limits_is_clamped():

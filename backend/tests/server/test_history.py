@@ -1,4 +1,12 @@
-from tests.server.support import build_content, get_cookbook, get_error, get_values, list_revisions, move_recipe
+from tests.server.support import (
+    build_content,
+    get_cookbook,
+    get_error,
+    get_values,
+    list_activity,
+    list_revisions,
+    move_recipe,
+)
 
 
 def save_repeatedly(user, recipe, count):
@@ -6,8 +14,14 @@ def save_repeatedly(user, recipe, count):
         recipe = user.save_recipe(recipe, title=f"Title {index}")
 
 
-def list_activity(user, cookbook_id):
-    return user.request_json("GET", f"/cookbooks/{cookbook_id}/activity")["items"]
+def find_paths_with_text(viewer, recipe, text):
+    paths = [
+        "/sync",
+        "/me/export",
+        f"/recipes/{recipe['id']}/revisions",
+        f"/cookbooks/{recipe['cookbook_id']}/activity",
+    ]
+    return [path for path in paths if text in str(viewer.request_json("GET", path))]
 
 
 def test_history_pages_hold_every_revision_newest_first(owner, recipe):
@@ -33,9 +47,17 @@ def test_move_does_not_expose_private_history(owner, member, cookbook_id):
     private_recipe = member.create_recipe(member.get_default_cookbook_id(), build_content("Private title"))
     recipe = move_recipe(member, member.save_recipe(private_recipe, title="Shared title"), cookbook_id)
 
-    paths = ["/sync", "/me/export", f"/recipes/{recipe['id']}/revisions", f"/cookbooks/{cookbook_id}/activity"]
-    assert [path for path in paths if "Private title" in str(owner.request_json("GET", path))] == []
+    assert find_paths_with_text(owner, recipe, "Private title") == []
     assert get_error(owner.send_request("GET", f"/recipes/{recipe['id']}/revisions/1")) == (404, "not_found")
+
+
+def test_moving_back_does_not_expose_the_private_edits_in_between(owner, member, recipe, cookbook_id):
+    moved = move_recipe(member, recipe, member.get_default_cookbook_id())
+    member.save_recipe(member.save_recipe(moved, title="Private title"), title="Shared title")
+
+    move_recipe(member, recipe, cookbook_id)
+
+    assert find_paths_with_text(owner, recipe, "Private title") == []
 
 
 def test_contributor_keeps_the_whole_history_after_a_move(member, recipe):
@@ -81,6 +103,15 @@ def test_activity_hides_a_recipe_that_moved_away(owner, member, recipe, cookbook
     move_recipe(member, recipe, member.get_default_cookbook_id())
 
     assert get_values(list_activity(owner, cookbook_id), "kind") == ["joined"]
+
+
+def test_activity_shows_a_recipe_that_returned_from_a_deleted_cookbook(owner, member, cookbook_id):
+    default_cookbook_id = member.get_default_cookbook_id()
+    move_recipe(member, member.create_recipe(default_cookbook_id, build_content()), cookbook_id)
+
+    owner.request_json("DELETE", f"/cookbooks/{cookbook_id}")
+
+    assert get_values(list_activity(member, default_cookbook_id), "kind") == ["added"]
 
 
 def test_cookbook_carries_its_latest_activity(owner, recipe, cookbook_id):

@@ -48,6 +48,25 @@ def test_invite_admits_one_of_several_simultaneous_users(create_user, invite):
     assert sorted(response.status_code for response in responses) == [200, 404, 404, 404]
 
 
+def test_replayed_acceptance_succeeds(stranger, invite):
+    cookbook = stranger.accept_invite(invite)
+
+    assert stranger.accept_invite(invite) == cookbook
+
+
+def test_preview_of_a_used_invite_leads_its_member_to_the_cookbook(stranger, invite, cookbook_id):
+    stranger.accept_invite(invite)
+
+    assert stranger.request_json("GET", f"/invites/{invite['code']}")["joined_cookbook_id"] == cookbook_id
+
+
+def test_removed_member_cannot_rejoin_with_their_used_invite(owner, stranger, invite, cookbook_id):
+    stranger.accept_invite(invite)
+    owner.remove_member(cookbook_id, stranger.user_id)
+
+    assert send_acceptance(stranger, invite).json() == INVALID_INVITE
+
+
 @pytest.mark.parametrize("action", ["accept", "decline"])
 def test_existing_member_does_not_consume_an_invite(owner, member, invite, cookbook_id, action):
     member.request_json("POST", f"/invites/{invite['code']}/{action}")

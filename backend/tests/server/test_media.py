@@ -6,7 +6,7 @@ from PIL import ExifTags, Image
 from kinspoon import limits
 from kinspoon.adapters.media_store import DirectoryMediaStore
 from kinspoon.services import uploads
-from tests.server.support import MP4_BYTES, encode_image, encode_wav, get_error
+from tests.server.support import MP4_BYTES, encode_image, encode_wav, get_error, move_recipe
 
 
 @pytest.fixture
@@ -16,6 +16,10 @@ def media_store(tmp_path):
 
 def download_file(user, key):
     return user.send_request("GET", f"/media/{key}")
+
+
+def get_original_status(user, recipe):
+    return download_file(user, recipe["original_media"][0]["key"]).status_code
 
 
 def build_exif(tag, value):
@@ -122,3 +126,25 @@ def test_another_users_upload_cannot_be_captured(member, stranger):
     body = {"media_keys": [stranger.upload_file(encode_image())]}
 
     assert get_error(member.send_request("POST", f"/capture-jobs/{job['id']}/submit", body)) == (404, "not_found")
+
+
+def test_original_of_a_deleted_recipe_is_readable_only_by_those_who_can_undelete_it(
+    owner, create_member, photographed_recipe
+):
+    other_member = create_member("Theo")
+
+    owner.request_json("DELETE", f"/recipes/{photographed_recipe['id']}")
+
+    assert [get_original_status(user, photographed_recipe) for user in (owner, other_member)] == [200, 404]
+
+
+def test_original_is_not_readable_after_a_move_to_a_private_cookbook(owner, member, photographed_recipe):
+    move_recipe(member, photographed_recipe, member.get_default_cookbook_id())
+
+    assert get_original_status(owner, photographed_recipe) == 404
+
+
+def test_original_is_not_readable_after_its_cookbook_is_deleted(owner, photographed_recipe, cookbook_id):
+    owner.request_json("DELETE", f"/cookbooks/{cookbook_id}")
+
+    assert get_original_status(owner, photographed_recipe) == 404

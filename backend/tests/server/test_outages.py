@@ -13,9 +13,11 @@ from kinspoon import models
 from kinspoon.adapters.job_queue import QueueName
 from kinspoon.adapters.rate_limiter import RateLimiter
 from kinspoon.database import connect_database
+from kinspoon.services import leases
 from tests.server.support import SYNC_MESSAGE, build_content, connect_user, get_error, get_values
 
-WORKER_COMMAND = [*build_worker_command(QueueName.FAST, app="tests.server.stand_in_worker"), "--pool=solo"]
+WORKER_COMMAND = build_worker_command(QueueName.FAST, app="tests.server.stand_in_worker")
+SINGLE_PROCESS_WORKER_COMMAND = [*WORKER_COMMAND, "--pool=solo"]
 
 
 class RedisServer:
@@ -68,7 +70,7 @@ def test_job_of_a_killed_worker_finishes_with_one_draft(owner, private_settings,
     blocking_file = tmp_path / "block"
     blocking_file.touch()
     job = owner.create_capture_job("manual", text=str(blocking_file))
-    with run_processes(private_settings, [WORKER_COMMAND]) as [worker]:
+    with run_processes(private_settings, [SINGLE_PROCESS_WORKER_COMMAND]) as [worker]:
         owner.wait_for_job_status(job["id"], "extracting")
         worker.kill()
     blocking_file.unlink()
@@ -80,13 +82,29 @@ def test_job_of_a_killed_worker_finishes_with_one_draft(owner, private_settings,
     assert count_rows(models.Recipe) == 1
 
 
-def test_job_submitted_while_redis_is_down_runs_when_it_returns(owner, private_settings, redis_server, recover_jobs):
-    redis_server.kill_process()
-    job = owner.create_capture_job("manual", text="Pancakes")
+def test_job_that_exceeds_its_time_limit_fails(owner, private_settings, tmp_path, monkeypatch, count_rows):
+    monkeypatch.setattr(leases, "FAST_TIME_LIMIT_SECONDS", 5)
+    job = owner.create_capture_job("manual", text=str(tmp_path))
 
-    redis_server.start_process()
-    recover_jobs()
     with run_processes(private_settings, [WORKER_COMMAND]):
+        wait_until(lambda: owner.get_capture_job(job["id"])["status"] == "failed", timeout_seconds=60)
+
+    assert count_rows(models.Recipe) == 0
+
+
+def test_job_submitted_while_redis_is_down_runs_when_it_returns(
+    owner, private_settings, redis_server, tmp_path, backdate_column
+):
+    worker_with_scheduler_command = [*WORKER_COMMAND, "--beat", f"--schedule={tmp_path / 'schedule'}"]
+    with run_processes(private_settings, [worker_with_scheduler_command]):
+        # A finished job shows that the worker was connected before the outage.
+        owner.wait_for_job_status(owner.create_capture_job("manual", text="Waffles")["id"], "done")
+        redis_server.kill_process()
+        job = owner.create_capture_job("manual", text="Pancakes")
+        backdate_column(models.CaptureJob.stale_at, leases.REPUBLICATION_DELAY)
+
+        redis_server.start_process()
+
         owner.wait_for_job_status(job["id"], "done")
 
     assert job["status"] == "queued"

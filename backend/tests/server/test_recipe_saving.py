@@ -56,6 +56,14 @@ def test_replayed_creation_yields_one_recipe(member, cookbook_id):
     assert len(member.get_sync_page()["recipes"]) == 1
 
 
+def test_replayed_creation_succeeds_after_its_cookbook_is_deleted(owner, member, cookbook_id):
+    body = build_creation(cookbook_id, build_content())
+    member.request_json("POST", "/recipes", body)
+    owner.request_json("DELETE", f"/cookbooks/{cookbook_id}")
+
+    assert member.request_json("POST", "/recipes", body)["cookbook_id"] == member.get_default_cookbook_id()
+
+
 def test_creation_with_the_id_of_another_users_recipe_is_refused(stranger, recipe):
     body = build_creation(stranger.get_default_cookbook_id(), build_content()) | {"id": recipe["id"]}
 
@@ -134,7 +142,9 @@ def test_one_of_two_simultaneous_saves_conflicts(owner, member, recipe):
         lambda user: send_save(user, recipe, build_save(recipe, title=user.user_id)), [owner, member]
     )
 
-    assert sorted(response.status_code for response in responses) == [200, 409]
+    success, conflict = sorted(responses, key=lambda response: response.status_code)
+    assert (success.status_code, conflict.status_code) == (200, 409)
+    assert conflict.json()["recipe"] == success.json() == owner.get_recipe(recipe["id"])
 
 
 def test_restore_writes_a_new_revision(owner, recipe):

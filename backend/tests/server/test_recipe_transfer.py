@@ -44,6 +44,24 @@ def test_copy_of_a_recipe_with_an_unfinished_cover_gets_one(owner, recipe, run_j
     assert owner.get_recipe(copy["id"])["cover"]["state"] == "ready"
 
 
+def test_copy_made_before_a_repaint_finishes_shows_the_edited_dish(owner, recipe, run_jobs):
+    run_jobs()
+    owner.save_recipe(recipe, title="Ricotta Cheesecake")
+
+    copy = copy_recipe(owner, recipe, owner.get_default_cookbook_id())
+    run_jobs()
+
+    assert owner.get_recipe(copy["id"])["cover"]["dish_form"] == "cheesecake"
+
+
+def test_replayed_copy_yields_one_recipe(owner, recipe):
+    body = {"id": generate_id(), "cookbook_id": owner.get_default_cookbook_id(), "include_original_media": True}
+
+    copies = run_concurrently(lambda _: owner.request_json("POST", f"/recipes/{recipe['id']}/copy", body), range(3))
+
+    assert copies == [owner.get_recipe(body["id"])] * 3
+
+
 def test_save_of_a_recipe_that_moved_away_does_not_report_a_lost_membership(owner, member, recipe):
     move_recipe(member, recipe, member.get_default_cookbook_id())
 

@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 
 from kinspoon import models
@@ -20,6 +22,24 @@ def test_unreferenced_upload_is_kept_for_a_day(owner, media_store, purge_data, e
     purge_data(elapsed_days)
 
     assert len(media_store.files) == expected_count
+
+
+def test_old_job_is_kept_as_long_as_its_draft(owner, backdate_column, run_jobs, purge_data):
+    job = capture_files(owner, "photo", [encode_image()])
+    backdate_column(models.CaptureJob.created_at, timedelta(days=29))
+    run_jobs()
+
+    purge_data(2)
+
+    assert owner.get_capture_job(job["id"])["status"] == "done"
+
+
+def test_abandoned_job_is_purged_after_30_days(owner, purge_data, count_rows):
+    owner.create_capture_job("photo")
+
+    purge_data(31)
+
+    assert count_rows(models.CaptureJob) == 0
 
 
 def test_file_of_an_unfinished_job_is_kept(owner, media_store, purge_data):

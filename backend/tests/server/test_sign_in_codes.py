@@ -26,7 +26,7 @@ def verify_code(http_client):
     return lambda code, email=EMAIL: http_client.post("/auth/code/verify", json={"email": email, "code": code})
 
 
-def get_wrong_code(code):
+def get_invalid_code(code):
     return "000000" if code != "000000" else "111111"
 
 
@@ -58,7 +58,7 @@ def test_address_matches_in_any_letter_case_and_with_spaces(request_code, verify
 
 
 def test_wrong_code_is_refused(request_code, verify_code):
-    assert get_error(verify_code(get_wrong_code(request_code()))) == (401, "invalid_code")
+    assert get_error(verify_code(get_invalid_code(request_code()))) == (401, "invalid_code")
 
 
 def test_code_does_not_sign_in_another_address(request_code, verify_code):
@@ -83,7 +83,7 @@ def test_code_is_valid_for_ten_minutes(request_code, verify_code, backdate_colum
 def test_code_allows_five_attempts(request_code, verify_code, failure_count, expected_status):
     code = request_code()
     for _ in range(failure_count):
-        verify_code(get_wrong_code(code))
+        verify_code(get_invalid_code(code))
 
     assert verify_code(code).status_code == expected_status
 

@@ -3,6 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
+from dev.api_client import build_creation, build_save
 from kinspoon.services import sync
 from tests.server.support import build_content, get_values, move_recipe, run_concurrently
 
@@ -69,6 +70,19 @@ def test_pages_hold_every_recipe_of_several_cookbooks_once(owner, cookbook_id):
 
 def test_deleted_recipe_is_dropped(member, recipe, replica):
     member.request_json("DELETE", f"/recipes/{recipe['id']}")
+
+    assert replica.pull_changes() == {}
+
+
+@pytest.mark.parametrize(("method", "path"), [("POST", "/recipes"), ("PUT", "/recipes/{id}")])
+def test_deleted_recipe_returned_by_a_replay_is_dropped_again(owner, member, recipe, method, path):
+    replica = Replica(member)
+    replayed_ids = {"id": recipe["id"], "revision_id": recipe["current_revision_id"]}
+    body = build_creation(recipe["cookbook_id"], recipe["content"]) | build_save(recipe) | replayed_ids
+    owner.request_json("DELETE", f"/recipes/{recipe['id']}")
+    replica.pull_changes()
+
+    replica.recipes_by_id[recipe["id"]] = member.request_json(method, path.format(id=recipe["id"]), body)
 
     assert replica.pull_changes() == {}
 
