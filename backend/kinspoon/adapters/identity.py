@@ -116,5 +116,5 @@ class OpenIdVerifier:
             raise self._create_unavailable_error() from error
 
     def _create_unavailable_error(self) -> ApiError:
-        message = f"{self._metadata.provider.title()} sign-in isn’t available right now. Use your e-mail address."
+        message = f"{self._metadata.provider.title()} sign-in isn't available right now. Use your e-mail address."
         return ApiError(ErrorCode.SERVICE_UNAVAILABLE, message)

@@ -41,7 +41,7 @@ class SmtpMailer:
         except (aiosmtplib.SMTPException, OSError) as error:
             # The exception's text can contain the recipient's address.
             logger.error("SMTP delivery failed", extra={"error_type": type(error).__name__})
-            raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, "We couldn’t send the e-mail. Please try again.") from None
+            raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, "We couldn't send the e-mail. Please try again.") from None
 
     async def _deliver_message(self, message: EmailMessage) -> None:
         uses_implicit_tls = self.port == IMPLICIT_TLS_PORT

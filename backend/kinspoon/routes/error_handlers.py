@@ -37,7 +37,7 @@ def describe_validation_error(error: RequestValidationError) -> str:
     first_error = error.errors()[0]
     location = ".".join(str(part) for part in first_error["loc"])
     if location == "body.email":
-        return "That doesn’t look like an e-mail address."
+        return "That doesn't look like an e-mail address."
     return remove_unstorable_characters(f"{location}: {first_error['msg']}")
 
 

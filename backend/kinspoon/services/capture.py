@@ -85,16 +85,16 @@ def create_job(session: DatabaseSession, *, user_id: UUID, creation: CaptureJobC
 
 def check_pages(files: list[models.Media], *, max_page_count: int) -> None:
     if len(files) > max_page_count:
-        raise ApiError(ErrorCode.LIMIT_REACHED, f"That’s too many pages. The limit is {max_page_count}.")
+        raise ApiError(ErrorCode.LIMIT_REACHED, f"That's too many pages. The limit is {max_page_count}.")
     if not all(file.is_image for file in files):
-        raise ApiError(ErrorCode.UNSUPPORTED_MEDIA, "That file isn’t a photo.")
+        raise ApiError(ErrorCode.UNSUPPORTED_MEDIA, "That file isn't a photo.")
 
 
 def check_recording(files: list[models.Media]) -> None:
     if len(files) > 1:
         raise ApiError(ErrorCode.LIMIT_REACHED, "Add one recording at a time.")
     if files[0].is_image:
-        raise ApiError(ErrorCode.UNSUPPORTED_MEDIA, "That file isn’t a recording or a video.")
+        raise ApiError(ErrorCode.UNSUPPORTED_MEDIA, "That file isn't a recording or a video.")
 
 
 def submit_job(session: DatabaseSession, *, user_id: UUID, job_id: UUID, media_keys: list[str]) -> CaptureJob:
@@ -129,7 +129,7 @@ def create_empty_draft(session: DatabaseSession, *, user_id: UUID, job_id: UUID)
     if job.status == CaptureStatus.FAILED:
         drafts.complete_job(session, job=job, draft=drafts.EMPTY_DRAFT)
     elif job.status != CaptureStatus.DONE:
-        raise ApiError(ErrorCode.INVALID_STATE, "We’re still working on this one.")
+        raise ApiError(ErrorCode.INVALID_STATE, "We're still working on this one.")
     return CaptureJob.model_validate(job)
 
 

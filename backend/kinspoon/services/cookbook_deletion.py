@@ -48,7 +48,7 @@ def delete_cookbook(session: DatabaseSession, *, user_id: UUID, cookbook_id: UUI
     default_cookbooks = lock_default_cookbooks(session, cookbook_id=cookbook_id)
     cookbook = access.lock_cookbook_as_owner(session, user_id=user_id, cookbook_id=cookbook_id)
     if cookbook.is_default:
-        raise ApiError(ErrorCode.FORBIDDEN, f"“{cookbook.name}” can’t be deleted.")
+        raise ApiError(ErrorCode.FORBIDDEN, f"“{cookbook.name}” can't be deleted.")
     if default_cookbooks.keys() != set(cookbook.member_ids):
         # The members changed while this transaction waited for a lock.
         default_cookbooks = lock_default_cookbooks(session, cookbook_id=cookbook_id)

@@ -68,7 +68,7 @@ def create_cookbook(session: DatabaseSession, *, user_id: UUID, name: str, kind:
 def rename_cookbook(session: DatabaseSession, *, user_id: UUID, cookbook_id: UUID, name: str) -> Cookbook:
     cookbook = access.lock_cookbook_as_owner(session, user_id=user_id, cookbook_id=cookbook_id)
     if cookbook.is_default:
-        raise ApiError(ErrorCode.FORBIDDEN, f"“{cookbook.name}” can’t be renamed.")
+        raise ApiError(ErrorCode.FORBIDDEN, f"“{cookbook.name}” can't be renamed.")
     cookbook.name = name
     session.notify_after_commit(cookbook.member_ids)
     return build_cookbooks(session, cookbooks=[cookbook])[0]

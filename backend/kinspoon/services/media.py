@@ -33,7 +33,7 @@ def register_upload(session: Session, *, user_id: UUID, media_type: str, size_by
     access.lock_user(session, user_id=user_id)
     stored_bytes = session.scalar(select(func.sum(models.Media.size_bytes)).where(models.Media.uploader_id == user_id))
     if (stored_bytes or 0) + size_bytes > limits.MAX_STORED_BYTES_PER_USER:
-        raise ApiError(ErrorCode.LIMIT_REACHED, "You’ve run out of space for photos and recordings.")
+        raise ApiError(ErrorCode.LIMIT_REACHED, "You've run out of space for photos and recordings.")
     return register_media(session, uploader_id=user_id, media_type=media_type, size_bytes=size_bytes)
 
 

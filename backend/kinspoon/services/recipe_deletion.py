@@ -13,7 +13,7 @@ from kinspoon.services import access, activity, changes
 def lock_deletable_recipe(session: DatabaseSession, *, user_id: UUID, recipe_id: UUID) -> models.Recipe:
     recipe = access.lock_recipe_as_member(session, user_id=user_id, recipe_id=recipe_id, include_deleted=True)
     if recipe.cookbook is not None and user_id not in (recipe.created_by, recipe.cookbook.owner_id):
-        message = "Only the person who added this recipe or the cookbook’s owner can do that."
+        message = "Only the person who added this recipe or the cookbook's owner can do that."
         raise ApiError(ErrorCode.FORBIDDEN, message)
     return recipe
 

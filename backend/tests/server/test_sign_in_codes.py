@@ -99,7 +99,7 @@ def test_code_is_stored_as_a_hash(request_code, engine):
 def test_malformed_address_gets_a_readable_error(http_client, email):
     response = http_client.post("/auth/code/request", json={"email": email})
 
-    assert response.json() == {"code": "invalid_request", "message": "That doesn’t look like an e-mail address."}
+    assert response.json() == {"code": "invalid_request", "message": "That doesn't look like an e-mail address."}
 
 
 def test_unreachable_smtp_server_is_reported(start_api, inbox):
