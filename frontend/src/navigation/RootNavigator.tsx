@@ -8,7 +8,6 @@ import { CameraCaptureScreen } from '@/screens/capture/CameraCaptureScreen';
 import { LinkCaptureScreen } from '@/screens/capture/LinkCaptureScreen';
 import { PasteCaptureScreen } from '@/screens/capture/PasteCaptureScreen';
 import { VoiceCaptureScreen } from '@/screens/capture/VoiceCaptureScreen';
-import { CookbookDetailScreen } from '@/screens/cookbooks/CookbookDetailScreen';
 import { InviteAcceptScreen } from '@/screens/cookbooks/InviteAcceptScreen';
 import { JoinCookbookScreen } from '@/screens/cookbooks/JoinCookbookScreen';
 import { MembersScreen } from '@/screens/cookbooks/MembersScreen';
@@ -45,7 +44,6 @@ const signedInScreens = (
     <Stack.Screen name="Original" component={OriginalScreen} options={{ fullScreenGestureEnabled: false }} />
     <Stack.Screen name="History" component={HistoryScreen} />
     <Stack.Screen name="Revision" component={RevisionScreen} />
-    <Stack.Screen name="CookbookDetail" component={CookbookDetailScreen} />
     <Stack.Screen name="Members" component={MembersScreen} />
     <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

@@ -1,9 +1,14 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+export type CookbooksStackParamList = {
+  CookbookList: undefined;
+  CookbookDetail: { cookbookId: string };
+};
+
 export type TabParamList = {
   Library: undefined;
-  Cookbooks: undefined;
+  Cookbooks: NavigatorScreenParams<CookbooksStackParamList> | undefined;
   Cart: undefined;
   Settings: undefined;
 };
@@ -24,7 +29,6 @@ export type RootStackParamList = {
   CookMode: { recipeId: string };
   History: { recipeId: string };
   Revision: { recipeId: string; revisionNumber: number };
-  CookbookDetail: { cookbookId: string };
   Members: { cookbookId: string };
   JoinCookbook: undefined;
   InviteAccept: { code: string };

@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import type { ActivityEntry } from '@/api/generated';
+import { openCookbook } from '@/components/cookbooks/navigation';
 import { markActivitySeen } from '@/stores/seenActivity';
 import { editedRecipe, marcoRevision } from '../lineage/fixtures';
 import { buildRecipe, buildSyncPage, defaultCookbook, familyCookbook, marco } from '../support/factories';
@@ -41,7 +42,7 @@ describe('creating a cookbook', () => {
 describe('the cookbook menu', () => {
   beforeEach(async () => {
     await renderApp();
-    await openScreen('CookbookDetail', { cookbookId });
+    await act(async () => openCookbook(cookbookId));
     await pressButton('Cookbook options');
   });
 
@@ -65,7 +66,7 @@ describe('the cookbook menu', () => {
 
 test("the contributor filter shows one member's recipes", async () => {
   await renderApp({ page: { recipes: [editedRecipe, tacos] } });
-  await openScreen('CookbookDetail', { cookbookId });
+  await act(async () => openCookbook(cookbookId));
   await selectOption(/^Marco, 1 recipe$/);
   expect(screen.getByText('Tacos')).toBeOnTheScreen();
   expect(screen.queryByText('Sunday Lasagna')).not.toBeOnTheScreen();
@@ -85,7 +86,7 @@ test('an edit since the last visit is marked as new in the activity feed', async
   apiMock.onGet(`/cookbooks/${cookbookId}/activity`).reply(200, { items: [entry], next_cursor: null });
   markActivitySeen(cookbookId, 1);
   await renderApp({ page: { recipes: [editedRecipe], cookbooks: [{ ...familyCookbook, latest_activity: entry }] } });
-  await openScreen('CookbookDetail', { cookbookId });
+  await act(async () => openCookbook(cookbookId));
   await userEvent.press(await screen.findByLabelText('Activity, new'));
   expect(await screen.findByLabelText(/^Marco edited Sunday Lasagna, new.*Less dry$/)).toBeOnTheScreen();
 });

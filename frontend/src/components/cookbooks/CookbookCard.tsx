@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ActivitySummary, Cookbook } from '@/api/generated';
@@ -17,6 +16,7 @@ import { useIsNarrow } from '@/hooks/useWindowClass';
 import { createStyles, spacing } from '@/styles/theme';
 import { AvatarStack } from './AvatarStack';
 import { CoverMosaic } from './CoverMosaic';
+import { openCookbook } from './navigation';
 
 function LatestActivity({ entry, isNew }: { entry: ActivitySummary; isNew: boolean }): ReactNode {
   const styles = useStyles();
@@ -81,7 +81,6 @@ function PersonalDetails({ cookbook, description }: { cookbook: Cookbook; descri
 /** A Family Cookbook's card fills the width; personal cookbooks sit two to a row. */
 export function CookbookCard({ cookbook }: { cookbook: Cookbook }): ReactNode {
   const styles = useStyles();
-  const navigation = useNavigation();
   const recipes = useCookbookRecipes(cookbook.id);
   const description = describeCookbook(cookbook, recipes.length);
   const hasNewActivity = useHasNewActivity(cookbook);
@@ -91,7 +90,7 @@ export function CookbookCard({ cookbook }: { cookbook: Cookbook }): ReactNode {
     <Card style={styles.fill}>
       <Touchable
         accessibilityLabel={`${cookbook.name}, ${description}${hasNewActivity ? ', new activity' : ''}`}
-        onPress={() => navigation.navigate('CookbookDetail', { cookbookId: cookbook.id })}
+        onPress={() => openCookbook(cookbook.id)}
         style={styles.touchable}
       >
         <CoverMosaic

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { Cookbook } from '@/api/generated';
 import { IconBadge } from '@/components/common/IconBadge';
@@ -7,10 +6,10 @@ import { RecipeThumbnail } from '@/components/lineage/RecipeThumbnail';
 import { describeCookbook } from '@/domain/cookbooks/contributors';
 import { useCookbookRecipes } from '@/hooks/useRecipes';
 import { sizes } from '@/styles/theme';
+import { openCookbook } from './navigation';
 
 /** A cookbook as a list row. It opens the cookbook unless onPress is given. */
 export function CookbookRow({ cookbook, ...props }: { cookbook: Cookbook } & Partial<ListRowProps>): ReactNode {
-  const navigation = useNavigation();
   const recipes = useCookbookRecipes(cookbook.id);
   const coverRecipe = recipes.find(({ cover }) => cover.state === 'ready');
   return (
@@ -24,7 +23,7 @@ export function CookbookRow({ cookbook, ...props }: { cookbook: Cookbook } & Par
           <IconBadge icon="book-outline" tone="primarySoft" size={sizes.touchTarget} />
         )
       }
-      onPress={() => navigation.navigate('CookbookDetail', { cookbookId: cookbook.id })}
+      onPress={() => openCookbook(cookbook.id)}
       {...props}
     />
   );

@@ -1,11 +1,15 @@
 import { navigationRef } from '@/navigation/navigationRef';
+import type { TabParamList } from '@/navigation/types';
 
-export function returnToCookbooks(): void {
-  navigationRef.navigate('Tabs', { screen: 'Cookbooks' }, { pop: true });
+function openCookbooksTab(params: TabParamList['Cookbooks']): void {
+  navigationRef.navigate('Tabs', { screen: 'Cookbooks', params }, { pop: true });
 }
 
-/** Back from the cookbook then leads to the Cookbooks tab, not to the used invite. */
-export function openJoinedCookbook(cookbookId: string): void {
-  returnToCookbooks();
-  navigationRef.navigate('CookbookDetail', { cookbookId });
+export function returnToCookbooks(): void {
+  openCookbooksTab({ screen: 'CookbookList', pop: true });
+}
+
+/** With initial set to false, Back from the cookbook leads to the list even if the tab has not been opened yet. */
+export function openCookbook(cookbookId: string): void {
+  openCookbooksTab({ screen: 'CookbookDetail', params: { cookbookId }, initial: false });
 }

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { RecipeContent } from '@/api/generated';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { openCookbook } from '@/components/cookbooks/navigation';
 import { formatDuration } from '@/domain/formatting';
 import { useCookbook } from '@/hooks/useCookbooks';
 import type { LocalRecipe } from '@/hooks/useRecipes';
@@ -19,7 +19,6 @@ function describeTimes({ prep_min, cook_min }: RecipeContent): string {
 }
 
 export function RecipeHeading({ recipe }: { recipe: LocalRecipe }): ReactNode {
-  const navigation = useNavigation();
   const cookbook = useCookbook(recipe.cookbook_id);
   const { title } = recipe.content;
   const times = describeTimes(recipe.content);
@@ -31,7 +30,7 @@ export function RecipeHeading({ recipe }: { recipe: LocalRecipe }): ReactNode {
             role="link"
             accessibilityLabel={`Open cookbook ${cookbook.name}`}
             hitSlop={14}
-            onPress={() => navigation.navigate('CookbookDetail', { cookbookId: cookbook.id }, { pop: true })}
+            onPress={() => openCookbook(cookbook.id)}
             style={styles.shrink}
           >
             <Text variant="overline" color="accentText" numberOfLines={1}>

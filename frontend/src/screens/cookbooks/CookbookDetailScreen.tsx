@@ -1,3 +1,4 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect, useState, type ReactNode } from 'react';
 import type { Cookbook } from '@/api/generated';
 import { CookbookActivity } from '@/components/cookbooks/CookbookActivity';
@@ -6,7 +7,7 @@ import { MissingCookbook } from '@/components/cookbooks/MissingCookbook';
 import { Segments } from '@/components/cookbooks/Segments';
 import { useHasNewActivity, useReadPosition } from '@/hooks/useActivity';
 import { useCookbook } from '@/hooks/useCookbooks';
-import type { ScreenProps } from '@/navigation/types';
+import type { CookbooksStackParamList } from '@/navigation/types';
 import { markActivitySeen } from '@/stores/seenActivity';
 
 function FamilyCookbook({ cookbook }: { cookbook: Cookbook }): ReactNode {
@@ -33,8 +34,11 @@ function FamilyCookbook({ cookbook }: { cookbook: Cookbook }): ReactNode {
   return <Page cookbook={cookbook} segments={segments} />;
 }
 
-export function CookbookDetailScreen({ route }: ScreenProps<'CookbookDetail'>): ReactNode {
+export function CookbookDetailScreen({
+  route,
+}: NativeStackScreenProps<CookbooksStackParamList, 'CookbookDetail'>): ReactNode {
   const cookbook = useCookbook(route.params.cookbookId);
   if (!cookbook) return <MissingCookbook />;
-  return cookbook.kind === 'family' ? <FamilyCookbook cookbook={cookbook} /> : <CookbookRecipes cookbook={cookbook} />;
+  const Content = cookbook.kind === 'family' ? FamilyCookbook : CookbookRecipes;
+  return <Content key={cookbook.id} cookbook={cookbook} />;
 }

@@ -14,6 +14,7 @@ import { Skeleton } from '@/components/common/Skeleton';
 import { CookbookCard } from '@/components/cookbooks/CookbookCard';
 import { CookbookFormSheet } from '@/components/cookbooks/CookbookFormSheet';
 import { FamilyCookbookPrompt } from '@/components/cookbooks/FamilyCookbookPrompt';
+import { openCookbook } from '@/components/cookbooks/navigation';
 import { buildCookbookList, PERSONAL_COLUMN_COUNT, type CookbookListItem } from '@/domain/cookbooks/listLayout';
 import { useCookbooks } from '@/hooks/useCookbooks';
 import { useRefresh } from '@/hooks/useRefresh';
@@ -80,7 +81,7 @@ export function CookbooksScreen(): ReactNode {
 
   function openNewCookbook(cookbook: Cookbook): void {
     setIsCreating(false);
-    navigation.navigate('CookbookDetail', { cookbookId: cookbook.id });
+    openCookbook(cookbook.id);
   }
 
   const actions = (

@@ -15,7 +15,7 @@ import { Skeleton } from '@/components/common/Skeleton';
 import { Span, Text } from '@/components/common/Text';
 import { INVITE_ART_SIZE, InviteArt } from '@/components/cookbooks/InviteArt';
 import { MutationSheet } from '@/components/cookbooks/MutationSheet';
-import { openJoinedCookbook, returnToCookbooks } from '@/components/cookbooks/navigation';
+import { openCookbook, returnToCookbooks } from '@/components/cookbooks/navigation';
 import { formatCount } from '@/domain/formatting';
 import { useAcceptInvite, useDeclineInvite, useInvitePreview } from '@/hooks/useInvites';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -70,7 +70,7 @@ function InviteActions({ code, joinedCookbookId }: { code: string; joinedCookboo
         <Text variant="small" color="textMuted" align="center">
           {"You're already a member."}
         </Text>
-        <Button label="Open cookbook" onPress={() => openJoinedCookbook(joinedCookbookId)} />
+        <Button label="Open cookbook" onPress={() => openCookbook(joinedCookbookId)} />
       </>
     );
   }
@@ -83,7 +83,7 @@ function InviteActions({ code, joinedCookbookId }: { code: string; joinedCookboo
           label="Join cookbook"
           disabled={!isOnline}
           isLoading={acceptInvite.isPending}
-          onPress={() => acceptInvite.mutate(undefined, { onSuccess: (cookbook) => openJoinedCookbook(cookbook.id) })}
+          onPress={() => acceptInvite.mutate(undefined, { onSuccess: (cookbook) => openCookbook(cookbook.id) })}
         />
         <Button
           label="Decline"
