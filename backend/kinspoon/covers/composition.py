@@ -84,10 +84,16 @@ def compose_cover(plan: CoverPlan, seed: int) -> Composition:
     horizon_y = compute_horizon_y(layout)
     obstacles = [outline for dish in dishes for outline in create_dish_obstacles(dish.layout, dish.vessel_frame)]
     utensil = place_utensil(rng, layout, open_side, obstacles, horizon_y)
-    if utensil:
-        obstacles.append(create_utensil_outline(utensil.frame))
-    ingredients = place_ingredients(rng, plan.whole_ingredients, obstacles, layout.y_scale, horizon_y)
-    tableware_frame = place_tableware(dishes[0].vessel_frame, obstacles, ingredients, horizon_y)
+    utensil_obstacles = [create_utensil_outline(utensil.frame)] if utensil else []
+    ingredients = place_ingredients(
+        rng,
+        plan.whole_ingredients,
+        dishes[-1].vessel_frame,
+        dish_obstacles=obstacles,
+        utensil_obstacles=utensil_obstacles,
+        horizon_y=horizon_y,
+    )
+    tableware_frame = place_tableware(dishes[0].vessel_frame, obstacles + utensil_obstacles, ingredients, horizon_y)
     return Composition(
         dishes=dishes,
         background=background,

@@ -23,6 +23,9 @@ def render_cover(plan: CoverPlan, seed: int) -> Image.Image:
     for dish in composition.dishes:
         surface = draw_vessel(canvas, dish.vessel_frame, dish.layout.vessel, dish.finish, dish.layout.aspect)
         dish.layout.draw_dish(canvas, surface, plan)
+    for prop in composition.ingredients:
+        if prop.is_in_foreground:
+            draw_ingredient_prop(canvas, prop)
     return Image.fromarray(apply_paper_texture(canvas.pixels))
 
 
@@ -34,4 +37,5 @@ def draw_setting(canvas: Canvas, composition: Composition) -> None:
     if composition.utensil:
         draw_utensil_prop(canvas, composition.utensil)
     for prop in composition.ingredients:
-        draw_ingredient_prop(canvas, prop)
+        if not prop.is_in_foreground:
+            draw_ingredient_prop(canvas, prop)

@@ -121,6 +121,23 @@ def test_recipe_selects_the_variant(recipe, expected_variant):
     assert classify_recipe(recipe).variant == expected_variant
 
 
+@pytest.mark.parametrize(
+    ("recipe", "expected_form"),
+    [
+        (build_recipe("Surf and turf", "sirloin, lobster"), "steak"),
+        (build_recipe("Surf and turf", "sausages, squid"), "sausages"),
+        (build_recipe("Apple lasagna", "apples, sugar, cinnamon", "Bake until bubbly."), "cobbler"),
+        (build_recipe("Pear and sausage lasagna", "pears, sausage, onion, garlic", "Bake until bubbly."), "lasagna"),
+        (build_recipe("Toasted mac and cheese", "macaroni, bread", "Fry the sandwiches."), "sandwich"),
+        (build_recipe("Mac and cheese", "macaroni, bread", "Crumble the sandwich bread on top."), "short_pasta"),
+        (build_recipe("Lazy peach pie", "peaches, oats, sugar", "Cover with the oat mixture."), "cobbler"),
+        (build_recipe("Lemon posset and almond brittle"), "dessert_cup"),
+    ],
+)
+def test_evidence_refines_the_form_that_the_title_names(recipe, expected_form):
+    assert classify_recipe(recipe).dish_form == expected_form
+
+
 def test_chosen_form_overrides_the_title():
     recipe = build_recipe("Belgian waffles", "flour", "Top with streusel.")
 

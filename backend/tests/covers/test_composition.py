@@ -14,6 +14,7 @@ from kinspoon.covers.painting.geometry import UNIT_SQUARE
 from kinspoon.covers.plan import CoverPlan, Piece
 from kinspoon.covers.setting.palette import MIN_CONTRAST, compute_contrast
 from kinspoon.covers.setting.placement import compute_clearances, create_dish_obstacles, create_utensil_outline
+from kinspoon.covers.setting.tableware import SIDE_VIEW_MAX_Y_SCALE
 from kinspoon.covers.setting.vessels import compute_surface_frame
 
 WHOLE_INGREDIENTS = (
@@ -37,6 +38,19 @@ def compose_every_layout(dish_form_id):
 
 def list_obstacles(composition):
     return [outline for dish in composition.dishes for outline in create_dish_obstacles(dish.layout, dish.vessel_frame)]
+
+
+def list_all_props():
+    return [
+        (composition.dishes[-1], prop)
+        for dish_form_id in DISH_FORM_IDS
+        for composition in compose_every_layout(dish_form_id)
+        for prop in composition.ingredients
+    ]
+
+
+def is_oblique(prop):
+    return prop.frame.y_scale <= SIDE_VIEW_MAX_Y_SCALE
 
 
 def test_same_seed_places_the_same_props():
@@ -97,13 +111,20 @@ def test_vessel_contrasts_with_the_table(base):
 
 
 @pytest.mark.parametrize("dish_form_id", DISH_FORM_IDS)
-def test_ingredient_props_stay_clear_of_the_dish(dish_form_id):
+def test_ingredient_props_overlap_the_dish_only_partly_and_only_in_oblique_views(dish_form_id):
     for composition in compose_every_layout(dish_form_id):
         for prop in composition.ingredients:
-            assert (
-                compute_clearances(np.array([(prop.frame.x, prop.frame.y)]), list_obstacles(composition))[0]
-                >= prop.frame.size
-            )
+            clearance = compute_clearances(np.array([(prop.frame.x, prop.frame.y)]), list_obstacles(composition))[0]
+            assert clearance >= prop.frame.size * (0.5 if is_oblique(prop) else 1)
+
+
+def test_oblique_props_stay_out_of_the_top_fifth():
+    assert min(prop.frame.y for _, prop in list_all_props() if is_oblique(prop)) > HEIGHT / 5
+
+
+def test_foreground_props_are_nearer_than_the_dish():
+    offsets = [prop.frame.y - dish.vessel_frame.y for dish, prop in list_all_props() if prop.is_in_foreground]
+    assert min(offsets) > 0
 
 
 def test_ingredient_props_stay_clear_of_each_other():

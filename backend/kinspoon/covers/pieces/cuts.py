@@ -22,7 +22,7 @@ from kinspoon.covers.painting.geometry import (
     jitter_outline,
 )
 from kinspoon.covers.painting.layer import Layer, create_layer
-from kinspoon.covers.painting.shading import draw_layer, draw_marks
+from kinspoon.covers.painting.shading import draw_layer, draw_marks, draw_wash
 from kinspoon.covers.plan import Piece
 
 
@@ -58,7 +58,10 @@ def draw_chunk(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
     facet = layer.rasterize_mask(facet_frame.map_points(outline * 0.72), sigma=1 + frame.size * 0.03)
     layer.tone += 0.12 * facet - 0.3 * facet * (1 - facet) - 0.03
     layer.height += layer.sample_texture(6, angle=frame.angle, stretch=5) * 0.4
-    return draw_piece_body(layer, frame, piece.color)
+    draw_piece_body(layer, frame, piece.color)
+    if piece.skin_color:
+        draw_wash(layer, piece.skin_color, apply_smoothstep(layer.compute_coordinates(frame)[1], 0.2, 0.32) * 0.85)
+    return layer
 
 
 def draw_strip(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:

@@ -1,10 +1,10 @@
 """Seafood, bacon and eggs."""
 
-from math import pi, tau
+from math import tau
 
 import numpy as np
 
-from kinspoon.covers.color_ramps import ColorRamp, get_color_ramp
+from kinspoon.covers.color_ramps import ColorRamp
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep
 from kinspoon.covers.painting.geometry import (
@@ -25,7 +25,6 @@ from kinspoon.covers.painting.solids import draw_side_wall
 from kinspoon.covers.pieces.cuts import draw_piece_body
 from kinspoon.covers.plan import Piece
 
-YOLK = get_color_ramp("#F7B21E")
 SHRIMP_PROFILE = (0.8, 1, 1, 0.92, 0.78, 0.58, 0.36)
 SHRIMP_JOINT_INDICES = (8, 17, 26, 34, 42, 49, 55)
 SHRIMP_FIN_ANGLES = (2.7, 3.45)
@@ -108,16 +107,14 @@ def draw_bacon(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
 
 
 def draw_whole_egg(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:
-    """Draw an egg behind a cracked one; the yolk tells it from a potato or a stone."""
-    shell, outline = piece.color.replace_finish(gloss=0.3), get_outline("whole_egg")
-    whole = frame.create_child(u=-0.34, v=-0.22, scale=0.7, angle=-0.4)
-    layer = draw_shape(canvas, whole.map_points(outline), shell, tone=0.06, shadow=12, brush=0.012)
-    cracked = frame.create_child(u=0.36, v=0.2, scale=0.72, angle=0.15)
-    draw_shape(canvas, cracked.map_points(create_arc(0.76, 0, pi) * (1, 1.2)), shell, shadow=10, brush=0.012)
-    opening = create_arc(0.76 + 0.05 * (-1) ** np.arange(25), count=25) * (1, 0.64)
-    draw_shape(canvas, cracked.map_points(opening), IVORY, bevel=12, depth=-0.5, tone=0.05, brush=0.012)
-    draw_shape(canvas, cracked.map_points(create_arc() * (0.46, 0.36)), YOLK, depth=0.7, shadow=2, ink=0.3, gloss=1.0)
-    return layer
+    """Draw a white egg in front of a brown one; a single brown egg resembles a potato."""
+
+    def draw_shell(egg: Frame, shell: ColorRamp) -> Layer:
+        outline = egg.map_points(get_outline("whole_egg"))
+        return draw_shape(canvas, outline, shell.replace_finish(gloss=0.3), depth=0.7, tone=0.06, shadow=12, brush=0.01)
+
+    draw_shell(frame.create_child(u=0.36, v=-0.14, scale=0.74, angle=0.3), piece.color.shift_tone(-0.16))
+    return draw_shell(frame.create_child(u=-0.34, v=0.14, scale=0.74, angle=-0.45), piece.color.mix_with(IVORY, 0.9))
 
 
 def draw_egg_half(canvas: Canvas, frame: Frame, piece: Piece) -> Layer:

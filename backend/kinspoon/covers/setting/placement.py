@@ -21,16 +21,26 @@ from kinspoon.covers.painting.geometry import (
 from kinspoon.covers.pieces.registry import get_piece_radius
 from kinspoon.covers.plan import Piece
 from kinspoon.covers.setting.flat_vessels import compute_visible_thickness
-from kinspoon.covers.setting.props import IngredientProp, UtensilProp
+from kinspoon.covers.setting.props import IngredientProp, UtensilProp, is_standing_prop
 from kinspoon.covers.setting.tableware import SIDE_VIEW_MAX_Y_SCALE
 from kinspoon.covers.setting.vessels import VESSEL_SPECIFICATIONS
 
 PROP_GAP = 8
-PROP_RADIUS_RANGE = (62.0, 150.0)
-GROUP_RADIUS = 108.0
+MIN_PROP_RADIUS = 62.0
+PREFERRED_PROP_RADIUS_RANGE = (108.0, 150.0)
+OBLIQUE_PROP_SCALE = 1.18
+# In an oblique view, a prop whose center is above this row appears to float.
+OBLIQUE_MIN_PROP_Y = 192
+# In an oblique view, a prop overlaps the dish except for this fraction of its radius, which anchors it to the table.
+OBLIQUE_CLEAR_FRACTION = 0.5
+# Score that a position in an oblique view loses for each pixel that it lies above the center of the dish.
+ELEVATION_PENALTY = 0.07
+# Fraction of a standing prop's radius that must lie between its center and the horizon.
+STANDING_HORIZON_FRACTION = 0.25
 MAX_INGREDIENT_PROP_COUNT = 3
 # Fraction of a prop's radius that must lie between its center and the canvas edge.
 MIN_VISIBLE_FRACTION = 0.82
+OBLIQUE_VISIBLE_FRACTION = 1.0
 # A table with this many ingredient props needs no tableware to look furnished.
 FURNISHED_INGREDIENT_COUNT = 2
 TABLEWARE_RADIUS_RANGE = (115.0, 200.0)
@@ -39,11 +49,15 @@ TABLEWARE_MAX_Y = 420
 # Radius of the body of an item of tableware, as a fraction of its half-width.
 TABLEWARE_BODY_FRACTION = 0.86
 # Standing behind the dish, tableware needs only this fraction clear, and the dish may hide the remainder.
-TABLEWARE_OCCLUDED_BODY_FRACTION = 0.64
+TABLEWARE_OCCLUDED_BODY_FRACTION = 0.56
+# Pixels of radius that standing tableware gives up to stand one pixel lower.
+TABLEWARE_ELEVATION_PENALTY = 0.3
 # Pixels that the center of standing tableware may rise above the horizon while its foot stays on the table.
 TABLEWARE_MAX_RISE = 50
 # Score that a position loses for each pixel of the prop that a crop would hide.
 CROP_PENALTY = 0.4
+# Score that a position loses for each pixel of radius that would fit between it and the dish.
+DISH_DISTANCE_PENALTY = 0.1
 GRID_STEP = 24
 FOOD_SHOULDER_EXPONENT = 3.5
 UTENSIL_HALF_LENGTH = 255
@@ -140,32 +154,46 @@ def place_tableware(
     )
     if radii.max() < min_radius:
         return None
-    x, y = points[radii.argmax()].tolist()
-    return Frame(x, y, min(float(radii.max()), max_radius), y_scale=dish.y_scale)
+    radii = np.minimum(radii, max_radius)
+    index = np.where(radii >= min_radius, radii + is_standing * TABLEWARE_ELEVATION_PENALTY * points[:, 1], 0).argmax()
+    x, y = points[index].tolist()
+    return Frame(x, y, float(radii[index]), y_scale=dish.y_scale)
 
 
 def place_ingredients(
-    rng: Generator, pieces: Sequence[Piece], obstacles: list[Array], y_scale: float, horizon_y: int
+    rng: Generator,
+    pieces: Sequence[Piece],
+    dish: Frame,
+    *,
+    dish_obstacles: list[Array],
+    utensil_obstacles: list[Array],
+    horizon_y: int,
 ) -> tuple[IngredientProp, ...]:
-    """Give each of pieces in turn a free circle on the table, as near its preferred radius as space allows."""
-    points = create_candidate_points(top=horizon_y)
-    free_radii = np.minimum(
-        compute_clearances(points, obstacles) - PROP_GAP, compute_edge_distances(points) / MIN_VISIBLE_FRACTION
-    )
-    if horizon_y:
-        free_radii = np.minimum(free_radii, points[:, 1] - horizon_y)
+    """Give each of pieces in turn a circle on the table beside dish, as near its preferred radius as space allows."""
+    is_oblique = dish.y_scale <= SIDE_VIEW_MAX_Y_SCALE
+    clear_fraction, scale = (OBLIQUE_CLEAR_FRACTION, OBLIQUE_PROP_SCALE) if is_oblique else (1, 1)
+    visible_fraction = OBLIQUE_VISIBLE_FRACTION if is_oblique else MIN_VISIBLE_FRACTION
+    points = create_candidate_points(top=max(horizon_y, OBLIQUE_MIN_PROP_Y) if is_oblique else 0)
+    dish_radii = (compute_clearances(points, dish_obstacles) - PROP_GAP) / clear_fraction
+    free_radii = np.minimum(dish_radii, compute_edge_distances(points) / visible_fraction)
+    if utensil_obstacles:
+        free_radii = np.minimum(free_radii, compute_clearances(points, utensil_obstacles) - PROP_GAP)
+    penalties = DISH_DISTANCE_PENALTY * dish_radii + is_oblique * ELEVATION_PENALTY * (dish.y - points[:, 1]).clip(0)
     props = []
     for piece in pieces[:MAX_INGREDIENT_PROP_COUNT]:
-        preferred_radius = np.clip(get_piece_radius(piece) * 1.15, GROUP_RADIUS, PROP_RADIUS_RANGE[1])
-        # Among the points with enough space, those nearest to an obstacle or edge score highest.
-        scores = np.minimum(free_radii, preferred_radius) - 0.1 * free_radii + rng.uniform(0, 8, len(points))
-        scores -= CROP_PENALTY * compute_cropped_depths(points, np.minimum(free_radii, preferred_radius))
-        index = scores.argmax()
-        radius = float(min(free_radii[index], preferred_radius))
-        if radius < PROP_RADIUS_RANGE[0]:
+        is_standing = is_oblique and is_standing_prop(piece)
+        radii = np.minimum(free_radii, np.clip(get_piece_radius(piece) * 1.15, *PREFERRED_PROP_RADIUS_RANGE) * scale)
+        if horizon_y:
+            radii = np.minimum(radii, (points[:, 1] - horizon_y) / (STANDING_HORIZON_FRACTION if is_standing else 1))
+        scores = (
+            radii - penalties - CROP_PENALTY * compute_cropped_depths(points, radii) + rng.uniform(0, 8, len(points))
+        )
+        is_large_enough = radii >= MIN_PROP_RADIUS * scale
+        if not is_large_enough.any():
             break
-        x, y = points[index].tolist()
-        props.append(IngredientProp(Frame(x, y, radius, y_scale=y_scale), piece))
+        index = np.where(is_large_enough, scores, -np.inf).argmax()
+        (x, y), radius = points[index].tolist(), float(radii[index])
+        props.append(IngredientProp(Frame(x, y, radius, y_scale=dish.y_scale), piece, is_standing and y > dish.y))
         free_radii = np.minimum(free_radii, np.linalg.norm(points - (x, y), axis=1) - radius - PROP_GAP)
     return tuple(props)
 

@@ -16,7 +16,7 @@ from kinspoon.covers.painting.shading import draw_layer, draw_shape
 from kinspoon.covers.piece_shapes import PieceShape
 from kinspoon.covers.pieces.arrangement import SPECK_SHAPES, heap_pieces
 from kinspoon.covers.pieces.particles import is_particle
-from kinspoon.covers.pieces.registry import draw_piece, get_piece_radius
+from kinspoon.covers.pieces.registry import draw_piece, get_piece_radius, load_piece_metrics
 from kinspoon.covers.plan import Piece
 from kinspoon.covers.setting.vessels import draw_vessel, select_finish
 
@@ -43,6 +43,8 @@ class IngredientProp:
 
     frame: Frame
     piece: Piece
+    # Whether the prop stands nearer to the viewer than the dish, and is therefore drawn after it.
+    is_in_foreground: bool = False
 
 
 @dataclass(frozen=True)
@@ -53,8 +55,17 @@ class UtensilProp:
     utensil: Utensil
 
 
+def needs_pinch_bowl(piece: Piece) -> bool:
+    return is_particle(piece) or piece.shape in (PieceShape.DICE, PieceShape.DOLLOP)
+
+
+def is_standing_prop(piece: Piece) -> bool:
+    """Return whether the prop of piece rises from the table, so that it can hide what lies behind it."""
+    return needs_pinch_bowl(piece) or load_piece_metrics()[piece.shape].pose == "upright"
+
+
 def draw_ingredient_prop(canvas: Canvas, prop: IngredientProp) -> None:
-    if is_particle(prop.piece) or prop.piece.shape in (PieceShape.DICE, PieceShape.DOLLOP):
+    if needs_pinch_bowl(prop.piece):
         draw_pinch_bowl(canvas, prop.frame, prop.piece)
     elif prop.piece.shape in BUNCHED_SHAPES:
         draw_bunch(canvas, prop.frame, prop.piece)

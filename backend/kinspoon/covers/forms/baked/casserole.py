@@ -7,6 +7,7 @@ import numpy as np
 from kinspoon.covers.color_ramps import ColorRamp
 from kinspoon.covers.forms.baked.baked_dishes import draw_bread_cubes, draw_crumb_topping, list_baked_dish_layouts
 from kinspoon.covers.forms.baked.finishes import apply_browning
+from kinspoon.covers.forms.bowls.bite_sizes import cut_to_bite_size, sear_piece
 from kinspoon.covers.layout import Layout
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep
@@ -16,7 +17,8 @@ from kinspoon.covers.painting.materials import DEEP_BROWNING, GOLDEN_BROWNING
 from kinspoon.covers.painting.shading import draw_layer, draw_shape, draw_wash
 from kinspoon.covers.painting.toppings import draw_melted_cheese
 from kinspoon.covers.pieces.arrangement import scatter_pieces
-from kinspoon.covers.plan import CoverPlan
+from kinspoon.covers.pieces.particles import is_particle
+from kinspoon.covers.plan import CoverPlan, Piece
 from kinspoon.covers.setting.placement import compute_clearances
 
 POTATO_SLICE_RADIUS = 74
@@ -45,6 +47,14 @@ def draw_savory_topping(canvas: Canvas, frame: Frame, region: Array, plan: Cover
         case "bread_cubes":
             draw_bread_cubes(canvas, frame, region, colors.crust or colors.base)
             scatter(coverage=0.12)
+    scatter_pieces(
+        canvas, scale_outline(region, 0.82), list_topping_meats(plan), coverage=0.26, scale=1.35, y_scale=frame.y_scale
+    )
+
+
+def list_topping_meats(plan: CoverPlan) -> list[Piece]:
+    """Return the meats of the plan's garnish as seared bites, which stay distinct on a browned topping."""
+    return cut_to_bite_size([sear_piece(piece) for piece in plan.garnish if piece.is_browned and is_particle(piece)])
 
 
 def draw_potato_slices(canvas: Canvas, frame: Frame, region: Array, potato: ColorRamp) -> None:

@@ -8,9 +8,10 @@ import numpy as np
 from kinspoon.covers.color_ramps import ColorRamp
 from kinspoon.covers.forms.baked.arrangements import list_overhead_batch_layouts
 from kinspoon.covers.forms.baked.finishes import compute_coat_tone, draw_streusel
+from kinspoon.covers.forms.bowls.bite_sizes import sear_piece
 from kinspoon.covers.layout import Layout, Utensil, Vessel
 from kinspoon.covers.painting.canvas import Canvas
-from kinspoon.covers.painting.fields import apply_smoothstep, blur_field
+from kinspoon.covers.painting.fields import apply_smoothstep
 from kinspoon.covers.painting.geometry import (
     Frame,
     create_arc,
@@ -22,10 +23,11 @@ from kinspoon.covers.painting.geometry import (
     scale_outline,
 )
 from kinspoon.covers.painting.layer import create_layer
-from kinspoon.covers.painting.materials import BRASS, DARK_WOOD, GOLDEN_BROWNING, PAPER
+from kinspoon.covers.painting.materials import BRASS, DARK_WOOD, GOLDEN_BROWNING, IVORY, PAPER
 from kinspoon.covers.painting.shading import draw_layer, draw_shape
 from kinspoon.covers.painting.shadows import cast_shadow, draw_occlusion
 from kinspoon.covers.painting.toppings import draw_drizzle, draw_dusting, draw_rosette
+from kinspoon.covers.piece_shapes import PieceShape
 from kinspoon.covers.pieces.arrangement import ACCENT_MIN_RADIUS, draw_garnish, draw_pieces_at, scatter_pieces
 from kinspoon.covers.pieces.inclusions import embed_pieces
 from kinspoon.covers.pieces.registry import get_piece_radius
@@ -47,7 +49,8 @@ PYRAMID_POSITIONS = (
 )
 BALL_RADIUS = 0.31
 TIER_HEIGHT = 0.36
-FLUTE_COUNT = 18
+# (u, v, angle) of the two halves of a ball in front of the pyramid.
+HALF_POSES = ((0.7, 0.5, 0.4), (0.22, 0.72, -0.2))
 # The top and bottom of the line where the faces of the large ball's cut meet, and the outer edge of each face.
 WEDGE_AXIS = ((0.06, -0.76), (0.1, 1.02))
 WEDGE_FACE_KNOTS = (((-0.2, -0.36), (-0.27, 0.3), (-0.14, 1.0)), ((0.56, -0.42), (0.76, 0.2), (0.52, 0.88)))
@@ -67,6 +70,25 @@ def draw_pyramid(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     for u, v, tier in PYRAMID_POSITIONS:
         ball = frame.create_child(u, v, BALL_RADIUS, angle=canvas.rng.normal(0, 0.4))
         draw_confection(canvas, ball.shift_origin(0, -(tier + 0.5) * TIER_HEIGHT * frame.size).reset_y_scale(), plan)
+    for u, v, angle in HALF_POSES:
+        half = frame.create_child(u, v, BALL_RADIUS * 0.92)
+        draw_halved_ball(canvas, Frame(half.x, half.y - half.size * 0.35, half.size, angle), plan)
+
+
+def draw_halved_ball(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
+    """Draw half of a ball with its cut face tilted towards the viewer, which shows the center inside the shell."""
+    # A crumb coat lies on a wall of dough, whereas other shells are thin.
+    has_dough_wall = get_shell_color(plan) is plan.colors.crumb
+    shell = get_shell_color(plan).replace_finish(gloss=0, bump_slope=0.25, bump_scale=9)
+    draw_shape(
+        canvas, frame.map_points(create_blob(canvas.rng, jitter=0.015) * (1, 0.88)), shell, tone=-0.04, shadow=12
+    )
+    face = frame.map_points(create_blob(canvas.rng, jitter=0.02) * (0.93, 0.7) - (0, 0.14))
+    draw_shape(canvas, face, shell.mix_with(IVORY, 0.7) if has_dough_wall else shell, bevel=5, tone=0.06, ink=0.4)
+    center = create_layer(canvas, scale_outline(face, 0.68 if has_dough_wall else 0.86), bevel=12, depth=-0.4)
+    center.add_pores(scale=7)
+    draw_layer(center, plan.colors.base.replace_finish(gloss=0.5, bump_slope=0.2, bump_scale=14), ink=0.4)
+    embed_pieces(center, plan.pieces, coverage=0.2, scale=0.6)
 
 
 def draw_large_ball(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
@@ -89,21 +111,23 @@ def draw_loaded_knife(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
 
 
 def draw_uncoated_ball(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
-    """Draw a ball that a knife has swept into flutes, which meet at its top."""
-    cheese = plan.colors.base.mix_with(GOLDEN_BROWNING, weight=0.62)
-    layer = create_layer(canvas, frame.map_points(create_superellipse(exponent=2.15) * (1.04, 0.96)), depth=0.85)
-    radius, angle = layer.compute_polar_coordinates(frame.create_child(*WEDGE_AXIS[0]))
-    flutes = np.abs(np.sin((angle + 0.35 * radius * np.cos(angle)) * FLUTE_COUNT / 2))
-    layer.height += blur_field(flutes, sigma=2) * np.minimum(radius, 0.8) * 26
-    layer.line_tone -= 0.14 * apply_smoothstep(flutes, 0.25, 0)
-    draw_layer(layer, cheese.replace_finish(gloss=0.4), tone=0.1, shadow=18, brush=0.02)
-    embed_pieces(layer, plan.pieces, coverage=0.12)
+    """Draw a ball with knife marks, densely studded with its own pieces."""
+    cheese = plan.colors.base.mix_with(GOLDEN_BROWNING, weight=0.4).replace_finish(gloss=0.2, bump_slope=0.1)
+    outline = frame.map_points(create_superellipse(exponent=2.15) * (1.04, 0.96))
+    layer = create_layer(canvas, jitter_outline(canvas.rng, outline, amplitude=2), depth=0.85)
+    layer.height += np.abs(layer.sample_texture(44, stretch=3)) * 7
+    draw_layer(layer, cheese, tone=0.08, shadow=18, brush=0.02)
+    pieces = [piece.model_copy(update={"shape": PieceShape.CRUMBLE}) for piece in plan.pieces]
+    scatter_pieces(canvas, scale_outline(outline, 0.98), pieces, coverage=0.4, scale=0.8)
+    scatter_pieces(canvas, scale_outline(outline, 0.98), list(map(sear_piece, pieces)), coverage=0.36, scale=1.15)
+    radius, _ = layer.compute_polar_coordinates(frame.create_child(u=-0.3, v=-0.35))
+    draw_occlusion(layer, apply_smoothstep(radius, 0.7, 1.5) * 0.65)
 
 
 def draw_wedge_cut(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     """Draw the two faces that a removed wedge leaves in the ball at frame; the left one is in shadow."""
     top, bottom = WEDGE_AXIS
-    cheese = plan.colors.base.mix_with(GOLDEN_BROWNING, weight=0.28).replace_finish(
+    cheese = plan.colors.base.mix_with(GOLDEN_BROWNING, weight=0.14).replace_finish(
         gloss=0, bump_slope=0.16, bump_scale=18
     )
     for knots, tone in zip(WEDGE_FACE_KNOTS, (-0.12, 0.14), strict=True):
@@ -129,7 +153,8 @@ def draw_cased_ball(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
 
 def get_shell_color(plan: CoverPlan) -> ColorRamp:
     colors = plan.colors
-    return {"dipped": colors.glaze, "oval": colors.glaze, "dusted": colors.dusting}.get(plan.variant) or colors.base
+    shells = {"dipped": colors.glaze, "oval": colors.glaze, "dusted": colors.dusting, "rolled": colors.crumb}
+    return shells.get(plan.variant) or colors.base
 
 
 def draw_confection(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:

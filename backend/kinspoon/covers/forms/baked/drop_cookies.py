@@ -13,6 +13,7 @@ from kinspoon.covers.forms.baked.finishes import (
     compute_crack_field,
     draw_decorations,
     enrich_brown,
+    warm_highlights,
 )
 from kinspoon.covers.layout import Layout, Vessel
 from kinspoon.covers.painting.canvas import Canvas
@@ -101,7 +102,7 @@ def draw_icing_swirl(canvas: Canvas, outline: Array, frame: Frame, icing: ColorR
 
 def draw_dough(canvas: Canvas, frame: Frame, plan: CoverPlan) -> Layer:
     has_flakes = any(piece.shape in (PieceShape.FLAKE, PieceShape.SHRED) for piece in plan.pieces)
-    dough = enrich_brown(plan.colors.base).replace_finish(
+    dough = warm_highlights(enrich_brown(plan.colors.base)).replace_finish(
         gloss=0, bump_slope=0.26 if has_flakes else 0.12, bump_scale=14
     )
     outline = frame.map_points(
@@ -118,12 +119,21 @@ def draw_dough(canvas: Canvas, frame: Frame, plan: CoverPlan) -> Layer:
     else:
         add_cracks(layer, frame)
     if plan.variant == "chips" and not plan.pieces:
-        add_crackle(layer, frame, weight=apply_smoothstep(radius, 0.9, 0.6))
+        add_crackle(layer, frame, weight=apply_smoothstep(radius, 1, 0.75))
     cast_shadow(create_layer(canvas, scale_outline(silhouette[-1], 1.02), bevel=0), length=13)
     draw_layer(layer, dough, tone=compute_coat_tone(dough) * 1.6 - 0.04, ink=0.9)
     layer.multiply_color(GOLDEN_BROWNING.get_color(0.66), layer.mask * apply_smoothstep(radius, 0.6, 1.05) * 0.4)
+    if frame.y_scale < 1:
+        draw_rim_light(layer, radius, dough)
     embed_pieces(layer, plan.pieces, coverage=0.18 if plan.variant == "chips" else 0.07, scale=frame.size / 145)
     return layer
+
+
+def draw_rim_light(layer: Layer, radius: Array, dough: ColorRamp) -> None:
+    """Lighten the rim, where the field radius is 1; shadows alone cannot separate the dark cookies of a stack."""
+    distance = np.abs(radius - 1.02) + 0.05 * layer.sample_texture(12, "fractal", stretch=2)
+    opacity = apply_smoothstep(distance, 0.2, 0.02) * 0.75 * (1 - dough.luminance)
+    draw_wash(layer, dough.mix_with(GOLDEN_BROWNING, weight=0.12), opacity, tone=0.86)
 
 
 def add_cracks(layer: Layer, frame: Frame) -> None:
@@ -139,8 +149,8 @@ def add_cracks(layer: Layer, frame: Frame) -> None:
 
 def add_crackle(layer: Layer, frame: Frame, weight: Array) -> None:
     """Add a network of cracks, faded by the field weight, and a sugary grain to a dough that has no pieces."""
-    crackle = compute_crack_field(layer, frame, cell_count=14, width=0.045) * weight
-    layer.line_tone += 0.22 * shift_field(crackle, dx=3, dy=4) - 0.42 * crackle
+    crackle = compute_crack_field(layer, frame, cell_count=22, width=0.06) * weight
+    layer.line_tone += 0.24 * shift_field(crackle, dx=3, dy=4) * (1 - crackle) - 0.55 * crackle
     layer.add_pores(scale=3.5, strength=0.16)
 
 

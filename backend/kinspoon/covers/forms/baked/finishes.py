@@ -59,6 +59,16 @@ def enrich_brown(color_ramp: ColorRamp) -> ColorRamp:
     return color_ramp.mix_with(DEEP_BROWNING.shift_tone(color_ramp.luminance - DEEP_BROWNING.luminance), float(weight))
 
 
+def warm_highlights(color_ramp: ColorRamp) -> ColorRamp:
+    """Return a brown dough with golden highlights in place of its gray ones; other colors are unchanged."""
+    hue, _, _ = rgb_to_hls(*color_ramp.get_color().tolist())
+    if not BROWN_HUE_RANGE[0] < hue < BROWN_HUE_RANGE[1]:
+        return color_ramp
+    weight = float(np.interp(color_ramp.luminance, ENRICHMENT_LUMINANCES, ENRICHMENT_WEIGHTS))
+    golden = color_ramp.mix_with(GOLDEN_BROWNING.shift_tone(-0.3), weight)
+    return color_ramp.model_copy(update={"stops": (*color_ramp.stops[:-2], *golden.stops[-2:])})
+
+
 def compute_crack_field(layer: Layer, frame: Frame, cell_count: int, width: float) -> Array:
     """Return the mask of a crack network: the borders, of the unit width, between cell_count Voronoi cells."""
     u, v = (axis + 0.03 * layer.sample_texture(30, "fractal") for axis in layer.compute_coordinates(frame))

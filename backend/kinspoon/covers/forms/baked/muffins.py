@@ -28,7 +28,7 @@ from kinspoon.covers.painting.materials import DEEP_BROWNING, GOLDEN_BROWNING
 from kinspoon.covers.painting.outlines import get_knots
 from kinspoon.covers.painting.sampling import sample_spaced_disc
 from kinspoon.covers.painting.shading import draw_layer, draw_shape
-from kinspoon.covers.painting.toppings import draw_drizzle, draw_melted_cheese, draw_rosette, draw_sear
+from kinspoon.covers.painting.toppings import draw_drizzle, draw_granules, draw_melted_cheese, draw_rosette, draw_sear
 from kinspoon.covers.piece_shapes import PieceShape
 from kinspoon.covers.pieces.arrangement import draw_cluster, draw_garnish, scatter_pieces
 from kinspoon.covers.pieces.inclusions import JUICY_SHAPES, embed_pieces
@@ -80,13 +80,10 @@ def draw_muffins(
     paper = select_finish(canvas.rng, plan.colors.base, "paper").body
     for u, v, scale in positions:
         muffin = frame.reset_angle().create_child(u * side, v, scale).reset_y_scale()
-        draw_case(
-            canvas,
-            muffin,
-            apply_browning(plan.colors.base, weight=0.75, browning=DEEP_BROWNING)
-            if plan.variant == "savory_cup"
-            else paper,
-        )
+        if plan.variant == "savory_cup":
+            draw_baked_shell(canvas, muffin, plan.colors.base)
+        else:
+            draw_case(canvas, muffin, paper)
         if plan.variant in ("domed", "streusel"):
             draw_domed_top(canvas, muffin, plan)
         else:
@@ -94,6 +91,18 @@ def draw_muffins(
     loose_pieces = [piece for piece in (*plan.pieces, *plan.garnish) if piece.shape in LOOSE_SHAPES]
     for u, v in loose_centers:
         draw_cluster(canvas, frame.reset_angle().create_child(u * side, v), loose_pieces[:1], scale=1.4)
+
+
+def draw_baked_shell(canvas: Canvas, frame: Frame, batter: ColorRamp) -> None:
+    """Draw the browned wall and the crumbly rim of a cup that was baked without a paper case."""
+    crust = apply_browning(apply_browning(batter, weight=1), weight=0.45, browning=DEEP_BROWNING)
+    rim = create_arc(0.98) * (1, 0.47) - (0, 0.95)
+    outline = frame.map_points(compute_hull(rim, create_arc(0.7) * (1, 0.36)))
+    wall = create_layer(canvas, jitter_outline(canvas.rng, outline, amplitude=2.5, harmonic_count=60), depth=0.6)
+    wall.add_browning(strength=0.18, scale=36)
+    wall.add_pores(scale=5, strength=0.22)
+    draw_layer(wall, crust.replace_finish(gloss=0, bump_slope=0.36, bump_scale=9), tone=0.06, shadow=16, ink=0.8)
+    draw_granules(canvas, canvas.rng.normal(frame.map_points(rim), 3), radius=10, color_ramp=crust, tone=0.06)
 
 
 def draw_case(canvas: Canvas, frame: Frame, color_ramp: ColorRamp) -> None:
@@ -156,15 +165,15 @@ def draw_flat_top(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
             scale=1.3,
         )
         return
-    draw_sear(layer, strength=0.7)
+    draw_sear(layer, strength=0.45)
     if plan.colors.cheese:
         draw_melted_cheese(canvas, scale_outline(outline, 0.9), plan.colors.cheese, coverage=0.6)
     scatter_pieces(
         canvas,
         scale_outline(outline, 0.7),
         plan.pieces,
-        coverage=0.9,
-        scale=0.8,
+        coverage=0.6,
+        scale=1.0,
         y_scale=top.y_scale,
         sauce=GOLDEN_BROWNING,
     )

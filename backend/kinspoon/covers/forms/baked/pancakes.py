@@ -6,9 +6,11 @@ from math import pi
 import numpy as np
 
 from kinspoon.covers.color_ramps import ColorRamp
+from kinspoon.covers.forms.baked.arrangements import draw_crumbs
 from kinspoon.covers.forms.baked.finishes import apply_browning, draw_decorations, list_large_garnish
+from kinspoon.covers.forms.baked.strata import Stratum, Texture, draw_cut_face
 from kinspoon.covers.layout import Layout, Utensil, Vessel
-from kinspoon.covers.painting.canvas import Canvas
+from kinspoon.covers.painting.canvas import HEIGHT, WIDTH, Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep, shift_field
 from kinspoon.covers.painting.geometry import (
     UNIT_SQUARE,
@@ -20,11 +22,12 @@ from kinspoon.covers.painting.geometry import (
     create_stroke,
     create_superellipse,
     jitter_outline,
+    resample_path,
     rotate_points,
     scale_outline,
 )
 from kinspoon.covers.painting.layer import Layer, create_layer
-from kinspoon.covers.painting.materials import DEEP_BROWNING
+from kinspoon.covers.painting.materials import DEEP_BROWNING, IVORY
 from kinspoon.covers.painting.outlines import get_outline
 from kinspoon.covers.painting.shading import draw_edge_highlights, draw_layer, draw_shape, draw_wash
 from kinspoon.covers.painting.solids import (
@@ -42,6 +45,8 @@ from kinspoon.covers.pieces.particles import is_particle
 from kinspoon.covers.plan import CoverPlan
 from kinspoon.covers.setting.flat_vessels import compute_visible_thickness
 
+# The left corner, the apex and the right corner of the wedge that is cut from a stack without toppings.
+WEDGE_CORNERS = ((-0.36, 0.95), (0.04, 0.05), (0.66, 0.77))
 WAFFLE_CELL_COUNT = 5
 CREPE_ANGLES = (-0.62, 0.62, 0.0)
 # (angle on the rim, length as a fraction of the stack's height, half-width in pixels) of each run of syrup.
@@ -71,6 +76,9 @@ def draw_stack(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     if syrup:
         draw_sauce_pool(canvas, frame.create_child(u=0.02, v=0.14, scale=0.9), syrup)
     tops = create_stack_frames(canvas.rng, frame.create_child(scale=0.8), count, step, jitter=0.03)
+    if plan.variant == "round" and not (syrup or fruit or has_toppings(plan)):
+        draw_cut_stack(canvas, tops, plan, step)
+        return
     for top in tops:
         face = draw_item(canvas, top, plan, step)
     embed_pieces(face, plan.pieces, coverage=0.08)
@@ -83,6 +91,32 @@ def draw_stack(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
         draw_cluster(canvas, tops[-1].create_child(u=side * 0.54, v=-0.2 + side * 0.1), fruit)
         plated = [piece for piece in (*fruit, *plan.sides) if not is_particle(piece)]
         draw_cluster(canvas, frame.create_child(u=side * 0.84, v=0.52), plated)
+
+
+def has_toppings(plan: CoverPlan) -> bool:
+    return any((plan.garnish, plan.colors.cream, plan.colors.glaze, plan.colors.dusting))
+
+
+def get_crumb_color(plan: CoverPlan) -> ColorRamp:
+    return plan.colors.base.mix_with(IVORY, weight=0.7 * plan.colors.base.luminance**2)
+
+
+def draw_cut_stack(canvas: Canvas, tops: list[Frame], plan: CoverPlan, thickness: float) -> None:
+    """Draw a pancake at each of tops, with a wedge cut from the stack to show the crumb."""
+    height = len(tops) * thickness
+    notch = tops[-1].reset_angle().map_points(WEDGE_CORNERS)
+    left, center, right = notch + (0, height)
+    outside = [(right[0], HEIGHT), (WIDTH, HEIGHT), (WIDTH, 0), (0, 0), (0, HEIGHT), (left[0], HEIGHT)]
+    with canvas.clip_painting(np.array([left, center, right, *outside])):
+        for top in tops:
+            draw_pancake(canvas, top, plan, thickness)
+    crust = Stratum(
+        apply_browning(plan.colors.base, weight=0.9, browning=DEEP_BROWNING), Texture.SMOOTH, thickness=0.24
+    )
+    crumb = Stratum(get_crumb_color(plan), Texture.CRUMB, pieces=plan.pieces)
+    for edge in (notch[:2], notch[1:]):
+        draw_cut_face(canvas, resample_path(edge, count=70), height, [crust, crumb] * len(tops))
+    draw_crumbs(canvas, tops[0].reset_angle().create_child(u=0.15, v=1.1, scale=0.25), plan.colors.base)
 
 
 def remove_ingredients(plan: CoverPlan, ingredients: set[str]) -> CoverPlan:
@@ -110,7 +144,7 @@ def draw_edge(canvas: Canvas, outline: Array, plan: CoverPlan, thickness: float)
         canvas, jitter_outline(canvas.rng, compute_hull(*rings), amplitude=1.8), thickness * 0.5, depth=0.6
     )
     edge.add_pores(scale=4.5)
-    draw_layer(shade_faces(edge, compute_front_edge(outline)), plan.colors.base, tone=0.14, shadow=10, angle=0)
+    draw_layer(shade_faces(edge, compute_front_edge(outline)), get_crumb_color(plan), tone=0.12, shadow=10, angle=0)
     inset = edge.distance + edge.sample_texture(14, "fractal", stretch=2) * 3
     draw_wash(
         edge,
@@ -125,7 +159,7 @@ def draw_griddled_face(canvas: Canvas, outline: Array, batter: ColorRamp, mottli
     face = create_layer(canvas, [outline, outline + (0, 12)], bevel=40, depth=0.2)
     inset = face.distance + face.sample_texture(11, "fractal", stretch=2.2) * 4
     face.tone += 0.2 - 0.22 * apply_smoothstep(inset, 0, 22) + mottling * face.sample_texture(24, "fractal", stretch=2)
-    browned = apply_browning(apply_browning(batter, weight=0.9), weight=0.3, browning=DEEP_BROWNING).replace_finish(
+    browned = apply_browning(apply_browning(batter, weight=0.9), weight=0.45, browning=DEEP_BROWNING).replace_finish(
         gloss=0
     )
     draw_layer(face, browned, ink=0, angle=0, opacity=apply_smoothstep(inset, -2, 8))

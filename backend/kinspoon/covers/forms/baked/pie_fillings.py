@@ -8,14 +8,22 @@ import numpy as np
 
 from kinspoon.covers.color_ramps import ColorRamp
 from kinspoon.covers.forms.baked.finishes import draw_streusel
-from kinspoon.covers.forms.baked.pie_shells import FILLING_RADIUS, get_pastry_color
+from kinspoon.covers.forms.baked.pie_shells import CRIMP_COUNT, FILLING_RADIUS, get_pastry_color
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep
-from kinspoon.covers.painting.geometry import Array, Frame, create_arc, create_blob, create_stroke, scale_outline
+from kinspoon.covers.painting.geometry import (
+    Array,
+    Frame,
+    create_arc,
+    create_blob,
+    create_ring_points,
+    create_stroke,
+    scale_outline,
+)
 from kinspoon.covers.painting.layer import Layer, create_layer
-from kinspoon.covers.painting.materials import GOLDEN_BROWNING
-from kinspoon.covers.painting.sampling import sample_spaced_disc
+from kinspoon.covers.painting.materials import GOLDEN_BROWNING, IVORY
 from kinspoon.covers.painting.shading import draw_layer, draw_wash
+from kinspoon.covers.painting.shadows import draw_occlusion
 from kinspoon.covers.painting.solids import sweep_outline
 from kinspoon.covers.painting.toppings import draw_melted_cheese
 from kinspoon.covers.piece_shapes import PieceShape
@@ -24,6 +32,7 @@ from kinspoon.covers.pieces.inclusions import embed_pieces
 from kinspoon.covers.pieces.particles import is_particle
 from kinspoon.covers.pieces.registry import draw_piece, get_piece_radius, load_piece_metrics
 from kinspoon.covers.plan import CoverPlan
+from kinspoon.covers.setting.flat_vessels import compute_visible_thickness
 
 PATTERN_RADIUS = 0.8
 MAX_PATTERN_PIECE_RADIUS = 78
@@ -81,17 +90,25 @@ def draw_pastry_leaves(canvas: Canvas, frames: Sequence[Frame], pastry: ColorRam
 
 
 def draw_docked_base(canvas: Canvas, frame: Frame, outline: Array, pastry: ColorRamp) -> Layer:
-    layer = create_layer(canvas, outline, bevel=frame.size * 0.22, depth=-0.9)
-    hole = create_arc(0.011, count=8)
+    """Draw the inside of an empty shell: a fluted wall, a pricked floor and the shadow of the rim."""
+    wall = create_layer(canvas, outline, bevel=frame.size * 0.3, depth=-0.5)
+    wall.height += np.cos(wall.compute_polar_coordinates(frame)[1] * CRIMP_COUNT) * 4
+    draw_layer(wall, pastry, tone=0.06, gloss=0)
+    base = frame.shift_origin(0, compute_visible_thickness(frame, frame.size * 0.24)).create_child(scale=0.66)
+    floor = create_layer(canvas, base.map_points(create_blob(canvas.rng, jitter=0.008)), bevel=14, depth=-0.5)
     holes = [
-        hole + center + (tine * 0.04, 0)
-        for center in sample_spaced_disc(canvas.rng, count=14) * 0.52
-        for tine in range(-2, 2)
+        create_arc(0.018, count=8) + spoke * radius
+        for spoke in create_ring_points(count=10)
+        for radius in (0.34, 0.47, 0.6, 0.73)
     ]
-    layer.add_grooves(frame.map_outlines(holes), sigma=2, depth=6, tone=-0.4)
-    layer.add_browning(strength=0.12, scale=70)
-    draw_layer(layer, pastry, tone=0.22, gloss=0)
-    return layer
+    floor.add_grooves(base.map_outlines(holes), sigma=4, depth=12, tone=-0.55)
+    floor.height += floor.sample_texture(60) * 3
+    floor.add_browning(strength=0.1, scale=70)
+    with canvas.clip_painting(outline):
+        draw_layer(floor, pastry.mix_with(IVORY, weight=0.4 * pastry.luminance), tone=0.2, ink=0.35, gloss=0)
+    lit = wall.rasterize_mask(outline + np.array((0.15, 0.19)) * frame.size, sigma=7)
+    draw_occlusion(wall, (1 - lit) * 0.5)
+    return wall
 
 
 def arrange_pieces_in_rings(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:

@@ -79,7 +79,12 @@ def draw_square(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
     base = frame.create_child(v=0.08, scale=0.64, angle=canvas.rng.uniform(0.5, 1.05))
     strata = list_strata(plan)
     draw_crumbs(canvas, frame.create_child(u=0.62, v=0.62, scale=0.22), strata[-1].color)
-    layer, top = draw_block(canvas, base, base.size * (0.9 if len(strata) == 1 else 1.1), strata)
+    height = base.size * (0.62 if len(strata) == 1 else 1.1)
+    if len(strata) == 1:
+        # A single stratum has little detail, so a second square is stacked on the first.
+        _, lower_top = draw_block(canvas, base, height, strata)
+        base = lower_top.create_child(scale=0.82, angle=0.4 if base.angle < np.pi / 4 else -0.4)
+    layer, top = draw_block(canvas, base, height, strata)
     if plan.colors.cream and plan.variant == "plain":
         draw_rosette(canvas, top.create_child(scale=0.45), plan.colors.cream)
     elif plan.colors.frosting and plan.variant == "frosted" and not plan.garnish:

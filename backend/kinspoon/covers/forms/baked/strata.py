@@ -16,6 +16,7 @@ from kinspoon.covers.forms.baked.finishes import (
     draw_glaze,
     draw_streusel,
     enrich_brown,
+    warm_highlights,
 )
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep, shift_field
@@ -29,13 +30,15 @@ from kinspoon.covers.painting.geometry import (
 )
 from kinspoon.covers.painting.layer import Layer, create_layer
 from kinspoon.covers.painting.materials import GOLDEN_BROWNING
-from kinspoon.covers.painting.shading import draw_layer, draw_wash
+from kinspoon.covers.painting.shading import draw_edge_highlights, draw_layer, draw_wash
 from kinspoon.covers.painting.shadows import cast_shadow, draw_occlusion
 from kinspoon.covers.painting.solids import compute_drop, compute_front_edge, shade_faces, sweep_outline
 from kinspoon.covers.pieces.arrangement import scatter_pieces
 from kinspoon.covers.pieces.inclusions import embed_pieces
 from kinspoon.covers.plan import Piece
 
+# A crust darker than this luminance is rich in molasses or cocoa, and shines.
+STICKY_CRUST_MAX_LUMINANCE = 0.42
 CUT_STREUSEL_RADIUS = 9
 
 
@@ -100,7 +103,7 @@ def draw_section(layer: Layer, outline: Array, stratum: Stratum) -> None:
             layer.tone -= 0.16 * (1 - rim) if stratum.texture is Texture.BROWNIE else 0.1 * rim
             draw_layer(
                 layer,
-                enrich_brown(stratum.color).replace_finish(
+                warm_highlights(enrich_brown(stratum.color)).replace_finish(
                     gloss=0.25 if stratum.texture is Texture.BROWNIE else 0, bump_slope=0.26, bump_scale=8
                 ),
                 tone=0.06 + compute_coat_tone(stratum.color) / 2,
@@ -179,6 +182,8 @@ def draw_browned_top(layer: Layer, batter: ColorRamp) -> None:
     layer.add_browning(strength=0.1, scale=60)
     layer.height += layer.sample_texture(44, stretch=2) * 2.5
     draw_layer(layer, crust, tone=0.1 - compute_coat_tone(crust), ink=0.35, brush=0.028, angle=0)
+    if crust.luminance < STICKY_CRUST_MAX_LUMINANCE:
+        draw_edge_highlights(layer, inset=14, opacity=0.5)
 
 
 def draw_block(canvas: Canvas, base: Frame, height: float, strata: Sequence[Stratum]) -> tuple[Layer, Frame]:

@@ -20,6 +20,11 @@ def stain_piece(piece: Piece, sauce: ColorRamp, weight: float) -> Piece:
     return piece.model_copy(update={"color": color})
 
 
+def sear_piece(piece: Piece) -> Piece:
+    """Darken meat so that it contrasts with cheese or cream; other pieces are unchanged."""
+    return stain_piece(piece, DEEP_BROWNING, weight=piece.color.luminance * 0.8) if piece.is_browned else piece
+
+
 def cut_piece(piece: Piece) -> list[Piece]:
     """Strips, shreds and crumbles of meat become wider and less regular than those of vegetables."""
     if piece.is_browned and piece.shape is PieceShape.STRIP:

@@ -22,6 +22,18 @@ from kinspoon.covers.piece_shapes import PieceShape
 from kinspoon.covers.pieces.arrangement import draw_garnish, scatter_pieces
 from kinspoon.covers.plan import CoverPlan
 
+# (u, v) of each clump on a mound of plain grains, from back to front.
+CLUMP_CENTERS = (
+    (-0.2, -0.58),
+    (0.12, -0.58),
+    (-0.45, -0.42),
+    (0.24, -0.3),
+    (-0.64, -0.06),
+    (0.62, -0.04),
+    (-0.12, -0.16),
+    (-0.28, 0.2),
+    (0.26, 0.18),
+)
 GRAIN_STYLES = {"fluffy": LONG_GRAIN, "fried": LONG_GRAIN, "risotto": SHORT_GRAIN, "small_grains": ROUND_GRAIN}
 
 
@@ -36,16 +48,19 @@ def list_layouts(plan: CoverPlan) -> list[Layout]:
 def draw_toasted_grains(canvas: Canvas, region: Array, plan: CoverPlan) -> None:
     """Vary a bed of small grains with darker and paler ones, which keeps it from reading as one flat mass."""
     grain = plan.create_body_piece(PieceShape.PEA, scale=0.56)
-    germ = plan.create_body_piece(PieceShape.SMALL_RING, scale=0.8)
-    grains = [stain_piece(grain, DEEP_BROWNING, weight=0.5), stain_piece(germ, IVORY, weight=0.8)]
+    germ = plan.create_body_piece(PieceShape.SMALL_RING, scale=0.66)
+    grains = [stain_piece(grain, DEEP_BROWNING, weight=0.7), stain_piece(germ, IVORY, weight=0.8)]
     scatter_pieces(canvas, region, grains, coverage=0.2)
 
 
-def draw_served_portion(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
-    """Lift a portion of the mound on a spatula."""
-    draw_spatula(canvas, frame.shift_origin(-20, 90).create_child(scale=1.25))
-    portion = frame.reset_y_scale().map_points(create_blob(canvas.rng, jitter=0.04) * (0.3, 0.22) + (0.27, -0.02))
-    draw_grain_bed(canvas, portion, plan.colors.base, GRAIN_STYLES[plan.variant])
+def draw_fluffed_clumps(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
+    """Heap clumps of grains around a spatula, which gives relief to a mound that has no pieces."""
+    draw_spatula(canvas, frame.shift_origin(30, 0).create_child(scale=1.05))
+    for u, v in CLUMP_CENTERS:
+        clump = frame.reset_y_scale().map_points(create_blob(canvas.rng, jitter=0.06) * (0.36, 0.25) + (u, v))
+        draw_grain_bed(canvas, clump, plan.colors.base, GRAIN_STYLES[plan.variant])
+        if plan.variant == "small_grains":
+            draw_toasted_grains(canvas, clump, plan)
 
 
 def draw_rice_dish(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
@@ -70,6 +85,6 @@ def draw_rice_dish(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
             y_scale=get_piece_y_scale(frame),
         )
     if not plan.pieces:
-        draw_served_portion(canvas, frame, plan)
+        draw_fluffed_clumps(canvas, frame, plan)
     draw_garnish(canvas, create_top_frame(frame), plan.garnish, GARNISH_SCALE)
     draw_sides(canvas, frame, plan.sides)

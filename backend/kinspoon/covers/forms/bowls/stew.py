@@ -21,6 +21,9 @@ from kinspoon.covers.piece_shapes import PieceShape
 from kinspoon.covers.pieces.arrangement import draw_garnish
 from kinspoon.covers.plan import CoverPlan, Piece
 
+# In a bean stew, the beans are enlarged and outnumber the other pieces.
+BEAN_SIZE_FACTOR = 1.3
+BEAN_SHARE_FACTOR = 3
 DUMPLING_COUNT = 6
 DUMPLING_RADIUS = 76
 
@@ -33,7 +36,8 @@ def prepare_piece(piece: Piece, plan: CoverPlan) -> Piece:
     if plan.variant == "shredded_meat" and piece.is_browned and piece.shape is PieceShape.CHUNK:
         return reshape_piece(piece, PieceShape.SHRED, size_factor=1)
     if plan.variant == "beans" and piece.shape is PieceShape.BEAN:
-        return stain_piece(piece, plan.colors.base.mix_with(GOLDEN_BROWNING, 0.4), weight=0.45)
+        bean = stain_piece(piece, plan.colors.base.mix_with(GOLDEN_BROWNING, 0.7), weight=piece.color.luminance * 0.8)
+        return bean.model_copy(update={"scale": bean.scale * BEAN_SIZE_FACTOR, "share": bean.share * BEAN_SHARE_FACTOR})
     return piece
 
 
@@ -48,9 +52,8 @@ def draw_dumplings(canvas: Canvas, frame: Frame, dough: ColorRamp, gravy: ColorR
 
 
 def draw_stew(canvas: Canvas, frame: Frame, plan: CoverPlan) -> None:
-    draw_pieces_in_gravy(
-        canvas, frame, cut_to_bite_size([prepare_piece(piece, plan) for piece in plan.pieces]), plan.colors.base
-    )
+    gravy = plan.colors.base.shift_tone(-0.24) if plan.variant == "beans" else plan.colors.base
+    draw_pieces_in_gravy(canvas, frame, cut_to_bite_size([prepare_piece(piece, plan) for piece in plan.pieces]), gravy)
     if plan.colors.crust:
         draw_dumplings(canvas, frame, plan.colors.crust, plan.colors.base)
     draw_sides(canvas, frame, plan.sides)

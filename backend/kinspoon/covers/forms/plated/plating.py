@@ -11,10 +11,11 @@ from kinspoon.covers.color_ramps import ColorRamp
 from kinspoon.covers.layout import DrawDish, Layout, Utensil, Vessel
 from kinspoon.covers.painting.canvas import Canvas
 from kinspoon.covers.painting.fields import apply_smoothstep
-from kinspoon.covers.painting.geometry import Frame, create_arc, create_blob, scale_outline
+from kinspoon.covers.painting.geometry import Frame, create_arc, create_blob, create_dabs, scale_outline
 from kinspoon.covers.painting.layer import create_layer
-from kinspoon.covers.painting.materials import DEEP_BROWNING
-from kinspoon.covers.painting.shading import draw_layer
+from kinspoon.covers.painting.materials import DEEP_BROWNING, GOLDEN_BROWNING
+from kinspoon.covers.painting.sampling import sample_disc
+from kinspoon.covers.painting.shading import draw_layer, draw_shape
 from kinspoon.covers.piece_shapes import PieceShape
 from kinspoon.covers.pieces.arrangement import (
     ACCENT_MIN_RADIUS,
@@ -33,6 +34,7 @@ BUNDLED_SHAPES = (PieceShape.SPEAR, PieceShape.POD)
 # Vegetables in these cuts brown in the pan around a roast.
 ROASTED_SHAPES = (PieceShape.HALF, PieceShape.CHUNK, PieceShape.WEDGE)
 BROWN_SAUCE_MAX_CONTRAST = 14
+BUBBLE_COUNT = 110
 MAX_SIDE_COUNT = 2
 # In radians; food on a rising diagonal looks less rigid than level food.
 PLATING_ANGLE_RANGE = (-0.5, -0.15)
@@ -114,6 +116,10 @@ def draw_pan_sauce(canvas: Canvas, frame: Frame, sauce: ColorRamp, pieces: Seque
     layer.tone += 0.05 * layer.sample_texture(60, "fractal") - 0.22 * apply_smoothstep(layer.distance, 34, 0)
     layer.height += layer.sample_concentric_texture(frame, scale=30, name="smooth", period=120) * 2.5
     draw_layer(layer, sauce.replace_finish(gloss=0.8, bump_slope=0.14, bump_scale=24), ink=0.3, brush=0.03)
+    bubbles = create_dabs(
+        canvas.rng, frame.map_points(sample_disc(canvas.rng, BUBBLE_COUNT) * 0.96), radius=8, aspect=1, jitter=0.01
+    )
+    draw_shape(canvas, bubbles, sauce.mix_with(GOLDEN_BROWNING, 0.35), tone=0.1, ink=0.3, gloss=1.2)
     scatter_pieces(canvas, scale_outline(outline, 0.86), pieces, coverage=0.55, scale=0.9, y_scale=frame.y_scale)
 
 
