@@ -18,7 +18,7 @@ const features = [
 
 /** Keep this at or below the accuracy in docs/capture.md. */
 const HANDWRITING_NOTE =
-  'On handwritten cards, expect about half the ingredient lines to be read right. You check every draft.';
+  'On handwritten cards, expect about two in three ingredient lines to be read right. You check every draft.';
 
 export function PremiumFeatures(): ReactNode {
   const isNarrow = useIsNarrow();
