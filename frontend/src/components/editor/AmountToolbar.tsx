@@ -10,6 +10,7 @@ import { COMMON_UNITS } from '@/domain/quantities/units';
 import { useRecipeFormContext } from '@/hooks/useRecipeForm';
 import { setLineFocus, useLineFocusStore } from '@/stores/editor';
 import { createStyles, radii, sizes, spacing } from '@/styles/theme';
+import { focusField } from './FormInput';
 
 export const TOOLBAR_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 
@@ -21,7 +22,7 @@ const KEY_NAMES: Record<string, string> = { '-': 'Range dash', '/': 'Fraction sl
 export function AmountToolbar(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { getValues, setValue, setFocus, clearErrors } = useRecipeFormContext();
+  const { getValues, setValue, clearErrors } = useRecipeFormContext();
   const focus = useLineFocusStore((state) => state.focus);
 
   useEffect(() => {
@@ -40,7 +41,7 @@ export function AmountToolbar(): ReactNode {
   function pressKey(key: string): void {
     setValue(fieldName, isQuantity ? appendQuantityKey(getValues(fieldName), key) : key);
     clearErrors(fieldName);
-    setFocus(isQuantity ? fieldName : nextFieldName);
+    focusField(isQuantity ? fieldName : nextFieldName);
   }
 
   return (
@@ -70,7 +71,7 @@ export function AmountToolbar(): ReactNode {
           icon="arrow-forward"
           variant="primary"
           accessibilityLabel="Next field"
-          onPress={() => setFocus(nextFieldName)}
+          onPress={() => focusField(nextFieldName)}
           style={styles.nextButton}
         />
       </View>

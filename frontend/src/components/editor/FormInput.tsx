@@ -1,5 +1,6 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { useCallback, type ComponentProps, type ReactNode } from 'react';
 import { useController, useFormState, type FieldPathByValue } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 import { ErrorText } from '@/components/common/ErrorText';
 import { BareInput } from '@/components/common/TextField';
 import type { RecipeFormValues } from '@/domain/editor/formValues';
@@ -20,14 +21,29 @@ interface FormInputProps extends ComponentProps<typeof BareInput> {
   line?: LineFocus;
 }
 
+const mountedInputs = new Map<TextFieldName, TextInput>();
+
+/** Moves the focus at once. The form's setFocus defers the move, so the next keystroke could reach the old field. */
+export function focusField(name: TextFieldName): void {
+  mountedInputs.get(name)?.focus();
+}
+
 /** A frameless input that is bound to a text field of the recipe form. */
 export function FormInput({ name, line, ...props }: FormInputProps): ReactNode {
   const { field } = useController<RecipeFormValues, TextFieldName>({ name });
   const { ref, value, onChange } = field;
+  const registerInput = useCallback(
+    (input: TextInput | null) => {
+      ref(input);
+      if (input) mountedInputs.set(name, input);
+      else mountedInputs.delete(name);
+    },
+    [name, ref],
+  );
   const trackFocus = (): void => setLineFocus(line ?? null);
   return (
     <BareInput
-      ref={ref}
+      ref={registerInput}
       value={value}
       scrollEnabled={!props.multiline}
       onChangeText={onChange}
@@ -44,13 +60,10 @@ export function WrappingInput(props: FormInputProps): ReactNode {
   return <FormInput multiline submitBehavior="blurAndSubmit" returnKeyType="done" {...props} />;
 }
 
-/** Returns a function that focuses a field of a line just added, unless the user focuses another field first. */
-export function useFocusNewLine(): (name: TextFieldName) => void {
-  const { setFocus } = useRecipeFormContext();
-  return (name) => {
-    const focusState = useLineFocusStore.getState();
-    setTimeout(() => useLineFocusStore.getState() === focusState && setFocus(name), LINE_LAYOUT_DELAY_MS);
-  };
+/** Focuses a field of a line just added, unless the user focuses another field first. */
+export function focusNewLine(name: TextFieldName): void {
+  const focusState = useLineFocusStore.getState();
+  setTimeout(() => useLineFocusStore.getState() === focusState && focusField(name), LINE_LAYOUT_DELAY_MS);
 }
 
 /** Returns the message of the first of the named fields that has an error. */

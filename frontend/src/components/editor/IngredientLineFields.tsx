@@ -10,7 +10,7 @@ import { useRecipeFormContext } from '@/hooks/useRecipeForm';
 import { useLineFocusStore } from '@/stores/editor';
 import { createStyles, radii, sizes, spacing } from '@/styles/theme';
 import { fontFamilies, typography } from '@/styles/typography';
-import { FormInput, useFieldError, WrappingInput } from './FormInput';
+import { focusField, FormInput, useFieldError, WrappingInput } from './FormInput';
 import type { LineProps } from './LineList';
 import { LineReview } from './LineReview';
 
@@ -33,7 +33,7 @@ interface AmountCellProps extends Pick<LineProps, 'lineId' | 'label'> {
 
 function AmountCell({ lineId, label, field, isFlagged }: AmountCellProps): ReactNode {
   const styles = useStyles();
-  const { control, getValues, setValue, setFocus } = useRecipeFormContext();
+  const { control, getValues, setValue } = useRecipeFormContext();
   const path = `ingredients.${lineId}` as const;
   const error = useFieldError(`${path}.${field}`);
   const isFocused = useLineFocusStore(({ focus }) => focus?.lineId === lineId && focus.field === field);
@@ -50,7 +50,7 @@ function AmountCell({ lineId, label, field, isFlagged }: AmountCellProps): React
       autoCorrect={false}
       submitBehavior="submit"
       hitSlop={{ top: CELL_MARGIN, bottom: CELL_MARGIN }}
-      onSubmitEditing={() => setFocus(`${path}.${isQuantity ? 'unit' : 'name'}`)}
+      onSubmitEditing={() => focusField(`${path}.${isQuantity ? 'unit' : 'name'}`)}
       onBlur={() => isFlagged && isAmountEdited(getValues(path)) && setValue(`${path}.needsReview`, false)}
       style={[
         styles.cell,
@@ -67,7 +67,7 @@ function AmountCell({ lineId, label, field, isFlagged }: AmountCellProps): React
 /** The note follows the name as text, and becomes a field of its own while the line is being edited. */
 function NameFields({ lineId, label, onSubmit }: IngredientLineFieldsProps): ReactNode {
   const styles = useStyles();
-  const { control, getValues, setValue, setFocus } = useRecipeFormContext();
+  const { control, getValues, setValue } = useRecipeFormContext();
   const path = `ingredients.${lineId}` as const;
   const note = useWatch({ control, name: `${path}.note` });
   const isEditing = useLineFocusStore(({ focus }) => focus?.lineId === lineId && focus.field === 'text');
@@ -97,7 +97,7 @@ function NameFields({ lineId, label, onSubmit }: IngredientLineFieldsProps): Rea
         style={[styles.name, !hasInlineNote && styles.fullWidth]}
       />
       {hasInlineNote && (
-        <Pressable tabIndex={-1} onPress={() => setFocus(`${path}.name`)} style={styles.inlineNote}>
+        <Pressable tabIndex={-1} onPress={() => focusField(`${path}.name`)} style={styles.inlineNote}>
           <Text aria-hidden color="textMuted" style={styles.comma}>
             ,
           </Text>

@@ -9,7 +9,7 @@ import { MAX_COUNTS } from '@/domain/editor/limits';
 import { useRecipeFormContext } from '@/hooks/useRecipeForm';
 import { AddLineButtons, EditorSection } from './EditorSection';
 import { IngredientLineFields } from './IngredientLineFields';
-import { useFocusNewLine } from './FormInput';
+import { focusField, focusNewLine } from './FormInput';
 import { LineList, type LineProps, type ScrollViewRef } from './LineList';
 import { SectionLineFields } from './SectionLineFields';
 
@@ -25,8 +25,7 @@ function FlagCount(): ReactNode {
 }
 
 export function IngredientsSection({ recipe, scrollViewRef }: IngredientsSectionProps): ReactNode {
-  const { control, getValues, setValue, setFocus } = useRecipeFormContext();
-  const focusNewLine = useFocusNewLine();
+  const { control, getValues, setValue } = useRecipeFormContext();
   const lineIds = useWatch({ control, name: 'ingredientIds' });
   const sectionIds = lineIds.filter((lineId) => getValues(`ingredients.${lineId}.kind`) === 'section');
   const ingredientIds = lineIds.filter((lineId) => !sectionIds.includes(lineId));
@@ -41,7 +40,7 @@ export function IngredientsSection({ recipe, scrollViewRef }: IngredientsSection
 
   function focusLine(index: number): void {
     const lineId = lineIds[index];
-    if (lineId) setFocus(`ingredients.${lineId}.${sectionIds.includes(lineId) ? 'name' : 'quantity'}`);
+    if (lineId) focusField(`ingredients.${lineId}.${sectionIds.includes(lineId) ? 'name' : 'quantity'}`);
     else if (!isFull) addLine('ingredient');
   }
 

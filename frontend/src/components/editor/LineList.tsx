@@ -1,10 +1,11 @@
 import { selectionAsync } from 'expo-haptics';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import type { AnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
+import { useAnimatedReaction, type AnimatedRef } from 'react-native-reanimated';
+import Sortable, { useCommonValuesContext } from 'react-native-sortables';
+import { scheduleOnRN } from 'react-native-worklets';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { MenuSheet } from '@/components/common/MenuSheet';
 import { Touchable } from '@/components/common/Touchable';
@@ -40,6 +41,17 @@ interface LineListProps {
   renderLine: (line: LineProps) => ReactNode;
 }
 
+/** The list cannot drag until it has measured its lines. A drag that began earlier would end as a press. */
+function useCanDrag(): boolean {
+  const { usesAbsoluteLayout } = useCommonValuesContext();
+  const [canDrag, setCanDrag] = useState(false);
+  useAnimatedReaction(
+    () => usesAbsoluteLayout.get(),
+    (isMeasured) => scheduleOnRN(setCanDrag, isMeasured),
+  );
+  return canDrag;
+}
+
 function LineHandle({
   label,
   actions,
@@ -49,6 +61,7 @@ function LineHandle({
   actions: LineAction[];
   onPress: () => void;
 }): ReactNode {
+  const canDrag = useCanDrag();
   return (
     <Sortable.Handle>
       <Touchable
@@ -58,7 +71,7 @@ function LineHandle({
           actions.find(({ name }) => name === nativeEvent.actionName)?.onPress()
         }
         onPress={onPress}
-        style={styles.handle}
+        style={[styles.handle, { pointerEvents: canDrag ? 'auto' : 'none' }]}
       >
         <Icon name="reorder-two-outline" size={22} color="textMuted" />
       </Touchable>

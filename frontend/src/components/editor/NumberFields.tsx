@@ -6,7 +6,7 @@ import { hasGuessedServings } from '@/domain/editor/formValues';
 import { useRecipeFormContext } from '@/hooks/useRecipeForm';
 import { createStyles, radii, spacing } from '@/styles/theme';
 import { fontFamilies } from '@/styles/typography';
-import { FieldError, FormInput, useFieldError } from './FormInput';
+import { focusField, FieldError, FormInput, useFieldError } from './FormInput';
 import { ReviewNotice } from './ReviewNotice';
 
 interface NumberFieldProps {
@@ -18,14 +18,13 @@ interface NumberFieldProps {
 
 function NumberField({ name, label, isFlagged, onChange }: NumberFieldProps): ReactNode {
   const styles = useStyles();
-  const { setFocus } = useRecipeFormContext();
   const error = useFieldError(name);
   const isDuration = name !== 'servings';
   return (
     <Pressable
       accessible={false}
       tabIndex={-1}
-      onPress={() => setFocus(name)}
+      onPress={() => focusField(name)}
       style={[styles.field, isFlagged && styles.flagged, !!error && styles.invalid]}
     >
       <Text aria-hidden variant="micro" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>

@@ -6,13 +6,12 @@ import { createStepLine } from '@/domain/editor/formValues';
 import { MAX_COUNTS } from '@/domain/editor/limits';
 import { useRecipeFormContext } from '@/hooks/useRecipeForm';
 import { AddLineButtons, EditorSection } from './EditorSection';
-import { useFocusNewLine } from './FormInput';
+import { focusNewLine } from './FormInput';
 import { LineList, type ScrollViewRef } from './LineList';
 import { StepLineFields } from './StepLineFields';
 
 export function StepsSection({ scrollViewRef }: { scrollViewRef: ScrollViewRef }): ReactNode {
   const { control, setValue } = useRecipeFormContext();
-  const focusNewLine = useFocusNewLine();
   const lineIds = useWatch({ control, name: 'stepIds' });
   const isFull = lineIds.length >= MAX_COUNTS.steps;
 
