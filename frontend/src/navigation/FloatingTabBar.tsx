@@ -1,5 +1,5 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { Route } from '@react-navigation/native';
+import { getFocusedRouteNameFromRoute, type Route } from '@react-navigation/native';
 import { useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
@@ -45,6 +45,8 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
   const styles = useStyles();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const bottomInset = Math.max(insets.bottom, spacing.md);
+  const focusedTab = state.routes[state.index];
+  const isOnRaisedSurface = focusedTab && getFocusedRouteNameFromRoute(focusedTab) === 'CookbookDetail';
 
   function selectTab(route: Route<string>): void {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -56,7 +58,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.container, { paddingBottom: bottomInset }]}
     >
-      <View style={[styles.insetMask, { height: bottomInset + radii.sheet }]} />
+      <View style={[styles.insetMask, isOnRaisedSurface && styles.raisedMask, { height: bottomInset + radii.sheet }]} />
       <CompactTimerTray />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => (
@@ -83,6 +85,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     pointerEvents: 'box-none',
   },
   insetMask: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.screenBackground },
+  raisedMask: { backgroundColor: colors.surfaceRaised },
   bar: {
     height: sizes.tabBar,
     flexDirection: 'row',
